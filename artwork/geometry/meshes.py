@@ -1,0 +1,66 @@
+"""Meshes from vertex lists and from parametric surfaces."""
+
+from collections.abc import Callable, Sequence
+from math import radians
+
+import bpy
+from bpy.types import Material, Mesh, Object
+
+from artwork.geometry.transforms import ORIGIN, Point, add_object
+
+Face = Sequence[int]
+SMOOTH_ANGLE = radians(50)
+
+
+def create_mesh(vertices: Sequence[Point], faces: Sequence[Face], material: Material, smooth: bool = False) -> Mesh:
+    """Create unlinked mesh data, which `add_object` can instance many times."""
+    mesh = bpy.data.meshes.new("mesh")
+    mesh.from_pydata(vertices, [], faces, shade_flat=not smooth)
+    if smooth:
+        mesh.set_sharp_from_angle(angle=SMOOTH_ANGLE)
+    mesh.materials.append(material)
+    return mesh
+
+
+def add_mesh(
+    vertices: Sequence[Point], faces: Sequence[Face], material: Material, smooth: bool = False, location: Point = ORIGIN
+) -> Object:
+    return add_object(create_mesh(vertices, faces, material, smooth), location)
+
+
+def build_grid_faces(row_count: int, column_count: int, closed: bool = False) -> list[Face]:
+    """Return the quads of a row-major vertex grid; `closed` joins the last column to the first."""
+    faces: list[Face] = []
+    for row in range(row_count - 1):
+        start = row * column_count
+        for column in range(column_count if closed else column_count - 1):
+            current, following = start + column, start + (column + 1) % column_count
+            faces.append((current, following, following + column_count, current + column_count))
+    return faces
+
+
+def add_surface(
+    compute_point: Callable[[float, float], Point], segment_counts: tuple[int, int], material: Material
+) -> Object:
+    """Sample `compute_point(u, v)` over the unit square, which is also the surface's UV map."""
+    u_count, v_count = segment_counts
+    parameters = [(u / u_count, v / v_count) for v in range(v_count + 1) for u in range(u_count + 1)]
+    faces = build_grid_faces(v_count + 1, u_count + 1)
+    surface = add_mesh([compute_point(u, v) for u, v in parameters], faces, material, smooth=True)
+    loop_coordinates = [coordinate for face in faces for index in face for coordinate in parameters[index]]
+    surface.data.uv_layers.new().data.foreach_set("uv", loop_coordinates)
+    return surface
+
+
+def bevel_edges(scene_object: Object, width: float, segment_count: int = 3) -> Object:
+    if width > 0:
+        scene_object.data.shade_smooth()
+        modifier = scene_object.modifiers.new("bevel", "BEVEL")
+        modifier.width, modifier.segments, modifier.harden_normals = width, segment_count, True
+    return scene_object
+
+
+def thicken_surface(scene_object: Object, thickness: float) -> Object:
+    modifier = scene_object.modifiers.new("solidify", "SOLIDIFY")
+    modifier.thickness, modifier.offset = thickness, 0
+    return scene_object
