@@ -1,0 +1,47 @@
+"""Conversion between RGB images and the bytes of stored files."""
+
+import io
+
+from PIL import Image
+
+from remaison.imaging.errors import ImageTooLargeError
+
+MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+JPEG_QUALITY = 92
+THUMBNAIL_QUALITY = 82
+THUMBNAIL_MAX_SIDE = 640
+# Higher levels take several times as long and save about a tenth of a photo's size.
+PNG_COMPRESS_LEVEL = 1
+
+# Pillow reports a malformed file with any of these, depending on the plugin and the stage.
+DECODE_ERRORS = (OSError, SyntaxError, ValueError)
+
+
+def validate_upload_size(content: bytes) -> None:
+    if len(content) > MAX_UPLOAD_BYTES:
+        raise ImageTooLargeError(f"file exceeds the limit of {MAX_UPLOAD_BYTES} bytes")
+
+
+def decode_image(content: bytes) -> Image.Image:
+    """Decode a file that this server stored. Uploads go through `normalize_photo`."""
+    image = Image.open(io.BytesIO(content), formats=["JPEG", "PNG"])
+    image.load()
+    return image if image.mode == "RGB" else image.convert("RGB")
+
+
+def encode_jpeg(image: Image.Image, quality: int = JPEG_QUALITY) -> bytes:
+    buffer = io.BytesIO()
+    image.save(buffer, "JPEG", quality=quality)
+    return buffer.getvalue()
+
+
+def encode_png(image: Image.Image) -> bytes:
+    buffer = io.BytesIO()
+    image.save(buffer, "PNG", compress_level=PNG_COMPRESS_LEVEL)
+    return buffer.getvalue()
+
+
+def encode_thumbnail(image: Image.Image) -> bytes:
+    thumbnail = image.copy()
+    thumbnail.thumbnail((THUMBNAIL_MAX_SIDE, THUMBNAIL_MAX_SIDE), reducing_gap=1.0)
+    return encode_jpeg(thumbnail, THUMBNAIL_QUALITY)
