@@ -1,0 +1,48 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig, globalIgnores } = require("eslint/config");
+
+const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "e2e/**"];
+
+function createZone(target, forbiddenDirectories) {
+  return { target, from: forbiddenDirectories.map((directory) => `./${directory}`) };
+}
+
+module.exports = defineConfig([
+  globalIgnores(["**/dist/", "**/.expo/", "server/", "artwork/", "ios/", "android/", "src/types/api.ts"]),
+  expoConfig,
+  {
+    settings: { "import/resolver": { typescript: { project: "./tsconfig.json" } } },
+    rules: {
+      "import/no-named-as-default-member": "off",
+      "import/order": ["error", { "newlines-between": "always", alphabetize: { order: "asc" } }],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            createZone("./index.ts", ["dev", "test"]),
+            createZone("./src", ["dev", "test", "modules"]),
+            createZone("./dev", ["modules"]),
+            createZone("./src/components", ["src/app"]),
+            createZone("./src/hooks", ["src/app", "src/components"]),
+            createZone("./src/{stores,services}/**", ["src/app", "src/components", "src/hooks"]),
+            createZone("./src/{utils,config}/**", [
+              "src/app",
+              "src/components",
+              "src/hooks",
+              "src/stores",
+              "src/services",
+            ]),
+          ],
+        },
+      ],
+    },
+  },
+]);

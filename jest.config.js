@@ -1,0 +1,35 @@
+const UNTRANSPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "fast-png",
+  "iobuffer",
+];
+
+function createProject(platform, testFilePattern) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["src", "dev", "test"],
+    testMatch: [testFilePattern],
+    resolver: "react-native-reanimated/jest/resolver",
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^@assets/(.*)$": "<rootDir>/assets/$1",
+      "^@dev/(.*)$": "<rootDir>/dev/$1",
+      "^@test/(.*)$": "<rootDir>/test/$1",
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  // Screens (.tsx) run under both presets. Logic (.ts) does not depend on the platform and runs once.
+  projects: [createProject("ios", "**/*.test.{ts,tsx}"), createProject("android", "**/*.test.tsx")],
+};

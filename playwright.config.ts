@@ -1,0 +1,62 @@
+import { defineConfig } from "@playwright/test";
+
+import {
+  API_PORT,
+  API_URL,
+  APP_PORT,
+  APP_URL,
+  findChromium,
+  SERVER_ENVIRONMENT,
+} from "./e2e/support/environment";
+
+const PHONE_VIEWPORT = { width: 393, height: 852 };
+const SCREENSHOT_VIEWPORTS = [{ width: 320, height: 568 }, PHONE_VIEWPORT, { width: 430, height: 932 }];
+const STARTUP_TIMEOUT_MS = 600_000;
+
+export default defineConfig({
+  // The tint model's delay and failure are one setting for the whole server.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: {
+    baseURL: APP_URL,
+    viewport: PHONE_VIEWPORT,
+    hasTouch: true,
+    isMobile: true,
+    locale: "en-US",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: "browser", testDir: "e2e", testMatch: "*.spec.ts" },
+    ...SCREENSHOT_VIEWPORTS.map((viewport) => ({
+      name: `screenshots-${viewport.width}x${viewport.height}`,
+      testDir: "e2e/screenshots",
+      testMatch: "*.capture.ts",
+      use: { viewport, deviceScaleFactor: 2 },
+    })),
+  ],
+  webServer: [
+    {
+      name: "server",
+      command: `npm run dev:prepare && concurrently --kill-others --raw npm:dev:worker "poetry -C server run uvicorn dev.main:app --port ${API_PORT} --log-level warning"`,
+      url: `${API_URL}/health`,
+      env: SERVER_ENVIRONMENT,
+      timeout: STARTUP_TIMEOUT_MS,
+      stderr: "ignore",
+      gracefulShutdown: { signal: "SIGTERM", timeout: 10_000 },
+    },
+    {
+      name: "app",
+      command: `expo export --platform web && serve dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${APP_PORT}`,
+      cwd: "dev",
+      url: APP_URL,
+      env: { NO_UPDATE_CHECK: "1" },
+      timeout: STARTUP_TIMEOUT_MS,
+      reuseExistingServer: !process.env.CI,
+    },
+  ],
+});

@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { BrandHeader } from "@/components/create/BrandHeader";
+import { ToolCard } from "@/components/create/ToolCard";
+import { AppText } from "@/components/ui/AppText";
+import { Grid } from "@/components/ui/Grid";
+import { Screen } from "@/components/ui/Screen";
+import { spacing } from "@/config/theme";
+import { TOOLS } from "@/config/tools";
+import { useTabBarHeight } from "@/hooks/useTabBarHeight";
+import { startDraft } from "@/stores/draftStore";
+import type { Tool } from "@/types/api";
+import { getKeys } from "@/utils/getKeys";
+
+function openTool(tool: Tool): void {
+  startDraft({ tool });
+  router.navigate("/create/source");
+}
+
+export default function CreateScreen(): ReactNode {
+  const { t } = useTranslation();
+  const tabBarHeight = useTabBarHeight();
+
+  return (
+    <Screen>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + spacing.lg }]}>
+        <BrandHeader />
+        <View style={styles.headings}>
+          <AppText variant="display" role="heading">
+            {t("create.heading")}
+          </AppText>
+          <AppText color="textSecondary">{t("create.subheading")}</AppText>
+        </View>
+        <Grid columnCount={2} gap={spacing.md}>
+          {getKeys(TOOLS).map((tool) => (
+            <ToolCard key={tool} tool={tool} onPress={() => openTool(tool)} />
+          ))}
+        </Grid>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, gap: spacing.lg },
+  headings: { gap: spacing.xs },
+});

@@ -1,0 +1,72 @@
+import { BlurView } from "expo-blur";
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { PressableScale } from "@/components/ui/PressableScale";
+import { borderWidths, colors, radii, sizes, spacing } from "@/config/theme";
+import { playSelectionHaptic } from "@/utils/haptics";
+
+const TABS = [
+  { routeName: "index", labelKey: "create", icon: "color-wand" },
+  { routeName: "recents", labelKey: "recents", icon: "images" },
+  { routeName: "settings", labelKey: "settings", icon: "settings" },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const activeRouteName = state.routes[state.index]?.name;
+
+  return (
+    <BlurView intensity={80} tint="light" style={styles.bar}>
+      <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
+        {TABS.map(({ routeName, labelKey, icon }) => {
+          const isActive = routeName === activeRouteName;
+          const color = isActive ? "primary" : "textSecondary";
+          return (
+            <PressableScale
+              key={routeName}
+              role="tab"
+              aria-selected={isActive}
+              style={styles.tab}
+              onPress={() => {
+                playSelectionHaptic();
+                navigation.navigate(routeName);
+              }}
+            >
+              <Icon name={isActive ? icon : `${icon}-outline`} size="lg" color={color} />
+              <AppText variant="label" color={color} maxFontSizeMultiplier={1.3}>
+                {t(`common.tabs.${labelKey}`)}
+              </AppText>
+              <View style={[styles.underline, isActive && styles.activeUnderline]} />
+            </PressableScale>
+          );
+        })}
+      </View>
+    </BlurView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  tabs: {
+    flexDirection: "row",
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    // On Android, BlurView tints without blurring, so pictures would show through the labels.
+    backgroundColor: Platform.OS === "android" ? colors.background : colors.translucentBackground,
+  },
+  tab: {
+    flex: 1,
+    height: sizes.tabBar,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xxs,
+    paddingTop: spacing.xs,
+  },
+  underline: { width: spacing.lg, height: borderWidths.thick, borderRadius: radii.pill },
+  activeUnderline: { backgroundColor: colors.primary },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Notice } from "./Notice";
+import { Sheet, type SheetProps } from "./Sheet";
+
+interface ConfirmSheetProps extends SheetProps {
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  errorMessage?: string;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  onConfirm,
+  isDestructive = false,
+  isLoading = false,
+  errorMessage,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheetProps}>
+      <AppText color="textSecondary">{message}</AppText>
+      {children}
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? "destructive" : "filled"}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+      <Button label={t("common.cancel")} variant="tonal" onPress={sheetProps.onClose} />
+    </Sheet>
+  );
+}

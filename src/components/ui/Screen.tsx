@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors } from "@/config/theme";
+
+interface ScreenProps extends PropsWithChildren {
+  /** Lets the content extend under the status bar. */
+  isFullBleed?: boolean;
+}
+
+/** The root of a route: clear of the status bar, and shortened by the keyboard. */
+export function Screen({ isFullBleed = false, children }: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    // Android draws edge to edge and does not resize the window, so both platforms need the padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, !isFullBleed && { paddingTop: insets.top }]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+});

@@ -1,0 +1,32 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { getAccount } from "@/services/api/account";
+import { useSessionStore } from "@/stores/sessionStore";
+import type { Account } from "@/types/api";
+
+import { useServices } from "./useServices";
+
+export const ACCOUNT_QUERY_KEY = ["account"];
+
+/** `unknown` is a signed-in user whose account has not loaded. */
+export type AccessLevel = "visitor" | "unknown" | "free" | "lapsed" | "pro";
+
+export function useAccount(): UseQueryResult<Account> {
+  const { http } = useServices();
+  const userId = useSessionStore((session) => session.userId);
+  return useQuery({
+    queryKey: [...ACCOUNT_QUERY_KEY, userId],
+    queryFn: () => getAccount(http),
+    enabled: userId !== null,
+  });
+}
+
+/** A hint for the interface: the server checks entitlement on every generation request. */
+export function useAccessLevel(): AccessLevel {
+  const userId = useSessionStore((session) => session.userId);
+  const { data: account } = useAccount();
+  if (userId === null) return "visitor";
+  if (!account) return "unknown";
+  if (!account.subscription) return "free";
+  return account.subscription.isEntitled ? "pro" : "lapsed";
+}

@@ -1,0 +1,11 @@
+import { catalog } from "./catalog";
+import { common } from "./common";
+import { create } from "./create";
+import { errors } from "./errors";
+
+export const english = {
+  catalog,
+  common,
+  create,
+  errors,
+};

@@ -1,0 +1,8 @@
+import { useDraftStore } from "@/stores/draftStore";
+
+import type { AppServices } from "./appServices";
+
+/** Loads what the first screen needs from the phone's storage. */
+export async function restoreAppState(services: AppServices): Promise<void> {
+  await useDraftStore.persist.rehydrate();
+}

@@ -1,0 +1,15 @@
+import { jwtDecode } from "jwt-decode";
+import { create } from "zustand";
+
+import type { Tokens } from "@/types/api";
+
+interface SessionState {
+  tokens: Tokens | null;
+  userId: string | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ tokens: null, userId: null }));
+
+export function setSessionTokens(tokens: Tokens | null): void {
+  useSessionStore.setState({ tokens, userId: tokens && jwtDecode<{ sub: string }>(tokens.accessToken).sub });
+}

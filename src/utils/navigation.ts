@@ -1,0 +1,15 @@
+import { type Href, router } from "expo-router";
+
+/** Goes back, or to Create when a link opened the current screen directly. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace("/");
+  }
+}
+
+/** Leaves a flow for a tab. Pushing the tab instead would mount a second tab navigator. */
+export function dismissToTab(href: Extract<Href, string>): void {
+  router.dismissTo(href);
+}

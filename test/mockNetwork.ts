@@ -1,0 +1,26 @@
+import type { NetworkState } from "expo-network";
+import { useSyncExternalStore } from "react";
+
+let state: NetworkState = { isConnected: true };
+const listeners = new Set<(state: NetworkState) => void>();
+
+export function setNetworkConnected(isConnected: boolean) {
+  state = { isConnected };
+  listeners.forEach((listener) => listener(state));
+}
+
+export function addNetworkStateListener(listener: (state: NetworkState) => void) {
+  listeners.add(listener);
+  return { remove: () => void listeners.delete(listener) };
+}
+
+export async function getNetworkStateAsync() {
+  return state;
+}
+
+export function useNetworkState() {
+  return useSyncExternalStore(
+    (listener) => addNetworkStateListener(listener).remove,
+    () => state,
+  );
+}

@@ -1,0 +1,28 @@
+import MockAdapter from "axios-mock-adapter";
+
+import { createAppServices, type PlatformServices } from "@/services/appServices";
+
+import { createMemoryFileStore } from "./memoryFileStore";
+
+function createMemoryStorage() {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key: string) => values.get(key) ?? null,
+    setItem: async (key: string, value: string) => void values.set(key, value),
+    removeItem: async (key: string) => void values.delete(key),
+  };
+}
+
+/** Builds the app's services on in-memory adapters. `api` scripts the server's responses. */
+export function createTestServices(overrides: Partial<PlatformServices> = {}) {
+  const services = createAppServices({
+    apiUrl: "http://127.0.0.1:1",
+    files: createMemoryFileStore(),
+    secureStorage: createMemoryStorage(),
+    openSettings: jest.fn(),
+    ...overrides,
+  });
+  const api = new MockAdapter(services.http);
+  api.onGet("/health").reply(200);
+  return { services, api };
+}
