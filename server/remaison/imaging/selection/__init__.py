@@ -1,0 +1,1 @@
+"""Selects the surface at a point of a photo; see docs/paint.md."""
