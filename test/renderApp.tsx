@@ -2,9 +2,9 @@ import { renderRouter, screen, waitFor } from "expo-router/testing-library";
 import type { PropsWithChildren } from "react";
 
 import { AppProviders } from "@/components/layout/AppProviders";
-import { setSessionTokens } from "@/stores/sessionStore";
 
-import { createAccount, createSubscription, createTokens } from "./factories";
+import { createAccount, createSubscription } from "./factories";
+import { storeSession } from "./storeSession";
 import { createTestServices } from "./testServices";
 
 const SUBSCRIPTIONS = {
@@ -29,7 +29,7 @@ export async function renderApp(
   { user = "visitor", context = createTestServices() }: RenderAppOptions = {},
 ) {
   if (user !== "visitor") {
-    setSessionTokens(createTokens());
+    await storeSession(context.services);
     context.api.onGet("/account").reply(200, createAccount(SUBSCRIPTIONS[user]));
   }
 

@@ -4,6 +4,7 @@ import type { AxiosInstance } from "axios";
 import { createHttpClient } from "./api/httpClient";
 import type { FileStore } from "./files/fileStore";
 import type { SecureStorage } from "./secureStorage";
+import { addSessionInterceptors } from "./session/sessionInterceptors";
 
 /** What an entry point hands in: everything that differs between a store build and development. */
 export interface PlatformServices {
@@ -19,11 +20,13 @@ export interface AppServices extends PlatformServices {
 }
 
 export function createAppServices(platformServices: PlatformServices): AppServices {
-  return {
+  const services = {
     ...platformServices,
     http: createHttpClient(platformServices.apiUrl),
     queryClient: new QueryClient({
       defaultOptions: { queries: { retry: false }, mutations: { networkMode: "always" } },
     }),
   };
+  addSessionInterceptors(services);
+  return services;
 }
