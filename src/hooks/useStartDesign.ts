@@ -1,0 +1,72 @@
+import { useMutation } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useRef } from "react";
+
+import { hasErrorCode } from "@/services/api/apiError";
+import type { Design } from "@/types/api";
+import { playImpactHaptic } from "@/utils/haptics";
+
+import { ACCOUNT_QUERY_KEY, useAccessLevel } from "./useAccount";
+import { useExclusiveAction } from "./useExclusiveAction";
+import { useOpenPaywall } from "./useOpenPaywall";
+import { useServices } from "./useServices";
+import { useTrackDesign } from "./useTrackDesign";
+
+interface DesignStart {
+  /** Serializable and equal for equal requests: a retry with the same `identity` reuses the idempotency key. */
+  identity: unknown;
+  sendRequest: (idempotencyKey: string) => Promise<Design>;
+  /** Not called if the screen has closed; the design is tracked either way. */
+  onStarted: (design: Design) => void;
+}
+
+interface DesignStarter {
+  startDesign: (start: DesignStart) => Promise<void>;
+  isStarting: boolean;
+  /** For GenerationErrorNotice. */
+  error: Error | null;
+}
+
+/** The one way to start a design. Without PRO it opens the Paywall instead. */
+export function useStartDesign(): DesignStarter {
+  const { queryClient } = useServices();
+  const accessLevel = useAccessLevel();
+  const openPaywall = useOpenPaywall();
+  const trackDesign = useTrackDesign();
+  const idempotencyKeys = useRef(new Map<string, string>());
+
+  const mutation = useMutation({
+    mutationFn: ({ identity, sendRequest }: DesignStart) => {
+      const requestId = JSON.stringify(identity);
+      const idempotencyKey = idempotencyKeys.current.get(requestId) ?? randomUUID();
+      idempotencyKeys.current.set(requestId, idempotencyKey);
+      return sendRequest(idempotencyKey);
+    },
+    onSuccess: (design) => {
+      idempotencyKeys.current.clear();
+      trackDesign(design);
+    },
+  });
+
+  function handleError(error: Error): void {
+    if (hasErrorCode(error, "subscription_required")) {
+      void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      openPaywall();
+    }
+  }
+
+  const startDesign = useExclusiveAction(async (start: DesignStart) => {
+    if (accessLevel !== "pro" && accessLevel !== "unknown") {
+      openPaywall();
+      return;
+    }
+    playImpactHaptic();
+    // A failure reaches the screen as `mutation.error`.
+    await mutation
+      .mutateAsync(start, { onSuccess: (design) => start.onStarted(design), onError: handleError })
+      .catch(() => undefined);
+  });
+
+  const error = hasErrorCode(mutation.error, "subscription_required") ? null : mutation.error;
+  return { startDesign, isStarting: mutation.isPending, error };
+}

@@ -1,0 +1,95 @@
+import { CryptoDigestAlgorithm, digest } from "expo-crypto";
+
+import { setUploadProgress } from "@/stores/uploadStore";
+import type { CreateDesignRequest, Design, SourcePhoto } from "@/types/api";
+import type { DraftMask, DraftPhoto } from "@/types/draft";
+
+import { hasErrorCode } from "./api/apiError";
+import { createDesign } from "./api/designCreation";
+import { uploadMask } from "./api/masks";
+import { createPhotoFromDesign, createPhotoFromExample, uploadPhoto } from "./api/photos";
+import type { AppServices } from "./appServices";
+
+const UPLOADS_QUERY_KEY = "uploads";
+
+type PhotoFile = Extract<DraftPhoto, { kind: "file" }>;
+
+/** Shares one request between all callers with the same `key`, and remembers the id that it created. */
+function createOnce(
+  { queryClient }: AppServices,
+  key: unknown[],
+  createResource: () => Promise<{ id: string }>,
+): Promise<string> {
+  return queryClient.fetchQuery({
+    queryKey: [UPLOADS_QUERY_KEY, ...key],
+    queryFn: async () => (await createResource()).id,
+    staleTime: Infinity,
+    gcTime: Infinity,
+    networkMode: "always",
+    retry: false,
+  });
+}
+
+/** Identifies a file by its content, so that a photo picked twice is uploaded once. */
+async function hashFile({ files }: AppServices, fileName: string): Promise<string> {
+  const content = new Uint8Array(await files.readFile(fileName));
+  return new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, content)).join();
+}
+
+async function uploadPhotoFile({ http, files }: AppServices, { fileName, origin }: PhotoFile): Promise<SourcePhoto> {
+  setUploadProgress(fileName, 0);
+  try {
+    const file = await files.createFormPart(fileName, "image/jpeg");
+    return await uploadPhoto(http, { file, origin }, (fraction) => setUploadProgress(fileName, fraction));
+  } finally {
+    setUploadProgress(fileName, undefined);
+  }
+}
+
+/** Returns the server's id for `photo`. A photo file is uploaded first, so the caller needs the user's consent. */
+export async function resolveSourcePhotoId(services: AppServices, photo: DraftPhoto): Promise<string> {
+  switch (photo.kind) {
+    case "stored":
+      return photo.sourcePhotoId;
+    case "example":
+      return createOnce(services, [photo.exampleKey], () => createPhotoFromExample(services.http, photo.exampleKey));
+    case "design":
+      return createOnce(services, [photo.designId], () => createPhotoFromDesign(services.http, photo.designId));
+    case "file":
+      return createOnce(services, [await hashFile(services, photo.fileName)], () => uploadPhotoFile(services, photo));
+  }
+}
+
+async function resolveMaskId(services: AppServices, mask: DraftMask, sourcePhotoId: string): Promise<string> {
+  if (mask.kind === "stored") return mask.maskId;
+  return createOnce(services, [sourcePhotoId, await hashFile(services, mask.fileName)], async () => {
+    const file = await services.files.createFormPart(mask.fileName, "image/png");
+    return uploadMask(services.http, { file, sourcePhotoId });
+  });
+}
+
+/** Calls `sendRequest` with the id of `photo`, and uploads again if the server has since purged an upload. */
+export async function withSourcePhotoId<Result>(
+  services: AppServices,
+  photo: DraftPhoto,
+  sendRequest: (sourcePhotoId: string) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await sendRequest(await resolveSourcePhotoId(services, photo));
+  } catch (error) {
+    if (!hasErrorCode(error, "not_found")) throw error;
+    services.queryClient.removeQueries({ queryKey: [UPLOADS_QUERY_KEY] });
+    return sendRequest(await resolveSourcePhotoId(services, photo));
+  }
+}
+
+export function createDesignFromDraft(
+  services: AppServices,
+  { photo, mask }: { photo: DraftPhoto; mask: DraftMask | null },
+  request: Omit<CreateDesignRequest, "sourcePhotoId" | "maskId">,
+): Promise<Design> {
+  return withSourcePhotoId(services, photo, async (sourcePhotoId) => {
+    const maskId = mask && (await resolveMaskId(services, mask, sourcePhotoId));
+    return createDesign(services.http, { ...request, sourcePhotoId, maskId });
+  });
+}
