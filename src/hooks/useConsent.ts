@@ -13,7 +13,9 @@ export interface Consent {
 
 /** Pass the result to ConsentSheet. */
 export function useConsent(): Consent {
-  const [pendingRequest, setPendingRequest] = useState<{ resolve: (isAccepted: boolean) => void } | null>(null);
+  const [pendingRequest, setPendingRequest] = useState<{ resolve: (isAccepted: boolean) => void } | null>(
+    null,
+  );
   const [isDeclined, setIsDeclined] = useState(false);
 
   const requestConsent = useCallback(async (photo: DraftPhoto) => {

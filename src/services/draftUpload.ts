@@ -36,7 +36,10 @@ async function hashFile({ files }: AppServices, fileName: string): Promise<strin
   return new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, content)).join();
 }
 
-async function uploadPhotoFile({ http, files }: AppServices, { fileName, origin }: PhotoFile): Promise<SourcePhoto> {
+async function uploadPhotoFile(
+  { http, files }: AppServices,
+  { fileName, origin }: PhotoFile,
+): Promise<SourcePhoto> {
   setUploadProgress(fileName, 0);
   try {
     const file = await files.createFormPart(fileName, "image/jpeg");
@@ -52,11 +55,17 @@ export async function resolveSourcePhotoId(services: AppServices, photo: DraftPh
     case "stored":
       return photo.sourcePhotoId;
     case "example":
-      return createOnce(services, [photo.exampleKey], () => createPhotoFromExample(services.http, photo.exampleKey));
+      return createOnce(services, [photo.exampleKey], () =>
+        createPhotoFromExample(services.http, photo.exampleKey),
+      );
     case "design":
-      return createOnce(services, [photo.designId], () => createPhotoFromDesign(services.http, photo.designId));
+      return createOnce(services, [photo.designId], () =>
+        createPhotoFromDesign(services.http, photo.designId),
+      );
     case "file":
-      return createOnce(services, [await hashFile(services, photo.fileName)], () => uploadPhotoFile(services, photo));
+      return createOnce(services, [await hashFile(services, photo.fileName)], () =>
+        uploadPhotoFile(services, photo),
+      );
   }
 }
 

@@ -12,7 +12,10 @@ export function GenerationErrorNotice({ error }: { error: Error | null }): React
   if (!error) return null;
 
   const { code, designId } = parseApiError(error);
-  const viewAction = { label: t("options.viewRunning"), onPress: () => router.navigate(`/generating/${designId}`) };
+  const viewAction = {
+    label: t("options.viewRunning"),
+    onPress: () => router.navigate(`/generating/${designId}`),
+  };
 
   return (
     <Notice

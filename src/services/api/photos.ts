@@ -12,7 +12,10 @@ export function uploadPhoto(
   return uploadForm(http, "/photos", fields, onProgress);
 }
 
-export async function createPhotoFromExample(http: AxiosInstance, exampleKey: ExampleKey): Promise<SourcePhoto> {
+export async function createPhotoFromExample(
+  http: AxiosInstance,
+  exampleKey: ExampleKey,
+): Promise<SourcePhoto> {
   return (await http.post<SourcePhoto>("/photos/from-example", { exampleKey })).data;
 }
 
