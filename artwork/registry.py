@@ -1,5 +1,8 @@
 """Every picture that `python -m artwork` can render."""
 
-from artwork.rendering.picture import Picture
+from artwork.scenes import interior, paint
 
-PICTURES: list[Picture] = []
+PICTURES = [
+    *interior.PICTURES,
+    *paint.PICTURES,
+]

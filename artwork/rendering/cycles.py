@@ -30,6 +30,11 @@ def reset_scene(seed: int = 0) -> None:
     settings.use_denoising = True
 
 
+def use_fast_denoising() -> None:
+    settings = bpy.context.scene.cycles
+    settings.denoising_prefilter, settings.denoising_quality = "FAST", "BALANCED"
+
+
 def render_linear(size: Size, sample_count: int) -> FloatImage:
     """Render the current scene to linear RGB of shape (height, width, 3)."""
     scene = bpy.context.scene

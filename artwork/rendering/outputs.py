@@ -6,7 +6,7 @@ from pathlib import Path
 import numpy as np
 from PIL import Image
 
-from artwork.rendering.cycles import FloatImage, render_linear, reset_scene
+from artwork.rendering.cycles import FloatImage, render_linear, reset_scene, use_fast_denoising
 from artwork.rendering.grading import apply_grade, measure_gains
 from artwork.rendering.picture import Picture
 from artwork.rendering.surface_masks import encode_selections, render_surface_coverage
@@ -40,6 +40,7 @@ def _grade_picture(picture: Picture, linear: FloatImage) -> Image.Image:
 def render_preview(picture: Picture) -> Path:
     reset_scene()
     picture.build_scene()
+    use_fast_denoising()
     width, height = (round(side * PREVIEW_SCALE) for side in picture.render_size)
     path = _create_parent(OUTPUT_DIRECTORY / "previews" / f"{picture.name}.jpg")
     _grade_picture(picture, render_linear((width, height), PREVIEW_SAMPLE_COUNT)).save(path, quality=JPEG_QUALITY)

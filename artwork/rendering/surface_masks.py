@@ -5,6 +5,7 @@ import io
 import json
 
 import bpy
+import cv2
 import numpy as np
 from bpy.types import Object
 from PIL import Image
@@ -39,8 +40,10 @@ def render_surface_coverage(size: Size) -> dict[int, FloatImage]:
 
 
 def _encode_mask(coverage: FloatImage) -> str:
+    # Paint changes no pixel outside the mask, so the mask includes the outline pixels that mix in the old color.
+    mask = cv2.dilate((coverage > 0).astype(np.uint8), cv2.getStructuringElement(cv2.MORPH_CROSS, (3, 3)))
     buffer = io.BytesIO()
-    Image.fromarray(coverage >= 0.5).save(buffer, "PNG", optimize=True)
+    Image.fromarray(mask > 0).save(buffer, "PNG", optimize=True)
     return base64.b64encode(buffer.getvalue()).decode()
 
 

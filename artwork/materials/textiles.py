@@ -1,0 +1,68 @@
+"""Fabric, leather and image-based materials."""
+
+import bpy
+import numpy as np
+from bpy.types import Material, NodeSocket
+from PIL import Image
+
+from artwork.materials.graph import ShaderGraph
+
+
+def add_image_texture(graph: ShaderGraph, image: Image.Image, repeat_size: float | None = None) -> NodeSocket:
+    """Map `image` by UV, or tile it on all sides every `repeat_size` meters."""
+    texture = bpy.data.images.new("texture", image.width, image.height)
+    texture.pixels.foreach_set((np.asarray(image.convert("RGBA"), np.float32)[::-1] / 255).ravel())
+    texture.pack()
+    if repeat_size is None:
+        return graph.add_node("TexImage", image=texture).outputs["Color"]
+    coordinates = graph.add_coordinates((1 / repeat_size, 1 / repeat_size, 1 / repeat_size))
+    return graph.add_node("TexImage", {"Vector": coordinates}, image=texture, projection="BOX").outputs["Color"]
+
+
+def create_print(image: Image.Image, repeat_size: float | None = None) -> Material:
+    graph = ShaderGraph()
+    return graph.build_principled({"Base Color": add_image_texture(graph, image, repeat_size), "Roughness": 0.75})
+
+
+def create_fabric(color: str | Image.Image, yarn_scale: float = 170, repeat_size: float | None = None) -> Material:
+    """A woven fabric of one color or a pattern. A `yarn_scale` near 80 gives boucle or carpet."""
+    graph = ShaderGraph()
+    dye = color if isinstance(color, str) else add_image_texture(graph, color, repeat_size)
+    yarn = graph.add_noise(yarn_scale, detail=1)
+    inputs = {
+        "Base Color": graph.vary_brightness(graph.vary_brightness(dye, yarn, 0.5), graph.add_noise(14, 3), 0.14),
+        "Roughness": 0.95,
+        "Specular IOR Level": 0.1,
+        "Normal": graph.add_bump(yarn, 0.3 / yarn_scale),
+    }
+    return graph.build_principled(inputs, dye)
+
+
+def create_velvet(color: str) -> Material:
+    graph = ShaderGraph()
+    pile = graph.vary_brightness(color, graph.add_noise(9, 4, distortion=0.8), 0.5)
+    base_color = graph.vary_brightness(pile, graph.add_node("LayerWeight", {"Blend": 0.55}).outputs["Facing"], 0.55)
+    inputs = {"Base Color": base_color, "Roughness": 0.8, "Specular IOR Level": 0.1, "Sheen Tint": color}
+    return graph.build_principled({**inputs, "Sheen Weight": 1, "Sheen Roughness": 0.4}, color)
+
+
+def create_leather(color: str) -> Material:
+    graph = ShaderGraph()
+    patina = graph.add_noise(7, 5)
+    inputs = {
+        "Base Color": graph.vary_brightness(color, patina, 0.65),
+        "Roughness": graph.add_range(patina, (0, 1), (0.28, 0.55)),
+        "Normal": graph.add_bump(graph.add_noise(28, 2, distortion=1), 0.0012),
+    }
+    return graph.build_principled(inputs, color)
+
+
+def create_lampshade(color: str, glow: float) -> Material:
+    """A lit shade that dims toward its silhouette, so that it keeps its form instead of clipping to white."""
+    graph = ShaderGraph()
+    graph.material.cycles.emission_sampling = "NONE"
+    facing = graph.add_node("LayerWeight", {"Blend": 0.5}).outputs["Facing"]
+    emission = graph.add_ramp(facing, [(0, "#FFDFAE"), (0.8, "#C98A48")])
+    return graph.build_principled(
+        {"Base Color": color, "Roughness": 0.9, "Emission Color": emission, "Emission Strength": glow}
+    )

@@ -1,0 +1,65 @@
+"""Pictures for frames."""
+
+from math import cos, radians, sin
+from random import uniform
+
+import numpy as np
+from PIL import Image, ImageFilter
+
+from artwork.patterns.canvas import create_canvas, create_grid, create_noise, map_colors, roughen_image
+
+PAPER = "#E9E0CF"
+
+
+def draw_landscape(colors: list[str]) -> Image.Image:
+    """Brushed hills, colored from the sky to the foreground."""
+    _, y = create_grid(512)
+    layers = np.zeros_like(y)
+    for index in range(1, len(colors)):
+        ridge = 0.1 * create_noise((512, 1), 190) + 0.012 * create_noise((512, 512), 16)
+        layers = np.where(y > -0.45 + 1.25 * index / len(colors) + ridge, index, layers)
+    return roughen_image(map_colors(layers, colors).filter(ImageFilter.GaussianBlur(2)), 2, 0.035)
+
+
+def draw_shapes(first: str, second: str, third: str, ground: str = PAPER) -> Image.Image:
+    image, draw = create_canvas(ground)
+    draw.rounded_rectangle((60, 150, 290, 460), 115, first, corners=(True, True, False, False))
+    draw.circle((365, 135), 72, second)
+    draw.pieslice((205, 205, 465, 460), 0, 180, third)
+    for radius in (30, 48, 66):
+        draw.arc((175 - radius, 265 - radius, 175 + radius, 265 + radius), 180, 360, ground, 4)
+        for side in (-1, 1):
+            draw.line((175 + side * (radius - 2), 265, 175 + side * (radius - 2), 460), ground, 4)
+    return roughen_image(image, 1.3, 0.035)
+
+
+def draw_color_field(ground: str, colors: list[str]) -> Image.Image:
+    """Overlapping rounded blocks with ragged edges."""
+    image, draw = create_canvas(ground)
+    blocks = ((40, 50, 300, 330), (240, 170, 475, 465), (85, 365, 275, 450), (340, 55, 445, 135))
+    for block, color in zip(blocks, colors, strict=False):
+        draw.rounded_rectangle(block, 60, color)
+    return roughen_image(image, 4.5, 0.05)
+
+
+def draw_botanical(ink: str, ground: str = PAPER) -> Image.Image:
+    image, draw = create_canvas(ground)
+    bend = uniform(-70, 70)
+    stem = [(256 - bend / 2 + bend * (step / 12) ** 2, 470 - step * 29) for step in range(13)]
+    draw.line(stem, ink, 4)
+    for index, (x, y) in enumerate(stem[2:]):
+        angle, length = radians(-90 + (-1) ** index * (62 - index * 4)), 165 - index * 8
+        outline = [
+            (step / 8 * length, side * 20 * sin(step / 8 * np.pi)) for side in (1, -1) for step in range(9)[::side]
+        ]
+        draw.polygon(
+            [(x + a * cos(angle) - b * sin(angle), y + a * sin(angle) + b * cos(angle)) for a, b in outline], ink
+        )
+    return roughen_image(image, 1, 0.03)
+
+
+def draw_ink_circle(ink: str = "#26231F", ground: str = PAPER) -> Image.Image:
+    image, draw = create_canvas(ground)
+    for radius in range(120, 168, 2):
+        draw.arc((256 - radius, 256 - radius, 256 + radius, 256 + radius), 120, uniform(370, 460), ink, 3)
+    return roughen_image(image, 2.2, 0.02)
