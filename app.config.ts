@@ -25,6 +25,13 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     [
+      "expo-media-library",
+      {
+        savePhotosPermission: "Remaison saves the designs you choose to your photos.",
+        granularPermissions: [],
+      },
+    ],
+    [
       "expo-splash-screen",
       { image: "./assets/brand/splash-icon.png", imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
     ],

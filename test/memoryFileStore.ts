@@ -18,6 +18,11 @@ export function createMemoryFileStore(): FileStore {
     writeFile,
     readFile: async (fileName) => contents.get(fileName)!,
     importFile: (fileName) => writeFile(fileName, new Uint8Array(1)),
+    downloadFile: (fileName) => writeFile(fileName, new Uint8Array(1)),
+    listFiles: async (namePrefix) =>
+      [...contents]
+        .filter(([fileName]) => fileName.startsWith(namePrefix))
+        .map(([fileName, content]) => ({ fileName, sizeBytes: content.length })),
     deleteFile: async (fileName) => void contents.delete(fileName),
     deleteAllFiles: async () => contents.clear(),
     createFormPart: async () => new Blob([]),

@@ -2,6 +2,7 @@ import MockAdapter from "axios-mock-adapter";
 
 import { createAppServices, type PlatformServices } from "@/services/appServices";
 
+import { createFakeWebSockets } from "./FakeWebSocket";
 import { createMemoryFileStore } from "./memoryFileStore";
 
 function createMemoryStorage() {
@@ -15,14 +16,19 @@ function createMemoryStorage() {
 
 /** Builds the app's services on in-memory adapters. `api` scripts the server's responses. */
 export function createTestServices(overrides: Partial<PlatformServices> = {}) {
+  const { sockets, createWebSocket } = createFakeWebSockets();
   const services = createAppServices({
     apiUrl: "http://127.0.0.1:1",
     files: createMemoryFileStore(),
     secureStorage: createMemoryStorage(),
+    photoLibrary: { requestWritePermission: jest.fn(async () => true), savePicture: jest.fn() },
+    shareSheet: { shareFile: jest.fn() },
+    createWebSocket,
     openSettings: jest.fn(),
     ...overrides,
   });
   const api = new MockAdapter(services.http);
   api.onGet("/health").reply(200);
-  return { services, api };
+  api.onGet("/designs/active").reply(200, { design: null });
+  return { services, sockets, api };
 }

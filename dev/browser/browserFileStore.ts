@@ -1,3 +1,5 @@
+import axios from "axios";
+
 import type { FileStore, LocalFile } from "@/services/files/fileStore";
 
 const CACHE_NAME = "pictures-v1";
@@ -45,6 +47,26 @@ export const browserFileStore: FileStore = {
 
   async importFile(fileName, sourceUri) {
     return storeBlob(fileName, await (await fetch(sourceUri)).blob());
+  },
+
+  async downloadFile(fileName, { url, headers, signal, onProgress }) {
+    const response = await axios.get<Blob>(url, {
+      headers,
+      signal,
+      responseType: "blob",
+      onDownloadProgress: onProgress,
+    });
+    return storeBlob(fileName, response.data);
+  },
+
+  async listFiles(namePrefix) {
+    const requests = await (await caches.open(CACHE_NAME)).keys();
+    const fileNames = requests.map((request) => new URL(request.url).pathname.slice(1));
+    return Promise.all(
+      fileNames
+        .filter((fileName) => fileName.startsWith(namePrefix))
+        .map(async (fileName) => ({ fileName, sizeBytes: (await findBlob(fileName))?.size ?? 0 })),
+    );
   },
 
   async deleteFile(fileName) {

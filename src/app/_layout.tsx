@@ -3,6 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 
+import { BackgroundSync } from "@/components/layout/BackgroundSync";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { colors } from "@/config/theme";
 import { useAppReady } from "@/hooks/useAppReady";
@@ -27,6 +28,7 @@ export default function RootLayout(): ReactNode {
     <>
       <StatusBar style="dark" />
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      <BackgroundSync />
       <ToastHost />
     </>
   );

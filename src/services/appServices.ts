@@ -3,7 +3,11 @@ import type { AxiosInstance } from "axios";
 
 import { createHttpClient } from "./api/httpClient";
 import type { FileStore } from "./files/fileStore";
+import { createPictureCache, type PictureCache } from "./files/pictureCache";
+import type { PhotoLibrary } from "./photoLibrary";
 import type { SecureStorage } from "./secureStorage";
+import { getFreshAccessToken } from "./session/accessToken";
+import type { ShareSheet } from "./shareSheet";
 import { addSessionInterceptors } from "./session/sessionInterceptors";
 
 /** What an entry point hands in: everything that differs between a store build and development. */
@@ -11,18 +15,26 @@ export interface PlatformServices {
   apiUrl: string;
   files: FileStore;
   secureStorage: SecureStorage;
+  photoLibrary: PhotoLibrary;
+  shareSheet: ShareSheet;
+  createWebSocket(url: string): WebSocket;
   openSettings(): Promise<void>;
 }
 
 export interface AppServices extends PlatformServices {
   http: AxiosInstance;
   queryClient: QueryClient;
+  pictures: PictureCache;
 }
 
 export function createAppServices(platformServices: PlatformServices): AppServices {
-  const services = {
+  const services: AppServices = {
     ...platformServices,
     http: createHttpClient(platformServices.apiUrl),
+    pictures: createPictureCache({
+      ...platformServices,
+      getAccessToken: () => getFreshAccessToken(services),
+    }),
     queryClient: new QueryClient({
       defaultOptions: { queries: { retry: false }, mutations: { networkMode: "always" } },
     }),

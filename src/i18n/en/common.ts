@@ -11,6 +11,7 @@ export const common = {
   signIn: "Sign in",
   before: "Before",
   after: "After",
+  beforeAndAfter: "Before and after",
   illustration: "Illustration",
   pro: "PRO",
   loading: "Loading",

@@ -16,6 +16,12 @@ function describeFile(file: File): LocalFile {
   return { uri: file.uri, sizeBytes: file.size };
 }
 
+function deleteIfPresent(file: File): void {
+  if (file.exists) {
+    file.delete();
+  }
+}
+
 export const deviceFileStore: FileStore = {
   async findFile(fileName) {
     const file = getFile(fileName);
@@ -38,11 +44,29 @@ export const deviceFileStore: FileStore = {
     return describeFile(file);
   },
 
-  async deleteFile(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) {
-      file.delete();
+  async downloadFile(fileName, { url, ...options }) {
+    // Android streams into the target, so the file gets its name only when it is complete.
+    const partialName = `${fileName}.partial`;
+    try {
+      const partialFile = await File.downloadFileAsync(url, getFile(partialName), {
+        ...options,
+        idempotent: true,
+      });
+      return await deviceFileStore.importFile(fileName, partialFile.uri);
+    } finally {
+      deleteIfPresent(getFile(partialName));
     }
+  },
+
+  async listFiles(namePrefix) {
+    return getDirectory()
+      .list()
+      .filter((entry): entry is File => entry instanceof File && entry.name.startsWith(namePrefix))
+      .map((file) => ({ fileName: file.name, sizeBytes: file.size }));
+  },
+
+  async deleteFile(fileName) {
+    deleteIfPresent(getFile(fileName));
   },
 
   async deleteAllFiles() {

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { StoreApi } from "zustand";
 
+import { useDesignIndexStore } from "@/stores/designIndexStore";
 import { useDraftStore } from "@/stores/draftStore";
 
 import type { AppServices } from "../appServices";
@@ -16,11 +17,13 @@ function resetStore<State>(store: StoreApi<State>): void {
 /** Every store that holds something of the user's must be listed here. */
 function resetUserStores(): void {
   resetStore(useDraftStore);
+  resetStore(useDesignIndexStore);
 }
 
 /** Removes all that the phone holds of a user, from memory first and then from disk. */
-export async function clearUserData({ queryClient, files }: AppServices): Promise<void> {
+export async function clearUserData({ queryClient, files, pictures }: AppServices): Promise<void> {
   queryClient.clear();
+  pictures.reset();
   resetUserStores();
   await files.deleteAllFiles();
   const keys = await AsyncStorage.getAllKeys();

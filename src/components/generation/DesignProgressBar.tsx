@@ -1,0 +1,26 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { durations } from "@/config/theme";
+import type { Design } from "@/types/api";
+import { estimateProgress } from "@/utils/estimateProgress";
+
+export function DesignProgressBar({ design }: { design: Design }): ReactNode {
+  const { t } = useTranslation();
+  const [currentTime, setCurrentTime] = useState(Date.now);
+  // The phone's clock may be behind the server's.
+  const [startTime] = useState(Math.min(currentTime, Date.parse(design.createdAt)));
+
+  useEffect(() => {
+    const timer = setInterval(() => setCurrentTime(Date.now()), durations.pulse);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <ProgressBar
+      progress={estimateProgress(design, currentTime - startTime)}
+      label={t("generation.progress")}
+    />
+  );
+}

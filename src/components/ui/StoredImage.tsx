@@ -1,0 +1,48 @@
+import { Image, type ImageProps } from "expo-image";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { colors } from "@/config/theme";
+import { useStoredImage } from "@/hooks/useStoredImage";
+
+import { Icon } from "./Icon";
+import { Skeleton } from "./Skeleton";
+
+interface StoredImageProps extends Pick<ImageProps, "contentFit" | "blurRadius" | "allowDownscaling"> {
+  storageKey: string | null;
+  /** A thumbnail to show until the picture itself has loaded. */
+  previewKey?: string | null;
+  alt: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A picture from the server, with a placeholder while it loads or cannot be fetched. */
+export function StoredImage({
+  storageKey,
+  previewKey = null,
+  style,
+  ...imageProps
+}: StoredImageProps): ReactNode {
+  const { t } = useTranslation();
+  const picture = useStoredImage(storageKey);
+  const preview = useStoredImage(previewKey);
+  const uri = picture.uri ?? preview.uri;
+
+  return (
+    <View style={[styles.frame, style]}>
+      {uri && <Image source={{ uri }} cachePolicy="memory" style={styles.fill} {...imageProps} />}
+      {!uri && picture.status === "loading" && <Skeleton style={styles.fill} />}
+      {!uri && picture.status === "unavailable" && (
+        <View accessible role="img" aria-label={t("connection.pictureUnavailable")} style={styles.fill}>
+          <Icon name="cloud-offline-outline" size="xl" color="textSecondary" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden", backgroundColor: colors.surfaceVariant },
+  fill: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center", borderRadius: 0 },
+});

@@ -1,0 +1,53 @@
+import type { AxiosInstance } from "axios";
+
+import type { ActiveDesign, Design, DesignPage, ReportRequest } from "@/types/api";
+
+interface ListDesignsParameters {
+  cursor?: string | null;
+  limit: number;
+  sourcePhotoId?: string;
+}
+
+function getDesignPath(designId: string): string {
+  return `/designs/${encodeURIComponent(designId)}`;
+}
+
+export async function getDesign(http: AxiosInstance, designId: string, signal: AbortSignal): Promise<Design> {
+  return (await http.get<Design>(getDesignPath(designId), { signal })).data;
+}
+
+export async function getActiveDesign(http: AxiosInstance, signal: AbortSignal): Promise<Design | null> {
+  return (await http.get<ActiveDesign>("/designs/active", { signal })).data.design;
+}
+
+export async function listDesigns(
+  http: AxiosInstance,
+  params: ListDesignsParameters,
+  signal?: AbortSignal,
+): Promise<DesignPage> {
+  return (await http.get<DesignPage>("/designs", { params, signal })).data;
+}
+
+export async function cancelDesign(http: AxiosInstance, designId: string): Promise<Design> {
+  return (await http.post<Design>(`${getDesignPath(designId)}/cancel`)).data;
+}
+
+export async function regenerateDesign(
+  http: AxiosInstance,
+  designId: string,
+  idempotencyKey: string,
+): Promise<Design> {
+  return (await http.post<Design>(`${getDesignPath(designId)}/regenerate`, { idempotencyKey })).data;
+}
+
+export async function reportDesign(
+  http: AxiosInstance,
+  designId: string,
+  report: ReportRequest,
+): Promise<void> {
+  await http.post(`${getDesignPath(designId)}/report`, report);
+}
+
+export async function deleteDesign(http: AxiosInstance, designId: string): Promise<void> {
+  await http.delete(getDesignPath(designId));
+}

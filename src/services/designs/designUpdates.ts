@@ -1,0 +1,39 @@
+import type { AppServices } from "@/services/appServices";
+import { deleteSharedFiles } from "@/services/files/sharedFiles";
+import {
+  addIndexedDesigns,
+  removeIndexedDesigns,
+  setTrackedDesign,
+  useDesignIndexStore,
+} from "@/stores/designIndexStore";
+import type { Design } from "@/types/api";
+import { findUnusedStorageKeys } from "@/utils/designIndex";
+import { selectLatestDesign } from "@/utils/designStatus";
+
+export function getDesignQueryKey(designId: string | null): unknown[] {
+  return ["design", designId];
+}
+
+/** Records a design from any source: a response, a poll or the WebSocket. Returns its latest state. */
+export function recordDesign({ queryClient }: AppServices, received: Design): Design {
+  const queryKey = getDesignQueryKey(received.id);
+  const design = selectLatestDesign(queryClient.getQueryData<Design | null>(queryKey), received);
+  queryClient.setQueryData(queryKey, design);
+  if (design.status === "succeeded") addIndexedDesigns([design]);
+  return design;
+}
+
+/** Watches `design` until it ends, on any screen and across restarts. */
+export function trackDesign(services: AppServices, design: Design): void {
+  recordDesign(services, design);
+  setTrackedDesign(design.id);
+}
+
+/** Removes deleted designs from the phone, with the files that no other design shares. */
+export function forgetDesigns({ pictures, files }: AppServices, designIds: string[]): void {
+  if (designIds.length === 0) return;
+  const removed = useDesignIndexStore.getState().designs.filter((design) => designIds.includes(design.id));
+  removeIndexedDesigns(designIds);
+  void pictures.deleteFiles(findUnusedStorageKeys(removed, useDesignIndexStore.getState().designs));
+  void deleteSharedFiles(files);
+}

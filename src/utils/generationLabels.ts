@@ -1,0 +1,14 @@
+import { t } from "i18next";
+
+import type { Design } from "@/types/api";
+
+import { getOptionLabels } from "./designLabels";
+
+/** Names the job: "Redesigning your bedroom". */
+export function getGenerationTitle({ tool, options }: Design): string {
+  const { roomType, colorHex } = options;
+  return t(`generation.titles.${tool}`, {
+    room: t(`generation.rooms.${roomType ?? "living_room"}`),
+    color: colorHex && getOptionLabels(options).colorHex,
+  });
+}
