@@ -37,3 +37,10 @@ export function forgetDesigns({ pictures, files }: AppServices, designIds: strin
   void pictures.deleteFiles(findUnusedStorageKeys(removed, useDesignIndexStore.getState().designs));
   void deleteSharedFiles(files);
 }
+
+/** For after the server has deleted the user's designs of every status. */
+export function forgetAllDesigns(services: AppServices): void {
+  const { designs, trackedDesignId } = useDesignIndexStore.getState();
+  const designIds = designs.map((design) => design.id);
+  forgetDesigns(services, trackedDesignId ? [...designIds, trackedDesignId] : designIds);
+}
