@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+from pydantic import Field
+
+from remaison.auth.dependencies import CurrentUser
+from remaison.errors import NotFoundError, RateLimitedError, ServiceUnavailableError, UnauthorizedError, describe_errors
+from remaison.schemas import Schema
+
+router = APIRouter(tags=["photos"])
+
+
+class SelectionRequest(Schema):
+    x: int = Field(ge=0)
+    y: int = Field(ge=0)
+
+
+@router.post(
+    "/photos/{photo_id}/selection",
+    response_class=Response,
+    responses={
+        200: {"content": {"image/png": {}}},
+        **describe_errors(UnauthorizedError, NotFoundError, RateLimitedError),
+    },
+)
+def select_surface(photo_id: UUID, body: SelectionRequest, user: CurrentUser) -> Response:
+    """Returns a 1-bit PNG mask of the surface at a point, given in photo pixels."""
+    raise ServiceUnavailableError(f"selection is unavailable for photo {photo_id}")
