@@ -10,6 +10,7 @@ from remaison.database import Database, create_database_engine, create_session_f
 from remaison.files.storage import Storage, create_storage
 from remaison.flags.service import DatabaseFlagService, FlagService, FlagValues
 from remaison.generation.image_model import ImageModel
+from remaison.generation.paint_image_model import PaintImageModel
 from remaison.jobs.queues import CeleryDesignQueue, DesignQueue, create_celery_app
 from remaison.settings import Settings
 
@@ -52,5 +53,5 @@ def create_services(
         queue=CeleryDesignQueue(create_celery_app(settings)),
         mailer=mailer,
         image_model=image_model,
-        paint_model=image_model,
+        paint_model=PaintImageModel(),
     )

@@ -26,7 +26,10 @@ def mark_design_succeeded(session: Session, design_id: UUID, result_key: str, th
     """Return None unless the design was running and within its deadline. Announce it after the commit."""
     statement = _build_update(design_id).where(Design.status == DesignStatus.RUNNING)
     statement = statement.values(
-        status=DesignStatus.SUCCEEDED, result_key=result_key, thumbnail_key=thumbnail_key, finished_at=get_current_time()
+        status=DesignStatus.SUCCEEDED,
+        result_key=result_key,
+        thumbnail_key=thumbnail_key,
+        finished_at=get_current_time(),
     )
     return session.scalar(statement.returning(Design))
 
@@ -47,14 +50,20 @@ def expire_overdue_designs(services: Services, *conditions: ColumnElement[bool])
     statement = update(Design).where(IS_ACTIVE, Design.deadline_at <= get_current_time(), *conditions)
     _apply_transition(
         services,
-        statement.values(status=DesignStatus.FAILED, error_code=DesignErrorCode.TIMEOUT, finished_at=Design.deadline_at),
+        statement.values(
+            status=DesignStatus.FAILED, error_code=DesignErrorCode.TIMEOUT, finished_at=Design.deadline_at
+        ),
     )
 
 
 def announce_status(services: Services, design: Design) -> None:
     publish_design(services, design)
     logger.info(
-        "design_status", design_id=str(design.id), tool=str(design.tool), status=str(design.status), error_code=design.error_code
+        "design_status",
+        design_id=str(design.id),
+        tool=str(design.tool),
+        status=str(design.status),
+        error_code=design.error_code,
     )
 
 

@@ -19,7 +19,9 @@ def run_workers(create_services: Callable[[], Services]) -> None:
     queue_names = parser.parse_args().queue or list(QueueName)
     # Reports a missing setting once, before any process is started.
     create_services()
-    processes = [multiprocessing.Process(target=run_celery_worker, args=(create_services, name)) for name in queue_names]
+    processes = [
+        multiprocessing.Process(target=run_celery_worker, args=(create_services, name)) for name in queue_names
+    ]
     for process in processes:
         process.start()
 

@@ -12,7 +12,9 @@ from remaison.services import Services
 
 
 def get_photo_mask(session: Session, photo: SourcePhoto, mask_id: UUID) -> Mask:
-    mask = session.scalar(select(Mask).join(SourcePhoto).where(Mask.id == mask_id, SourcePhoto.user_id == photo.user_id))
+    mask = session.scalar(
+        select(Mask).join(SourcePhoto).where(Mask.id == mask_id, SourcePhoto.user_id == photo.user_id)
+    )
     if mask is None:
         raise NotFoundError(f"mask {mask_id} does not exist")
     if mask.source_photo_id != photo.id:

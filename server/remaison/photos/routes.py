@@ -18,7 +18,12 @@ from remaison.photos.schemas import (
 )
 from remaison.rate_limits.service import RateLimit, enforce_rate_limit
 
-STORE_ERRORS = (errors.InvalidRequestError, errors.RateLimitedError, errors.StorageError, errors.ServiceUnavailableError)
+STORE_ERRORS = (
+    errors.InvalidRequestError,
+    errors.RateLimitedError,
+    errors.StorageError,
+    errors.ServiceUnavailableError,
+)
 
 router = APIRouter(tags=["photos"], responses=describe_errors(errors.UnauthorizedError))
 
@@ -36,7 +41,10 @@ def enforce_upload_limit(services: ServicesDependency, user: CurrentUser) -> Non
     ),
 )
 def upload_photo(
-    file: UploadFile, origin: Annotated[Literal["library", "camera"], Form()], services: ServicesDependency, user: CurrentUser
+    file: UploadFile,
+    origin: Annotated[Literal["library", "camera"], Form()],
+    services: ServicesDependency,
+    user: CurrentUser,
 ) -> SourcePhotoResponse:
     """Stores a JPEG of at most 10 MB as upright sRGB without metadata, at most 1536 px long."""
     photo = service.create_uploaded_photo(services, user.user_id, file.file.read(), PhotoOrigin(origin))

@@ -41,4 +41,6 @@ class RequestLogMiddleware:
             await self._app(scope, receive, send_with_headers)
         finally:
             duration_ms = round((time.perf_counter() - start_time) * 1000, 1)
-            logger.info("request", method=scope["method"], path=scope["path"], status=status_code, duration_ms=duration_ms)
+            logger.info(
+                "request", method=scope["method"], path=scope["path"], status=status_code, duration_ms=duration_ms
+            )
