@@ -1,13 +1,19 @@
-import type { Account, Design, SourcePhoto, Subscription, Tokens } from "@/types/api";
+import type {
+  AccountResponse,
+  DesignResponse,
+  SourcePhotoResponse,
+  SubscriptionResponse,
+  TokensResponse,
+} from "@/types/api";
 
 export const USER_ID = "user-1";
 
-export function createTokens({ userId = USER_ID, lifetimeSeconds = 900 } = {}): Tokens {
+export function createTokens({ userId = USER_ID, lifetimeSeconds = 900 } = {}): TokensResponse {
   const claims = { sub: userId, exp: Math.floor(Date.now() / 1000) + lifetimeSeconds };
   return { accessToken: `header.${btoa(JSON.stringify(claims))}.signature`, refreshToken: "refresh-token" };
 }
 
-export function createSubscription(overrides: Partial<Subscription> = {}): Subscription {
+export function createSubscription(overrides: Partial<SubscriptionResponse> = {}): SubscriptionResponse {
   return {
     plan: "yearly",
     status: "active",
@@ -19,11 +25,11 @@ export function createSubscription(overrides: Partial<Subscription> = {}): Subsc
   };
 }
 
-export function createAccount(subscription: Subscription | null): Account {
+export function createAccount(subscription: SubscriptionResponse | null): AccountResponse {
   return { id: USER_ID, email: "user@example.com", createdAt: "2027-01-01T12:00:00Z", subscription };
 }
 
-export function createSourcePhoto(overrides: Partial<SourcePhoto> = {}): SourcePhoto {
+export function createSourcePhoto(overrides: Partial<SourcePhotoResponse> = {}): SourcePhotoResponse {
   return {
     id: "photo-1",
     storageKey: "photos/photo-1.jpg",
@@ -36,7 +42,7 @@ export function createSourcePhoto(overrides: Partial<SourcePhoto> = {}): SourceP
   };
 }
 
-export function createDesign(overrides: Partial<Design> = {}): Design {
+export function createDesign(overrides: Partial<DesignResponse> = {}): DesignResponse {
   const id = overrides.id ?? "design-1";
   return {
     id,

@@ -3,12 +3,12 @@ import { randomUUID } from "node:crypto";
 import type { APIRequestContext, APIResponse } from "@playwright/test";
 
 import type {
-  Design,
+  DesignResponse,
   DesignErrorCode,
   DesignOptions,
   ExampleKey,
   SubscriptionStatus,
-  Tokens,
+  TokensResponse,
 } from "@/types/api";
 
 import { API_URL } from "./environment";
@@ -36,8 +36,8 @@ export class DevApi {
   }
 
   /** Creates the user if needed and sets the subscription's status. */
-  async logIn(subscriptionStatus: SubscriptionStatus | null): Promise<Tokens> {
-    const tokens = await this.sendJson<Tokens>("POST", "/dev/login", {
+  async logIn(subscriptionStatus: SubscriptionStatus | null): Promise<TokensResponse> {
+    const tokens = await this.sendJson<TokensResponse>("POST", "/dev/login", {
       email: this.email,
       subscriptionStatus,
     });
@@ -56,13 +56,16 @@ export class DevApi {
     });
   }
 
-  async startDesign(options = INTERIOR_OPTIONS, exampleKey: ExampleKey = "interior-1"): Promise<Design> {
+  async startDesign(
+    options = INTERIOR_OPTIONS,
+    exampleKey: ExampleKey = "interior-1",
+  ): Promise<DesignResponse> {
     const photo = await this.sendJson<{ id: string }>("POST", "/photos/from-example", { exampleKey });
     const tool = exampleKey.split("-")[0];
     return this.sendJson("POST", "/designs", { tool, sourcePhotoId: photo.id, options });
   }
 
-  async generateDesign(options?: DesignOptions, exampleKey?: ExampleKey): Promise<Design> {
+  async generateDesign(options?: DesignOptions, exampleKey?: ExampleKey): Promise<DesignResponse> {
     let design = await this.startDesign(options, exampleKey);
     while (design.status === "queued" || design.status === "running") {
       await new Promise((resolve) => setTimeout(resolve, 100));
@@ -71,7 +74,7 @@ export class DevApi {
     return design;
   }
 
-  async listDesigns(): Promise<Design[]> {
-    return (await this.sendJson<{ items: Design[] }>("GET", "/designs")).items;
+  async listDesigns(): Promise<DesignResponse[]> {
+    return (await this.sendJson<{ items: DesignResponse[] }>("GET", "/designs")).items;
   }
 }

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { getAccount } from "@/services/api/account";
 import { useSessionStore } from "@/stores/sessionStore";
-import type { Account } from "@/types/api";
+import type { AccountResponse } from "@/types/api";
 
 import { useServices } from "./useServices";
 
@@ -11,7 +11,7 @@ export const ACCOUNT_QUERY_KEY = ["account"];
 /** `unknown` is a signed-in user whose account has not loaded. */
 export type AccessLevel = "visitor" | "unknown" | "free" | "lapsed" | "pro";
 
-export function useAccount(): UseQueryResult<Account> {
+export function useAccount(): UseQueryResult<AccountResponse> {
   const { http } = useServices();
   const userId = useSessionStore((session) => session.userId);
   return useQuery({

@@ -6,7 +6,7 @@ import type { AppServices } from "@/services/appServices";
 import { forgetDesigns, getDesignQueryKey, recordDesign } from "@/services/designs/designUpdates";
 import { useDesignIndexStore } from "@/stores/designIndexStore";
 import { useSessionStore } from "@/stores/sessionStore";
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 import { isInProgress } from "@/utils/designStatus";
 
 import { useServices } from "./useServices";
@@ -15,12 +15,16 @@ export const POLL_INTERVAL_MS = 2_000;
 
 interface DesignState {
   /** Undefined until it has loaded; null if the server has no such design. */
-  design: Design | null | undefined;
+  design: DesignResponse | null | undefined;
   /** True if the last read failed. Reading continues by itself. */
   hasReadFailed: boolean;
 }
 
-async function readDesign(services: AppServices, id: string, signal: AbortSignal): Promise<Design | null> {
+async function readDesign(
+  services: AppServices,
+  id: string,
+  signal: AbortSignal,
+): Promise<DesignResponse | null> {
   try {
     return recordDesign(services, await getDesign(services.http, id, signal));
   } catch (error) {

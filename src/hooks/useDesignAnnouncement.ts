@@ -4,7 +4,7 @@ import { useEffect } from "react";
 
 import { untrackDesign, useDesignIndexStore } from "@/stores/designIndexStore";
 import { showToast } from "@/stores/toastStore";
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 import { isInProgress } from "@/utils/designStatus";
 
 import { useDesign } from "./useDesign";
@@ -12,7 +12,7 @@ import { useDesign } from "./useDesign";
 // A screen that shows the outcome untracks the design within this time, which prevents the toast.
 const ANNOUNCEMENT_DELAY_MS = 1_000;
 
-function announceOutcome({ id, status }: Design): void {
+function announceOutcome({ id, status }: DesignResponse): void {
   if (status === "succeeded") {
     showToast({
       tone: "success",

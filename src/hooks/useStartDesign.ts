@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 
 import { hasErrorCode } from "@/services/api/apiError";
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 import { playImpactHaptic } from "@/utils/haptics";
 
 import { ACCOUNT_QUERY_KEY, useAccessLevel } from "./useAccount";
@@ -15,9 +15,9 @@ import { useTrackDesign } from "./useTrackDesign";
 interface DesignStart {
   /** Serializable and equal for equal requests: a retry with the same `identity` reuses the idempotency key. */
   identity: unknown;
-  sendRequest: (idempotencyKey: string) => Promise<Design>;
+  sendRequest: (idempotencyKey: string) => Promise<DesignResponse>;
   /** Not called if the screen has closed; the design is tracked either way. */
-  onStarted: (design: Design) => void;
+  onStarted: (design: DesignResponse) => void;
 }
 
 interface DesignStarter {

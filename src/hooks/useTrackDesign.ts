@@ -1,10 +1,10 @@
 import { trackDesign } from "@/services/designs/designUpdates";
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 
 import { useServices } from "./useServices";
 
 /** Returns a function to call with a design that was just created, so that it is cached and watched. */
-export function useTrackDesign(): (design: Design) => void {
+export function useTrackDesign(): (design: DesignResponse) => void {
   const services = useServices();
   return (design) => trackDesign(services, design);
 }

@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 
 import { setUploadProgress } from "@/stores/uploadStore";
-import type { CreateDesignRequest, Design, SourcePhoto } from "@/types/api";
+import type { DesignRequest, DesignResponse, SourcePhotoResponse } from "@/types/api";
 import type { DraftMask, DraftPhoto } from "@/types/draft";
 
 import { hasErrorCode } from "./api/apiError";
@@ -39,7 +39,7 @@ async function hashFile({ files }: AppServices, fileName: string): Promise<strin
 async function uploadPhotoFile(
   { http, files }: AppServices,
   { fileName, origin }: PhotoFile,
-): Promise<SourcePhoto> {
+): Promise<SourcePhotoResponse> {
   setUploadProgress(fileName, 0);
   try {
     const file = await files.createFormPart(fileName, "image/jpeg");
@@ -95,8 +95,8 @@ export async function withSourcePhotoId<Result>(
 export function createDesignFromDraft(
   services: AppServices,
   { photo, mask }: { photo: DraftPhoto; mask: DraftMask | null },
-  request: Omit<CreateDesignRequest, "sourcePhotoId" | "maskId">,
-): Promise<Design> {
+  request: Omit<DesignRequest, "sourcePhotoId" | "maskId">,
+): Promise<DesignResponse> {
   return withSourcePhotoId(services, photo, async (sourcePhotoId) => {
     const maskId = mask && (await resolveMaskId(services, mask, sourcePhotoId));
     return createDesign(services.http, { ...request, sourcePhotoId, maskId });

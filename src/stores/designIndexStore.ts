@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
 import { TOOLS } from "@/config/tools";
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 import { mergeDesigns } from "@/utils/designIndex";
 
 export const INDEX_STORAGE_KEY = "design-index";
@@ -13,7 +13,7 @@ const REQUIRED_TEXT_FIELDS = ["id", "createdAt", "sourcePhotoKey", "resultKey", 
 
 interface StoredIndex {
   /** Succeeded designs, newest first. */
-  designs: Design[];
+  designs: DesignResponse[];
   /** The design in progress, until its outcome has been shown. */
   trackedDesignId: string | null;
 }
@@ -31,7 +31,7 @@ const EMPTY_INDEX: DesignIndex = {
   deletedIds: [],
 };
 
-function isStoredDesign(design: Partial<Design> | null): boolean {
+function isStoredDesign(design: Partial<DesignResponse> | null): boolean {
   return Boolean(
     design?.options &&
     design.tool &&
@@ -61,7 +61,7 @@ export const useDesignIndexStore = create<DesignIndex>()(
   }),
 );
 
-export function addIndexedDesigns(additions: Design[]): void {
+export function addIndexedDesigns(additions: DesignResponse[]): void {
   useDesignIndexStore.setState(({ designs, deletedIds }) => ({
     designs: mergeDesigns(designs, additions).filter((design) => !deletedIds.includes(design.id)),
   }));

@@ -1,20 +1,20 @@
 import { jwtDecode } from "jwt-decode";
 import { create } from "zustand";
 
-import type { Tokens } from "@/types/api";
+import type { TokensResponse } from "@/types/api";
 
 interface SessionState {
-  tokens: Tokens | null;
+  tokens: TokensResponse | null;
   userId: string | null;
 }
 
 export const useSessionStore = create<SessionState>(() => ({ tokens: null, userId: null }));
 
-export function getUserId(tokens: Tokens): string {
+export function getUserId(tokens: TokensResponse): string {
   return jwtDecode<{ sub: string }>(tokens.accessToken).sub;
 }
 
 /** Changes memory only. `startSession` and `signOut` also update the phone's storage. */
-export function setSessionTokens(tokens: Tokens | null): void {
+export function setSessionTokens(tokens: TokensResponse | null): void {
   useSessionStore.setState({ tokens, userId: tokens && getUserId(tokens) });
 }

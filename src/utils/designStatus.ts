@@ -1,6 +1,6 @@
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 
-const STATUS_RANKS: Record<Design["status"], number> = {
+const STATUS_RANKS: Record<DesignResponse["status"], number> = {
   queued: 0,
   running: 1,
   succeeded: 2,
@@ -8,11 +8,14 @@ const STATUS_RANKS: Record<Design["status"], number> = {
   canceled: 2,
 };
 
-export function isInProgress({ status }: Design): boolean {
+export function isInProgress({ status }: DesignResponse): boolean {
   return status === "queued" || status === "running";
 }
 
 /** A poll's response can arrive after a newer WebSocket message, and a status never moves back. */
-export function selectLatestDesign(known: Design | null | undefined, received: Design): Design {
+export function selectLatestDesign(
+  known: DesignResponse | null | undefined,
+  received: DesignResponse,
+): DesignResponse {
   return known && STATUS_RANKS[known.status] > STATUS_RANKS[received.status] ? known : received;
 }

@@ -1,11 +1,11 @@
 import { t } from "i18next";
 
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 
 import { getOptionLabels } from "./designLabels";
 
 /** Names the job: "Redesigning your bedroom". */
-export function getGenerationTitle({ tool, options }: Design): string {
+export function getGenerationTitle({ tool, options }: DesignResponse): string {
   const { roomType, colorHex } = options;
   return t(`generation.titles.${tool}`, {
     room: t(`generation.rooms.${roomType ?? "living_room"}`),

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { durations } from "@/config/theme";
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 import { estimateProgress } from "@/utils/estimateProgress";
 
-export function DesignProgressBar({ design }: { design: Design }): ReactNode {
+export function DesignProgressBar({ design }: { design: DesignResponse }): ReactNode {
   const { t } = useTranslation();
   const [currentTime, setCurrentTime] = useState(Date.now);
   // The phone's clock may be behind the server's.

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from "axios";
 
-import type { Account } from "@/types/api";
+import type { AccountResponse } from "@/types/api";
 
-export async function getAccount(http: AxiosInstance): Promise<Account> {
-  return (await http.get<Account>("/account")).data;
+export async function getAccount(http: AxiosInstance): Promise<AccountResponse> {
+  return (await http.get<AccountResponse>("/account")).data;
 }

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from "axios";
 
-import type { CreateDesignRequest, Design } from "@/types/api";
+import type { DesignRequest, DesignResponse } from "@/types/api";
 
-export async function createDesign(http: AxiosInstance, request: CreateDesignRequest): Promise<Design> {
-  return (await http.post<Design>("/designs", request)).data;
+export async function createDesign(http: AxiosInstance, request: DesignRequest): Promise<DesignResponse> {
+  return (await http.post<DesignResponse>("/designs", request)).data;
 }

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from "axios";
 
-import type { ActiveDesign, Design, DesignPage, ReportRequest } from "@/types/api";
+import type { ActiveDesign, DesignResponse, DesignPageResponse, ReportRequest } from "@/types/api";
 
 interface ListDesignsParameters {
   cursor?: string | null;
@@ -12,11 +12,18 @@ function getDesignPath(designId: string): string {
   return `/designs/${encodeURIComponent(designId)}`;
 }
 
-export async function getDesign(http: AxiosInstance, designId: string, signal: AbortSignal): Promise<Design> {
-  return (await http.get<Design>(getDesignPath(designId), { signal })).data;
+export async function getDesign(
+  http: AxiosInstance,
+  designId: string,
+  signal: AbortSignal,
+): Promise<DesignResponse> {
+  return (await http.get<DesignResponse>(getDesignPath(designId), { signal })).data;
 }
 
-export async function getActiveDesign(http: AxiosInstance, signal: AbortSignal): Promise<Design | null> {
+export async function getActiveDesign(
+  http: AxiosInstance,
+  signal: AbortSignal,
+): Promise<DesignResponse | null> {
   return (await http.get<ActiveDesign>("/designs/active", { signal })).data.design;
 }
 
@@ -24,20 +31,20 @@ export async function listDesigns(
   http: AxiosInstance,
   params: ListDesignsParameters,
   signal?: AbortSignal,
-): Promise<DesignPage> {
-  return (await http.get<DesignPage>("/designs", { params, signal })).data;
+): Promise<DesignPageResponse> {
+  return (await http.get<DesignPageResponse>("/designs", { params, signal })).data;
 }
 
-export async function cancelDesign(http: AxiosInstance, designId: string): Promise<Design> {
-  return (await http.post<Design>(`${getDesignPath(designId)}/cancel`)).data;
+export async function cancelDesign(http: AxiosInstance, designId: string): Promise<DesignResponse> {
+  return (await http.post<DesignResponse>(`${getDesignPath(designId)}/cancel`)).data;
 }
 
 export async function regenerateDesign(
   http: AxiosInstance,
   designId: string,
   idempotencyKey: string,
-): Promise<Design> {
-  return (await http.post<Design>(`${getDesignPath(designId)}/regenerate`, { idempotencyKey })).data;
+): Promise<DesignResponse> {
+  return (await http.post<DesignResponse>(`${getDesignPath(designId)}/regenerate`, { idempotencyKey })).data;
 }
 
 export async function reportDesign(

@@ -1,12 +1,12 @@
 import type { AxiosInstance } from "axios";
 
-import type { Mask } from "@/types/api";
+import type { MaskResponse } from "@/types/api";
 
 import { uploadForm } from "./uploadForm";
 
 export function uploadMask(
   http: AxiosInstance,
   fields: { file: Blob; sourcePhotoId: string },
-): Promise<Mask> {
+): Promise<MaskResponse> {
   return uploadForm(http, "/masks", fields);
 }

@@ -1,9 +1,9 @@
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 
 export const FIRST_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
-type ServerMessage = { type: "ready" } | { type: "design"; design: Design };
+type ServerMessage = { type: "ready" } | { type: "design"; design: DesignResponse };
 
 interface DesignSocketOptions {
   apiUrl: string;
@@ -11,7 +11,7 @@ interface DesignSocketOptions {
   getAccessToken: () => Promise<string | null>;
   /** Called after each connection. Changes from before it were not delivered. */
   onReady: () => void;
-  onDesign: (design: Design) => void;
+  onDesign: (design: DesignResponse) => void;
 }
 
 /** Receives the user's status changes, and reconnects with backoff. Returns a function that disconnects. */

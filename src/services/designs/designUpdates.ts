@@ -6,7 +6,7 @@ import {
   setTrackedDesign,
   useDesignIndexStore,
 } from "@/stores/designIndexStore";
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 import { findUnusedStorageKeys } from "@/utils/designIndex";
 import { selectLatestDesign } from "@/utils/designStatus";
 
@@ -15,16 +15,16 @@ export function getDesignQueryKey(designId: string | null): unknown[] {
 }
 
 /** Records a design from any source: a response, a poll or the WebSocket. Returns its latest state. */
-export function recordDesign({ queryClient }: AppServices, received: Design): Design {
+export function recordDesign({ queryClient }: AppServices, received: DesignResponse): DesignResponse {
   const queryKey = getDesignQueryKey(received.id);
-  const design = selectLatestDesign(queryClient.getQueryData<Design | null>(queryKey), received);
+  const design = selectLatestDesign(queryClient.getQueryData<DesignResponse | null>(queryKey), received);
   queryClient.setQueryData(queryKey, design);
   if (design.status === "succeeded") addIndexedDesigns([design]);
   return design;
 }
 
 /** Watches `design` until it ends, on any screen and across restarts. */
-export function trackDesign(services: AppServices, design: Design): void {
+export function trackDesign(services: AppServices, design: DesignResponse): void {
   recordDesign(services, design);
   setTrackedDesign(design.id);
 }

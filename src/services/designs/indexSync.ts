@@ -2,7 +2,7 @@ import { listDesigns } from "@/services/api/designs";
 import type { AppServices } from "@/services/appServices";
 import { addIndexedDesigns, useDesignIndexStore } from "@/stores/designIndexStore";
 import { useSessionStore } from "@/stores/sessionStore";
-import type { Design } from "@/types/api";
+import type { DesignResponse } from "@/types/api";
 import { coversDesigns } from "@/utils/designIndex";
 
 import { forgetDesigns } from "./designUpdates";
@@ -16,7 +16,7 @@ export const PAGE_SIZE = 30;
 export async function syncDesignIndex(services: AppServices, signal?: AbortSignal): Promise<void> {
   const { userId } = useSessionStore.getState();
   const { designs: known } = useDesignIndexStore.getState();
-  const fetched: Design[] = [];
+  const fetched: DesignResponse[] = [];
   let cursor: string | null = null;
   do {
     const page = await listDesigns(services.http, { cursor, limit: PAGE_SIZE }, signal);

@@ -3,7 +3,7 @@ import { jwtDecode } from "jwt-decode";
 
 import { setSessionTokens, useSessionStore } from "@/stores/sessionStore";
 import { showToast } from "@/stores/toastStore";
-import type { Tokens } from "@/types/api";
+import type { TokensResponse } from "@/types/api";
 
 import { hasErrorCode } from "../api/apiError";
 import { exchangeRefreshToken } from "../api/auth";
@@ -15,17 +15,17 @@ import { saveTokens } from "./tokenStorage";
 // A 401 that arrives while an upload is still being sent looks like a network error, so refresh early.
 const EXPIRY_MARGIN_SECONDS = 60;
 
-const pendingRefreshes = new WeakMap<Tokens, Promise<void>>();
+const pendingRefreshes = new WeakMap<TokensResponse, Promise<void>>();
 
 function isNearlyExpired(accessToken: string): boolean {
   return jwtDecode<{ exp: number }>(accessToken).exp - Date.now() / 1000 < EXPIRY_MARGIN_SECONDS;
 }
 
-function areCurrentTokens(tokens: Tokens): boolean {
+function areCurrentTokens(tokens: TokensResponse): boolean {
   return useSessionStore.getState().tokens === tokens;
 }
 
-async function replaceTokens(services: AppServices, tokens: Tokens): Promise<void> {
+async function replaceTokens(services: AppServices, tokens: TokensResponse): Promise<void> {
   try {
     const newTokens = await exchangeRefreshToken(services.http, tokens.refreshToken);
     if (!areCurrentTokens(tokens)) return;
@@ -42,7 +42,7 @@ async function replaceTokens(services: AppServices, tokens: Tokens): Promise<voi
 }
 
 /** Concurrent callers share one request. Only the server's rejection ends the session. */
-export function refreshTokens(services: AppServices, tokens: Tokens): Promise<void> {
+export function refreshTokens(services: AppServices, tokens: TokensResponse): Promise<void> {
   const refresh =
     pendingRefreshes.get(tokens) ??
     replaceTokens(services, tokens).finally(() => pendingRefreshes.delete(tokens));

@@ -1,5 +1,5 @@
 import { getUserId, setSessionTokens, useSessionStore } from "@/stores/sessionStore";
-import type { Tokens } from "@/types/api";
+import type { TokensResponse } from "@/types/api";
 
 import { revokeRefreshToken } from "../api/auth";
 import type { AppServices } from "../appServices";
@@ -13,7 +13,7 @@ export async function restoreSession(services: AppServices): Promise<void> {
   setSessionTokens(tokens);
 }
 
-export async function startSession(services: AppServices, tokens: Tokens): Promise<void> {
+export async function startSession(services: AppServices, tokens: TokensResponse): Promise<void> {
   await claimUserData(services, getUserId(tokens));
   await saveTokens(services.secureStorage, tokens);
   setSessionTokens(tokens);

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { jwtDecode } from "jwt-decode";
 import { object, string } from "yup";
 
-import type { Tokens } from "@/types/api";
+import type { TokensResponse } from "@/types/api";
 
 import type { SecureStorage } from "../secureStorage";
 
@@ -16,7 +16,7 @@ const tokensSchema = object({
   refreshToken: string().required(),
 });
 
-export async function saveTokens(secureStorage: SecureStorage, tokens: Tokens): Promise<void> {
+export async function saveTokens(secureStorage: SecureStorage, tokens: TokensResponse): Promise<void> {
   await secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens));
 }
 
@@ -32,7 +32,7 @@ async function deleteTokensOnFirstLaunch(secureStorage: SecureStorage): Promise<
 }
 
 /** Resolves to null when no tokens are stored or they cannot be read. */
-export async function loadTokens(secureStorage: SecureStorage): Promise<Tokens | null> {
+export async function loadTokens(secureStorage: SecureStorage): Promise<TokensResponse | null> {
   try {
     await deleteTokensOnFirstLaunch(secureStorage);
     const storedTokens = await secureStorage.getItem(TOKENS_KEY);
