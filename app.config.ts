@@ -25,6 +25,19 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     [
+      "expo-camera",
+      {
+        cameraPermission: "Remaison uses the camera to photograph the space you want to redesign.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      { photosPermission: "Remaison opens the photo you choose to redesign.", microphonePermission: false },
+    ],
+    [
       "expo-media-library",
       {
         savePhotosPermission: "Remaison saves the designs you choose to your photos.",

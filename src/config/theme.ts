@@ -21,6 +21,7 @@ export const colors = {
   onPhoto: "#FFFFFF",
   scrim: "rgba(21, 32, 28, 0.5)",
   viewerBackground: "#0B100E",
+  mask: "#F5168F",
 } as const;
 
 export type ColorName = keyof typeof colors;
@@ -68,5 +69,7 @@ export const shadows = {
 export const durations = { fast: 160, base: 240, slow: 360, pulse: 900, toast: 4500 } as const;
 
 export const PRESSED_SCALE = 0.97;
+
+export const MASK_OPACITY = 0.55;
 
 export const MAX_FONT_SCALE = 1.6;

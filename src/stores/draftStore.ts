@@ -32,10 +32,23 @@ export function setDraftPhoto(photo: DraftPhoto): void {
   useDraftStore.setState({ photo, mask: null });
 }
 
+export function clearDraftPhoto(): void {
+  useDraftStore.setState({ photo: null, mask: null });
+}
+
+export function clearDraftMask(): void {
+  useDraftStore.setState({ mask: null });
+}
+
 export function setDraftMask(mask: DraftMask): void {
   useDraftStore.setState({ mask });
 }
 
 export function setDraftOptions(options: DesignOptions): void {
   useDraftStore.setState({ options });
+}
+
+/** Resolves once the draft is in storage: the persist middleware returns its write from `setState`. */
+export async function persistDraft(): Promise<void> {
+  await useDraftStore.setState({});
 }

@@ -3,8 +3,11 @@ import type { ReactNode } from "react";
 
 import { TabBar } from "@/components/layout/TabBar";
 import { colors } from "@/config/theme";
+import { useDraftLifecycle } from "@/hooks/useDraftLifecycle";
 
 export default function TabsLayout(): ReactNode {
+  useDraftLifecycle();
+
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}

@@ -4,7 +4,9 @@ import { connection } from "./connection";
 import { create } from "./create";
 import { errors } from "./errors";
 import { generation } from "./generation";
+import { mask } from "./mask";
 import { options } from "./options";
+import { photo } from "./photo";
 
 export const english = {
   catalog,
@@ -13,5 +15,7 @@ export const english = {
   create,
   errors,
   generation,
+  mask,
   options,
+  photo,
 };

@@ -1,0 +1,98 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector, useSimultaneousGestures } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { DraftPhotoImage } from "@/components/photo/DraftPhotoImage";
+import { PhotoBackdrop } from "@/components/photo/PhotoBackdrop";
+import { IconButton } from "@/components/ui/IconButton";
+import { colors, MASK_OPACITY, radii, spacing } from "@/config/theme";
+import { useCanvasZoom } from "@/hooks/useCanvasZoom";
+import { type StrokeOptions, useStrokeGesture } from "@/hooks/useStrokeGesture";
+import type { DraftPhoto, Size } from "@/types/draft";
+import type { MaskRaster } from "@/types/mask";
+import { getDisplayScale } from "@/utils/mask/canvasGeometry";
+
+import { ActiveStroke } from "./ActiveStroke";
+import { BrushRing } from "./BrushRing";
+import { MaskShape } from "./MaskShape";
+
+const OUTLINE_WIDTH = 1.5;
+
+interface MaskCanvasProps extends StrokeOptions {
+  photo: DraftPhoto;
+  raster: MaskRaster;
+  isErasing: boolean;
+}
+
+export function MaskCanvas({ photo, raster, isErasing, ...strokeOptions }: MaskCanvasProps): ReactNode {
+  const { t } = useTranslation();
+  const [viewport, setViewport] = useState<Size>(photo);
+  const layout = { viewport, photo };
+  const { zoom, settledScale, gesture: zoomGesture, resetZoom } = useCanvasZoom(layout);
+  const { gesture: strokeGesture, activeStroke } = useStrokeGesture(layout, zoom, strokeOptions);
+  const gesture = useSimultaneousGestures(strokeGesture, zoomGesture);
+
+  const zoomStyle = useAnimatedStyle(() => {
+    const { x, y, scale } = zoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <View style={styles.canvas}>
+      <PhotoBackdrop photo={photo} />
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          accessible
+          role="img"
+          aria-label={t("mask.canvas")}
+          style={styles.viewport}
+          onLayout={({
+            nativeEvent: {
+              layout: { width, height },
+            },
+          }) => setViewport({ width, height })}
+        >
+          <Animated.View testID="mask-content" style={[styles.content, zoomStyle]}>
+            <DraftPhotoImage photo={photo} contentFit="contain" />
+            {/* One opacity for both layers, so that a stroke over the mask does not darken it. */}
+            <View needsOffscreenAlphaCompositing style={styles.overlay}>
+              <MaskShape
+                raster={raster}
+                color={colors.mask}
+                outlineWidth={OUTLINE_WIDTH / getDisplayScale(layout, settledScale)}
+              />
+              <ActiveStroke
+                stroke={activeStroke}
+                photoSize={photo}
+                color={isErasing ? colors.onPhoto : colors.mask}
+              />
+            </View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <BrushRing brushSize={strokeOptions.brushSize} />
+      {settledScale > 1 && (
+        <View style={styles.fitButton}>
+          <IconButton icon="contract-outline" label={t("mask.fit")} isOnPhoto onPress={resetZoom} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.card,
+    overflow: "hidden",
+  },
+  viewport: { position: "absolute", inset: 0 },
+  content: { flex: 1, pointerEvents: "none" },
+  overlay: { position: "absolute", inset: 0, opacity: MASK_OPACITY },
+  fitButton: { position: "absolute", top: spacing.sm, right: spacing.sm },
+});

@@ -1,0 +1,36 @@
+import { router, useFocusEffect } from "expo-router";
+import { t } from "i18next";
+import { useCallback } from "react";
+
+import { dropPurgedDraftFiles } from "@/services/draftFiles";
+import type { FileStore } from "@/services/files/fileStore";
+import { useDraftStore } from "@/stores/draftStore";
+import { showToast } from "@/stores/toastStore";
+import type { DraftPhoto } from "@/types/draft";
+
+import { useAppResume } from "./useAppResume";
+import { useServices } from "./useServices";
+
+async function checkDraftFiles(files: FileStore): Promise<void> {
+  const purgedPart = await dropPurgedDraftFiles(files);
+  if (purgedPart) showToast({ tone: "error", message: t(`photo.purged.${purgedPart}`) });
+}
+
+/** Returns the draft's photo. A focused screen without one, or whose file was purged, leaves for Photo Source. */
+export function useRequiredDraftPhoto(): DraftPhoto | null {
+  const { files } = useServices();
+  const photo = useDraftStore((draft) => draft.photo);
+
+  useAppResume(() => checkDraftFiles(files));
+  useFocusEffect(
+    useCallback(() => {
+      if (photo) {
+        void checkDraftFiles(files);
+      } else {
+        router.dismissTo("/create/source");
+      }
+    }, [files, photo]),
+  );
+
+  return photo;
+}
