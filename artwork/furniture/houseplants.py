@@ -109,7 +109,7 @@ def add_fig_tree(pot_color: str) -> None:
             direction = _create_spread_direction(leaf, uniform(0.7, 2.2))
             base = stem[4 + leaf // 3].lerp(stem[3 + leaf // 3], uniform(0, 1))
             foliage.add_leaf(base, direction, (uniform(0.22, 0.31), uniform(0.14, 0.19)), uniform(0.15, 0.5))
-    foliage.add_to_scene("#456B32", 0.3)
+    foliage.add_to_scene("#47622C", 0.3)
 
 
 @accept_pose
@@ -130,7 +130,7 @@ def add_palm(pot_color: str) -> None:
                 direction = tangent * (0.5 + step * 0.05) + tangent.cross(UP).normalized() * side
                 length = 0.16 + 0.15 * sin(step / 20 * pi)
                 foliage.add_leaf(start.lerp(end, step % 2 / 2), direction, (length, 0.026), 0.35)
-    foliage.add_to_scene("#4F7A36")
+    foliage.add_to_scene("#566F30")
 
 
 @accept_pose
@@ -140,7 +140,7 @@ def add_snake_plant(pot_color: str) -> None:
     for index in range(20):
         direction = _create_spread_direction(index, uniform(0.05, 0.3))
         foliage.add_leaf(Vector((direction.x * 0.3, direction.y * 0.3, 0.2)), direction, (uniform(0.4, 0.8), 0.065), 0)
-    foliage.add_to_scene("#4B6B3E")
+    foliage.add_to_scene("#52663A")
 
 
 @accept_pose

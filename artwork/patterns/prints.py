@@ -1,14 +1,28 @@
 """Pictures for frames."""
 
 from math import cos, radians, sin
-from random import uniform
+from random import gauss, randrange, uniform
 
 import numpy as np
-from PIL import Image, ImageFilter
+from PIL import Image, ImageDraw
 
 from artwork.patterns.canvas import create_canvas, create_grid, create_noise, map_colors, roughen_image
 
 PAPER = "#E9E0CF"
+
+
+def _repaint_with_strokes(image: Image.Image) -> Image.Image:
+    """Cover `image` with translucent strokes of its own colors, from broad to fine."""
+    painting = image.copy()
+    draw, pixels = ImageDraw.Draw(painting, "RGBA"), np.asarray(image)
+    for width, stroke_count in ((16, 700), (7, 2200), (2, 5000)):
+        for _ in range(stroke_count):
+            x, y, angle = randrange(image.width), randrange(image.height), gauss(-0.08, 0.22)
+            color = np.clip(pixels[y, x] * gauss(1, 0.06) + gauss(0, 4), 0, 255).astype(int).tolist()
+            reach = uniform(6, 14) + width * 1.5
+            offset_x, offset_y = reach * cos(angle), reach * sin(angle)
+            draw.line((x - offset_x, y - offset_y, x + offset_x, y + offset_y), (*color, 110), width)
+    return roughen_image(painting, 1.2, 0.025)
 
 
 def draw_landscape(colors: list[str]) -> Image.Image:
@@ -18,7 +32,7 @@ def draw_landscape(colors: list[str]) -> Image.Image:
     for index in range(1, len(colors)):
         ridge = 0.1 * create_noise((512, 1), 190) + 0.012 * create_noise((512, 512), 16)
         layers = np.where(y > -0.45 + 1.25 * index / len(colors) + ridge, index, layers)
-    return roughen_image(map_colors(layers, colors).filter(ImageFilter.GaussianBlur(2)), 2, 0.035)
+    return _repaint_with_strokes(map_colors(layers, colors))
 
 
 def draw_shapes(first: str, second: str, third: str, ground: str = PAPER) -> Image.Image:
@@ -30,7 +44,7 @@ def draw_shapes(first: str, second: str, third: str, ground: str = PAPER) -> Ima
         draw.arc((175 - radius, 265 - radius, 175 + radius, 265 + radius), 180, 360, ground, 4)
         for side in (-1, 1):
             draw.line((175 + side * (radius - 2), 265, 175 + side * (radius - 2), 460), ground, 4)
-    return roughen_image(image, 1.3, 0.035)
+    return roughen_image(image, 0.5, 0.035)
 
 
 def draw_color_field(ground: str, colors: list[str]) -> Image.Image:
@@ -39,7 +53,7 @@ def draw_color_field(ground: str, colors: list[str]) -> Image.Image:
     blocks = ((40, 50, 300, 330), (240, 170, 475, 465), (85, 365, 275, 450), (340, 55, 445, 135))
     for block, color in zip(blocks, colors, strict=False):
         draw.rounded_rectangle(block, 60, color)
-    return roughen_image(image, 4.5, 0.05)
+    return _repaint_with_strokes(image)
 
 
 def draw_botanical(ink: str, ground: str = PAPER) -> Image.Image:

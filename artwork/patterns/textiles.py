@@ -50,7 +50,7 @@ def draw_medallion(ground: str, dark: str, light: str, accent: str) -> Image.Ima
     border = np.digitize(edge, [0.73, 0.76, 0.78, 0.91, 0.93, 0.97])
     zones = np.where(edge > 0.72, np.take([1, 2, 3, 1, 2, 0, 1], border), np.take([0, 3, 2, 1, 2, 0, 2, 3], field))
     indices = zones + (ornament > 0.55) * 2.0 + (ornament < -0.7)
-    return roughen_image(map_colors(indices, [ground, dark, light, accent]), 0.8, 0.09)
+    return roughen_image(map_colors(indices, [ground, dark, light, accent]), 0.6, 0.06)
 
 
 def draw_floral(ground: str, petal_colors: list[str], leaf_color: str) -> Image.Image:

@@ -23,7 +23,7 @@ class Grade:
     white_balance: float = 0.3
     """Fraction of the average color cast to remove."""
     contrast: float = 1.35
-    saturation: float = 0.96
+    saturation: float = 0.88
 
 
 def measure_gains(linear: FloatImage, grade: Grade) -> FloatImage:

@@ -34,7 +34,7 @@ LIVING_ROOM = Room(5, 5.6, 2.85, (LIVING_WINDOW, Opening("left", -4, width=1.4),
 
 
 def add_living_room_camera() -> None:
-    add_camera((0.85, -4.75, 1.2), (-0.22, 0, 1.17), 33)
+    add_camera((0.95, -5.0, 1.2), (-0.15, 0, 1.02), 33)
 
 
 def build_dated_living_room() -> None:
@@ -66,7 +66,7 @@ def build_dated_living_room() -> None:
     add_shelves(Pose(1.72, 0.21), 0.8, [0.9, 1.35], pine)
     add_cabinet(Pose(-2.15, -1.5, yaw=65), (0.75, 0.42, 0.45), pine, (2, 1), "paneled")
     add_tube_television(Pose(-2.15, -1.5, 0.45, yaw=65))
-    add_daylight(room, fill_watts=40)
+    add_daylight(room, fill_watts=18)
     add_living_room_camera()
 
 
@@ -79,7 +79,7 @@ def build_redesigned_living_room() -> None:
     add_wall_panels([(-2.3, -1.6), (-1.45, 0.85)], [(0.28, 0.85), (1.0, 2.55)], green)
     add_curtains(room, LIVING_WINDOW)
     add_rug(Pose(-0.2, -1.75), (3.1, 2.2), draw_medallion("#C9AE92", "#94897B", "#E2D6C0", "#B98468"), has_fringe=True)
-    rust, ochre = create_velvet("#A85630"), create_fabric("#C79A4E")
+    rust, ochre = create_velvet("#8F4A2C"), create_fabric("#B98F52")
     stripes = create_fabric(draw_stripes(["#E8E0D0", "#E8E0D0", "#6B6353"], 25))
     pillows = {-0.72: rust, -0.45: stripes, 0.74: ochre}
     add_sofa(
@@ -94,15 +94,15 @@ def build_redesigned_living_room() -> None:
     add_book_stack(Pose(-0.52, -1.95, 0.38, 15), 2)
     add_bouquet(Pose(-0.2, -1.68, 0.38), "moon", 0.19, "#35322E", "#C98B3C")
     add_bowl(Pose(-0.05, -2.02, 0.38), 0.11, brass)
-    add_lounge_chair(Pose(1.3, -1.85, yaw=-58), create_leather("#A3602F"), create_walnut("z"))
-    add_pouf(Pose(-1.45, -2.0), create_fabric("#BFA37A", 70))
-    add_olive_tree(Pose(-1.9, -0.6), "#C4A988")
+    add_lounge_chair(Pose(1.35, -1.7, yaw=-58), create_leather("#8E5229"), create_walnut("z"))
+    add_pouf(Pose(-1.4, -1.8), create_fabric("#BFA37A", 70))
+    add_olive_tree(Pose(-1.95, -0.42), "#C4A988")
     add_framed_print(Pose(-0.3, -0.005, 1.72), (1.35, 0.98), draw_shapes("#B9673F", "#D6A552", "#33423A"), oak, 0.05)
     add_shelves(Pose(1.72, 0.21), 0.8, [0.485, 0.9, 1.3, 1.7], oak, 0.24)
     add_floor_lamp(Pose(1.12, -0.32), brass)
-    add_globe_chandelier(Pose(-0.2, -1.7, 2.42), brass)
+    add_globe_chandelier(Pose(0.1, -1.5, 2.45), brass)
     add_daylight(room)
-    add_sun(-58, 21, 6.5)
+    add_sun(-57, 24, 12)
     add_living_room_camera()
 
 
@@ -119,7 +119,7 @@ def build_dated_bedroom() -> None:
     with room.use_wall("left"):
         add_bed(Pose(-1.75, -0.06), pine, create_fabric(floral, repeat_size=0.6), create_velvet("#96505A"))
         add_slatted_bed_end(Pose(-1.75), 1.1, pine)
-        add_slatted_bed_end(Pose(-1.75, -2.2), 0.62, pine)
+        add_slatted_bed_end(Pose(-1.75, -2.3), 0.62, pine)
         for x in (-0.58, -2.95):
             add_cabinet(Pose(x, -0.03), (0.44, 0.38, 0.56), pine, (1, 3), leg_height=0.05)
         add_table_lamp(Pose(-0.58, -0.22, 0.56, scale=0.85), "#C98F8A", "urn")
@@ -128,8 +128,9 @@ def build_dated_bedroom() -> None:
             Pose(-1.75, 0, 1.68), (0.6, 0.45), draw_landscape(["#CBD3D2", "#A5B0A0", "#7F8F6C"]), create_brass(), 0.05
         )
     add_cabinet(Pose(-0.6, -0.03), (1.2, 0.52, 1.9), pine, (2, 1), "paneled", 0.07)
-    add_daylight(room, fill_watts=26)
-    add_camera((1.55, -4.1, 1.35), (-0.65, -0.8, 1.05), 28)
+    add_daylight(room, fill_watts=8)
+    add_sun(150, 32, 6)
+    add_camera((1.75, -4.3, 1.35), (-0.65, -0.8, 0.92), 28)
 
 
 def build_dated_kitchen() -> None:
@@ -169,14 +170,15 @@ def build_dated_kitchen() -> None:
     add_bowl(Pose(-0.95, -1.75, 0.74), 0.14, create_paint("#6F7F45", 0.2))
     add_spindle_chair(Pose(-0.35, -1.6, yaw=-70), oak)
     add_spindle_chair(Pose(-1.2, -1.2, yaw=20), oak)
-    add_dome_pendant(Pose(-0.95, -1.75, 1.8), 0.18, create_paint("#B9772B", 0.25))
-    add_daylight(room, fill_watts=22)
-    add_camera((-0.95, -4.35, 1.42), (0.3, 0, 1.15), 30)
+    add_dome_pendant(Pose(-0.95, -1.75, 1.9), 0.18, create_paint("#B9772B", 0.25))
+    add_daylight(room, fill_watts=10)
+    add_sun(-70, 25, 4)
+    add_camera((-0.95, -4.35, 1.42), (0.3, 0, 0.92), 29)
 
 
 PICTURES = [
     Picture("examples/interior-1", build_dated_living_room, Grade(key=0.22, contrast=1.25)),
     Picture("examples/interior-2", build_dated_bedroom, Grade(key=0.3, contrast=1.25)),
     Picture("examples/interior-3", build_dated_kitchen, Grade(key=0.28, contrast=1.25)),
-    Picture("showcase/interior", build_redesigned_living_room, Grade(key=0.27), sample_count=28),
+    Picture("showcase/interior", build_redesigned_living_room, Grade(key=0.2, white_balance=0.1), sample_count=28),
 ]

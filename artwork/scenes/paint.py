@@ -21,7 +21,7 @@ from artwork.geometry.poses import Pose
 from artwork.materials.surfaces import create_paint
 from artwork.materials.textiles import create_fabric, create_leather, create_velvet
 from artwork.patterns.prints import draw_botanical, draw_shapes
-from artwork.patterns.textiles import draw_check, draw_jute, draw_lattice
+from artwork.patterns.textiles import draw_check, draw_jute, draw_kilim, draw_lattice
 from artwork.rendering.camera import add_camera
 from artwork.rendering.grading import Grade
 from artwork.rendering.lights import add_sun
@@ -51,7 +51,7 @@ def build_living_room() -> None:
     add_sofa(
         Pose(0.25, -0.56),
         2.25,
-        create_leather("#A96B3A"),
+        create_leather("#955D33"),
         create_walnut("z"),
         pillows=pillows,
         throw=(0.2, create_fabric("#E2DACB", 80)),
@@ -66,9 +66,9 @@ def build_living_room() -> None:
     add_pouf(Pose(1.4, -1.9), create_fabric("#C2A87F", 70))
     add_framed_print(Pose(-0.25, 0, 1.62), (0.55, 0.72), draw_botanical("#4C5C45"), oak)
     add_framed_print(Pose(0.38, 0, 1.52), (0.46, 0.52), draw_shapes("#C79A62", "#A8593A", "#3C3A36"), oak, 0.05)
-    add_daylight(room, fill_watts=34)
-    add_sun(72, 33, 4.5)
-    add_camera((-0.45, -4.6, 1.2), (0.45, 0, 1.25), 34)
+    add_daylight(room)
+    add_sun(66, 31, 7)
+    add_camera((-0.55, -4.9, 1.2), (0.55, 0, 1.08), 34)
 
 
 def build_bedroom() -> None:
@@ -80,7 +80,7 @@ def build_bedroom() -> None:
     add_rug(Pose(0.1, -1.9), (2.9, 2.0), draw_jute("#CDBB9A"))
     add_padded_headboard(Pose(0.1), create_fabric("#B8A68C"))
     add_bed(
-        Pose(0.1, -0.1), walnut, create_fabric("#E9E4DA", 260), create_velvet("#A5603C"), create_fabric("#C0914B", 90)
+        Pose(0.1, -0.1), walnut, create_fabric("#E9E4DA", 260), create_velvet("#A5603C"), create_fabric("#A98757", 90)
     )
     for x in (-1.15, 1.35):
         add_cabinet(Pose(x, -0.04), (0.5, 0.38, 0.54), walnut, (1, 2), leg_height=0.2)
@@ -92,18 +92,20 @@ def build_bedroom() -> None:
     with room.use_wall("left"):
         add_radiator(Pose(-1.35), 0.9)
     add_daylight(room, 34)
-    add_sun(-100, 30, 3.5)
-    add_camera((1.65, -4.4, 1.3), (-0.35, 0, 1.25), 31)
+    add_sun(-92, 24, 8)
+    add_camera((1.65, -4.7, 1.25), (-0.3, 0, 1.02), 31)
 
 
 def build_dining_room() -> None:
-    door = Opening("back", -1.55, width=0.85, bottom=0, top=2.1, kind="door")
+    door = Opening("back", -1.35, width=0.85, bottom=0, top=2.1, kind="door")
     room, oak = Room(5, 5.6, 2.9, (door, Opening("left", -2.4, width=2), Opening("left", -4.5))), create_oak()
     add_shell(room, create_wall_paint("#E2D2B6"))
     add_herringbone_floor(room, "#A57C52")
     add_baseboard(room, height=0.16)
     add_cornice(room)
-    add_outlet(Pose(-0.85, 0, 1.1))
+    add_outlet(Pose(-0.68, 0, 1.1))
+    add_rug(Pose(0.45, -1.5), (2.7, 2.0), draw_kilim(["#CFC2AA", "#B9A88E", "#CFC2AA", "#8F8B80"], 2), has_fringe=True)
+    add_fig_tree(Pose(2.05, -0.4), "#D9CDB8")
     add_table(Pose(0.55, -1.45), (1.7, 0.9, 0.75), oak)
     black = create_paint("#262524", 0.4)
     for pose in (Pose(0.15, -0.9), Pose(0.95, -0.9), Pose(-0.45, -1.5, yaw=80), Pose(0.95, -2.05, yaw=172)):
@@ -112,12 +114,13 @@ def build_dining_room() -> None:
     add_bowl(Pose(0.25, -1.5, 0.75), 0.16, create_walnut())
     add_dome_pendant(Pose(0.55, -1.45, 1.85), 0.24, create_paint("#33473F", 0.3))
     with room.use_wall("right"):
-        add_cabinet(Pose(1.5, -0.03), (1.6, 0.42, 0.78), create_walnut("z"), (4, 1), "reeded", 0.18)
+        add_cabinet(Pose(1.6, -0.03), (1.4, 0.42, 0.78), create_walnut("z"), (4, 1), "reeded", 0.18)
         add_round_mirror(Pose(1.5, 0, 1.55), 0.38, create_brass())
-        add_vase(Pose(1.0, -0.24, 0.78), "moon", 0.26, "#B5714F")
+        add_vase(Pose(1.15, -0.24, 0.78), "moon", 0.26, "#B5714F")
         add_candles(Pose(1.9, -0.24, 0.78), create_brass())
-    add_daylight(room, 32, 20, has_buildings=True)
-    add_camera((-1.2, -4.9, 1.3), (0.45, 0, 1.35), 31)
+    add_daylight(room, fill_watts=8)
+    add_sun(-72, 22, 6)
+    add_camera((-0.9, -5.1, 1.25), (0.6, 0, 1.2), 30)
 
 
 PICTURES = [
