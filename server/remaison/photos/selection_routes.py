@@ -4,7 +4,9 @@ from fastapi import APIRouter, Response
 from pydantic import Field
 
 from remaison.auth.dependencies import CurrentUser
-from remaison.errors import NotFoundError, RateLimitedError, ServiceUnavailableError, UnauthorizedError, describe_errors
+from remaison.dependencies import ServicesDependency
+from remaison.errors import NotFoundError, RateLimitedError, UnauthorizedError, describe_errors
+from remaison.photos.selection import create_selection_png
 from remaison.schemas import Schema
 
 router = APIRouter(tags=["photos"])
@@ -23,6 +25,7 @@ class SelectionRequest(Schema):
         **describe_errors(UnauthorizedError, NotFoundError, RateLimitedError),
     },
 )
-def select_surface(photo_id: UUID, body: SelectionRequest, user: CurrentUser) -> Response:
+def select_surface(photo_id: UUID, body: SelectionRequest, user: CurrentUser, services: ServicesDependency) -> Response:
     """Returns a 1-bit PNG mask of the surface at a point, given in photo pixels."""
-    raise ServiceUnavailableError(f"selection is unavailable for photo {photo_id}")
+    content = create_selection_png(services, user.user_id, photo_id, body.x, body.y)
+    return Response(content, media_type="image/png")
