@@ -4,8 +4,9 @@ from dataclasses import replace
 from structlog.dev import ConsoleRenderer
 
 from dev.failing_storage import FailingResultStorage
+from dev.fake_store import FAKE_STORES
 from dev.log_mailer import LogMailer
-from dev.settings import DevSettings
+from dev.settings import DevOperatorSettings, DevPasskeySettings, DevSettings
 from dev.state import DevState
 from dev.tint_image_model import TintImageModel
 from remaison.flags.service import DEFAULT_FLAG_VALUES, Flag
@@ -28,6 +29,9 @@ def create_dev_services(settings: Settings, *, image_model: ImageModel | None = 
         mailer=LogMailer(state),
         image_model=image_model or TintImageModel(state.get_tint_behavior),
         flag_defaults=DEV_FLAG_VALUES,
+        stores=FAKE_STORES,
+        passkey_settings=DevPasskeySettings(),
+        operator=DevOperatorSettings(),
     )
     return replace(services, storage=FailingResultStorage(services.storage, state))
 

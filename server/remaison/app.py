@@ -11,6 +11,9 @@ from remaison.errors import InvalidRequestError, ServiceUnavailableError, descri
 from remaison.events.hub import EventHub
 from remaison.events.routes import router as events_router
 from remaison.files.routes import router as files_router
+from remaison.legal.routes import router as legal_router
+from remaison.passkeys.association_routes import router as association_router
+from remaison.passkeys.routes import router as passkeys_router
 from remaison.photos.routes import router as photos_router
 from remaison.photos.selection_routes import router as selection_router
 from remaison.services import Services
@@ -26,10 +29,13 @@ ROUTERS: list[APIRouter] = [
     photos_router,
     selection_router,
     auth_router,
+    passkeys_router,
     account_router,
     subscriptions_router,
     events_router,
     health_router,
+    association_router,
+    legal_router,
 ]
 
 

@@ -12,15 +12,18 @@ from remaison.schemas import Schema
 class ErrorCode(StrEnum):
     UNAUTHORIZED = "unauthorized"
     INVALID_CODE = "invalid_code"
+    INVALID_PASSKEY = "invalid_passkey"
     SUBSCRIPTION_REQUIRED = "subscription_required"
     NOT_FOUND = "not_found"
     BUSY = "busy"
     SUBSCRIPTION_IN_USE = "subscription_in_use"
+    PURCHASE_PENDING = "purchase_pending"
     FILE_TOO_LARGE = "file_too_large"
     UNSUPPORTED_IMAGE = "unsupported_image"
     INVALID_REQUEST = "invalid_request"
     PHOTO_TOO_SMALL = "photo_too_small"
     INVALID_MASK = "invalid_mask"
+    INVALID_PURCHASE = "invalid_purchase"
     RATE_LIMITED = "rate_limited"
     STORAGE_ERROR = "storage_error"
     SERVICE_UNAVAILABLE = "service_unavailable"
@@ -66,6 +69,11 @@ class InvalidCodeError(ApiError):
     code = ErrorCode.INVALID_CODE
 
 
+class InvalidPasskeyError(ApiError):
+    status_code = 401
+    code = ErrorCode.INVALID_PASSKEY
+
+
 class SubscriptionRequiredError(ApiError):
     status_code = 402
     code = ErrorCode.SUBSCRIPTION_REQUIRED
@@ -84,6 +92,11 @@ class BusyError(ApiError):
 class SubscriptionInUseError(ApiError):
     status_code = 409
     code = ErrorCode.SUBSCRIPTION_IN_USE
+
+
+class PurchasePendingError(ApiError):
+    status_code = 409
+    code = ErrorCode.PURCHASE_PENDING
 
 
 class FileTooLargeError(ApiError):
@@ -109,6 +122,11 @@ class UndersizedPhotoError(ApiError):
 class UnusableMaskError(ApiError):
     status_code = 422
     code = ErrorCode.INVALID_MASK
+
+
+class InvalidPurchaseError(ApiError):
+    status_code = 422
+    code = ErrorCode.INVALID_PURCHASE
 
 
 class RateLimitedError(ApiError):

@@ -12,7 +12,10 @@ from remaison.flags.service import DatabaseFlagService, FlagService, FlagValues
 from remaison.generation.image_model import ImageModel
 from remaison.generation.paint_image_model import PaintImageModel
 from remaison.jobs.queues import CeleryDesignQueue, DesignQueue, create_celery_app
+from remaison.legal.settings import OperatorSettings
+from remaison.passkeys.settings import PasskeySettings
 from remaison.settings import Settings
+from remaison.subscriptions.stores.verifier import StoreVerifiers
 
 REDIS_TIMEOUT_SECONDS = 2
 
@@ -29,6 +32,9 @@ class Services:
     mailer: Mailer
     image_model: ImageModel
     paint_model: ImageModel
+    stores: StoreVerifiers
+    passkey_settings: PasskeySettings
+    operator: OperatorSettings
 
 
 def create_redis_client(settings: Settings) -> Redis:
@@ -38,7 +44,14 @@ def create_redis_client(settings: Settings) -> Redis:
 
 
 def create_services(
-    settings: Settings, *, mailer: Mailer, image_model: ImageModel, flag_defaults: FlagValues
+    settings: Settings,
+    *,
+    mailer: Mailer,
+    image_model: ImageModel,
+    flag_defaults: FlagValues,
+    stores: StoreVerifiers,
+    passkey_settings: PasskeySettings,
+    operator: OperatorSettings,
 ) -> Services:
     """Build the services that all entry points share, around those that differ. Opens no connection."""
     engine = create_database_engine(settings)
@@ -54,4 +67,7 @@ def create_services(
         mailer=mailer,
         image_model=image_model,
         paint_model=PaintImageModel(),
+        stores=stores,
+        passkey_settings=passkey_settings,
+        operator=operator,
     )

@@ -24,6 +24,10 @@ class Flag(StrEnum):
     CODE_LIMIT_PER_CLIENT = auto()
     CODE_WINDOW_SECONDS = auto()
     CODE_ATTEMPT_LIMIT = auto()
+    PASSKEY_LIMIT = auto()
+    PASSKEY_WINDOW_SECONDS = auto()
+    SYNC_LIMIT = auto()
+    SYNC_WINDOW_SECONDS = auto()
 
 
 FlagValues = Mapping[Flag, int]
@@ -41,6 +45,10 @@ DEFAULT_FLAG_VALUES: FlagValues = {
     Flag.CODE_LIMIT_PER_CLIENT: 60,
     Flag.CODE_WINDOW_SECONDS: 3600,
     Flag.CODE_ATTEMPT_LIMIT: 5,
+    Flag.PASSKEY_LIMIT: 120,
+    Flag.PASSKEY_WINDOW_SECONDS: 600,
+    Flag.SYNC_LIMIT: 60,
+    Flag.SYNC_WINDOW_SECONDS: 600,
 }
 
 

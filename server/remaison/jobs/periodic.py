@@ -10,11 +10,15 @@ from remaison.designs.deletion import purge_unused_data
 from remaison.designs.models import IS_ACTIVE, Design, DesignStatus
 from remaison.designs.transitions import expire_overdue_designs
 from remaison.files.service import delete_due_files
+from remaison.passkeys.challenges import purge_expired_challenges
 from remaison.rate_limits.service import purge_rate_counters
 from remaison.services import Services
 from remaison.settings import Settings
+from remaison.subscriptions.periodic import record_voided_purchases, refresh_due_subscriptions
 
 PURGE_INTERVAL_SECONDS = 15 * 60
+SUBSCRIPTION_REFRESH_INTERVAL_SECONDS = 60
+VOIDED_PURCHASE_INTERVAL_SECONDS = 60 * 60
 
 PeriodicTask = Callable[[Services], None]
 
@@ -28,6 +32,9 @@ def get_periodic_intervals(settings: Settings) -> dict[PeriodicTask, float]:
         purge_expired_codes: PURGE_INTERVAL_SECONDS,
         purge_expired_sessions: PURGE_INTERVAL_SECONDS,
         purge_rate_counters: PURGE_INTERVAL_SECONDS,
+        purge_expired_challenges: PURGE_INTERVAL_SECONDS,
+        refresh_due_subscriptions: SUBSCRIPTION_REFRESH_INTERVAL_SECONDS,
+        record_voided_purchases: VOIDED_PURCHASE_INTERVAL_SECONDS,
     }
 
 

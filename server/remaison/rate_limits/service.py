@@ -23,6 +23,8 @@ class RateLimit(Enum):
     SELECTION = (Flag.SELECTION_LIMIT, Flag.SELECTION_WINDOW_SECONDS)
     CODE_PER_EMAIL = (Flag.CODE_LIMIT_PER_EMAIL, Flag.CODE_WINDOW_SECONDS)
     CODE_PER_CLIENT = (Flag.CODE_LIMIT_PER_CLIENT, Flag.CODE_WINDOW_SECONDS)
+    PASSKEY = (Flag.PASSKEY_LIMIT, Flag.PASSKEY_WINDOW_SECONDS)
+    SYNC = (Flag.SYNC_LIMIT, Flag.SYNC_WINDOW_SECONDS)
 
     def __init__(self, limit_flag: Flag, window_flag: Flag) -> None:
         self.limit_flag = limit_flag

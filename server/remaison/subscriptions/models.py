@@ -27,6 +27,9 @@ class SubscriptionStatus(StrEnum):
     EXPIRED = "expired"
 
 
+PAID_STATUSES = (SubscriptionStatus.TRIALING, SubscriptionStatus.ACTIVE)
+
+
 class Subscription(Model):
     __tablename__ = "subscriptions"
     __table_args__ = (UniqueConstraint("store", "provider_subscription_id"),)
@@ -41,8 +44,17 @@ class Subscription(Model):
     provider_customer_id: Mapped[str]
     provider_subscription_id: Mapped[str]
     verified_at: Mapped[datetime]
+    # When the periodic task next reads the store, if ever.
+    refresh_at: Mapped[datetime | None] = mapped_column(index=True)
 
     @property
     def is_entitled(self) -> bool:
-        has_paid_status = self.status in (SubscriptionStatus.TRIALING, SubscriptionStatus.ACTIVE)
-        return has_paid_status and self.current_period_end > get_current_time()
+        return self.status in PAID_STATUSES and self.current_period_end > get_current_time()
+
+
+class VoidedOrder(Model):
+    """A refunded Google Play order. Play may go on reporting its subscription as active."""
+
+    __tablename__ = "voided_orders"
+
+    order_id: Mapped[str] = mapped_column(primary_key=True)

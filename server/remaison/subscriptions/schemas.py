@@ -8,7 +8,13 @@ from remaison.subscriptions.models import Plan, Store, SubscriptionStatus
 
 class SubscriptionSyncRequest(Schema):
     store: Store
-    purchase_token: StorableText = Field(min_length=1)
+    purchase_token: StorableText = Field(
+        min_length=1, description="The transaction's JWS for `app_store`, the purchase token for `google_play`."
+    )
+
+
+class AppStoreNotification(Schema):
+    signed_payload: StorableText
 
 
 class SubscriptionResponse(Schema):
