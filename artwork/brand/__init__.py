@@ -1,0 +1,1 @@
+"""The Remaison mark and the icons made from it."""

@@ -1,0 +1,63 @@
+"""Pergolas, pools, sheds and outdoor seating."""
+
+from bpy.types import Material
+
+from artwork.geometry.solids import add_box, add_boxes
+from artwork.geometry.transforms import Point, Point2D, use_frame
+from artwork.materials.surfaces import create_mineral, create_wood
+from artwork.outdoor.buildings.blocks import Facade, add_block
+from artwork.outdoor.buildings.finishes import create_lap_siding, create_stucco
+from artwork.outdoor.buildings.openings import Joinery, Opening
+from artwork.outdoor.buildings.roofs import Roof
+from artwork.outdoor.buildings.tiling import Outline, Rectangle, build_outline
+from artwork.outdoor.materials import create_water, create_weathered
+
+TEAK = "#A9794C"
+
+
+def add_pergola(footprint: Rectangle, height: float, color: str) -> None:
+    left, near, right, far = footprint
+    width, depth, center_x = right - left, far - near, (left + right) / 2
+    posts = [((x, y, height / 2), (0.13, 0.13, height)) for x in (left, right) for y in (near, far)]
+    add_boxes(posts, create_wood(color, "z", 0.6), 0.005)
+    add_boxes([((center_x, y, height), (width + 0.6, 0.15, 0.18)) for y in (near, far)], create_wood(color), 0.005)
+    rafters = [((left + width * i / 11, (near + far) / 2, height + 0.15), (0.05, depth + 0.7, 0.14)) for i in range(12)]
+    add_boxes(rafters, create_wood(color, "y", 0.6), 0.004)
+
+
+def add_pool(footprint: Rectangle, water_color: str, coping: Material) -> Outline:
+    left, near, right, far = footprint
+    x, y, width, depth = (left + right) / 2, (near + far) / 2, right - left, far - near
+    add_box((x, y, 0.03), (width, depth, 0.06), create_water(water_color), 0)
+    edges = [((edge, y, 0.05), (0.28, depth - 0.29, 0.1)) for edge in (left, right)]
+    add_boxes(edges + [((x, edge, 0.05), (width + 0.28, 0.28, 0.1)) for edge in (near, far)], coping, 0.01)
+    return build_outline(*footprint)
+
+
+def add_shed(center: Point2D, yaw: float) -> None:
+    timber = create_weathered("#6F6252", "#857560", stain=0.35)
+    facade = Facade(create_lap_siding("#6A5A48", "#94826A", stain=0.4), Joinery(timber, timber, timber, 0.06), timber)
+    roof = Roof("front_gable", create_stucco("#4A4C48", 0.4), timber, 24, 0.14)
+    with use_frame((*center, 0), yaw=yaw):
+        add_block(
+            (-1.1, -1.1, 1.1, 1.1), 2, facade, roof, [Opening(0, 0.08, 0.85, 1.78, "door")], [Opening(0, 1, 0.8, 0.6)]
+        )
+
+
+def add_outdoor_sofa(location: Point, yaw: float, seat_count: int, pillow_colors: tuple[str, ...] = ()) -> None:
+    width = seat_count * 0.78
+    canvas = create_mineral("#EAE3D4", 0.08, 3, 0.95, 0.012)
+    frame: list[tuple[Point, Point]] = [((0, 0, 0.22), (width, 0.8, 0.07)), ((0, 0.39, 0.6), (width, 0.04, 0.07))]
+    for x in (-width / 2 - 0.03, width / 2 + 0.03):
+        frame += [((x, y, 0.3), (0.055, 0.055, 0.6)) for y in (-0.37, -0.12, 0.13, 0.38)]
+        frame.append(((x, 0, 0.615), (0.08, 0.84, 0.035)))
+    with use_frame(location, yaw=yaw):
+        add_boxes(frame, create_wood(TEAK), 0.006)
+        for index in range(seat_count):
+            x = (index + 0.5) * 0.78 - width / 2
+            add_box((x, -0.02, 0.34), (0.77, 0.78, 0.17), canvas, 0.055)
+            with use_frame((x, 0.27, 0.63), pitch=-12):
+                add_box((0, 0, 0), (0.75, 0.18, 0.44), canvas, 0.075)
+        for index, color in enumerate(pillow_colors):
+            with use_frame((width * ((index + 0.5) / len(pillow_colors) - 0.5), 0.08, 0.62), pitch=-22):
+                add_box((0, 0, 0), (0.42, 0.13, 0.42), create_mineral(color), 0.06)

@@ -1,0 +1,84 @@
+"""Grass blades scattered in the camera's view, wider and sparser with distance."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+import bpy
+import numpy as np
+from numpy.typing import NDArray
+
+from artwork.geometry.solids import add_box
+from artwork.geometry.transforms import Point2D, add_object
+from artwork.outdoor.materials import create_aggregate
+from artwork.outdoor.plants.builder import PlantBuilder
+from artwork.outdoor.plants.sampling import (
+    UP,
+    Array,
+    Palette,
+    interpolate_colors,
+    sample_directions,
+    sample_noise,
+    sample_uniform,
+)
+
+BLADE_COUNT = 330_000
+DISTANCE_RANGE = (2.2, 42)
+HALF_FIELD_OF_VIEW = 0.62
+
+
+@dataclass(frozen=True)
+class Turf:
+    colors: Palette
+    soil_colors: Palette
+    height: float
+    patchiness: float
+    bare_threshold: float = 9
+    """No grass grows where the unit-variance dryness field exceeds this value."""
+    stripe_contrast: float = 0
+
+
+LUSH = Turf(("#476F2A", "#668C34", "#93A84A"), ("#34481F", "#506A2A"), 0.05, 0.13, stripe_contrast=0.13)
+MEADOW = Turf(("#4F7330", "#84994A", "#C9C080"), ("#3C4C24", "#5C6A30"), 0.2, 0.2)
+TIRED = Turf(("#55733A", "#7F9048", "#B3A874"), ("#5E5A38", "#8A7C56"), 0.06, 0.22, 1.9)
+WORN = Turf(("#4E7034", "#7C8F46", "#B0A26C"), ("#62533C", "#8F7C5C"), 0.075, 0.24, 0.9)
+SPARSE = Turf(("#5F7A3A", "#8E9650", "#B8A874"), ("#7A634A", "#A58C6C"), 0.08, 0.2, -0.7)
+
+
+def _test_containment(points: Array, outline: Sequence[Point2D]) -> NDArray[np.bool_]:
+    x, y = points[:, 0], points[:, 1]
+    inside = np.zeros(len(points), bool)
+    for (x0, y0), (x1, y1) in zip(outline, [*outline[1:], outline[0]], strict=True):
+        if y0 != y1:
+            inside ^= ((y0 > y) != (y1 > y)) & (x < x0 + (y - y0) * (x1 - x0) / (y1 - y0))
+    return inside
+
+
+def add_ground(colors: Palette, particle_scale: float = 45) -> None:
+    add_box((0, 0, -0.5), (400, 400, 1), create_aggregate(*colors, scale=particle_scale), 0)
+
+
+def add_lawn(turf: Turf, excluded_outlines: Sequence[Sequence[Point2D]] = ()) -> None:
+    """Cover the ground outside `excluded_outlines`. The scene must already have its camera."""
+    add_ground(turf.soil_colors)
+    camera = np.array(bpy.context.scene.camera.matrix_world)
+    heading = np.arctan2(-camera[1, 2], -camera[0, 2])
+    angles = heading + sample_uniform(-HALF_FIELD_OF_VIEW, HALF_FIELD_OF_VIEW, BLADE_COUNT)
+    distances = np.exp(sample_uniform(np.log(DISTANCE_RANGE[0]), np.log(DISTANCE_RANGE[1]), BLADE_COUNT))[:, None]
+    roots = camera[:3, 3] * (1, 1, 0) + np.column_stack([np.cos(angles), np.sin(angles), 0 * angles]) * distances
+    dryness = 0.7 * sample_noise(roots, 0.9) + 0.55 * sample_noise(roots, 3.5) + 0.4 * sample_noise(roots, 14)
+    is_kept = dryness + sample_uniform(-0.7, 0.7, BLADE_COUNT) < turf.bare_threshold
+    for outline in excluded_outlines:
+        is_kept &= ~_test_containment(roots, outline)
+    roots, distances, dryness = roots[is_kept], distances[is_kept], dryness[is_kept]
+
+    count = len(roots)
+    tufts = np.exp(turf.patchiness * 1.3 * (sample_noise(roots, 11) - 0.6 * dryness))
+    heights = (turf.height * tufts * sample_uniform(0.5, 1.2, count))[:, None]
+    tips = roots + (UP + sample_directions(count) * (0.8, 0.8, 0)) * heights
+    across = sample_directions(count) * (1, 1, 0) * (0.0012 + 0.00065 * distances)
+    blades = np.stack([roots - across, roots + across, tips - 0.25 * across, tips + 0.25 * across], axis=1)
+    stripes = turf.stripe_contrast * np.tanh(4 * np.sin(roots[:, 0] * 4.2))
+    shades = 0.5 + turf.patchiness * dryness + stripes + sample_uniform(-0.25, 0.25, count)
+    builder = PlantBuilder()
+    builder.add_grids(blades.reshape(-1, 2, 2, 3), interpolate_colors(turf.colors, shades)[:, None, None], 0.4)
+    add_object(builder.build_mesh(gloss=0.012))
