@@ -1,20 +1,4 @@
 export const PAINT_FAMILIES = {
-  whites: {
-    chalk: "#F4F2EC",
-    linen: "#F1EBDD",
-    cream: "#F2E6C9",
-    oat: "#E2D6C0",
-    putty: "#CDBFA9",
-    taupe: "#B3A492",
-  },
-  grays: {
-    mist: "#DFE1DE",
-    dove: "#C4C5C0",
-    pebble: "#A5A39B",
-    slate: "#737B80",
-    charcoal: "#45494C",
-    ink: "#26282B",
-  },
   greens: {
     pistachio: "#D3DAC0",
     eucalyptus: "#A9BBAB",
@@ -46,6 +30,22 @@ export const PAINT_FAMILIES = {
     mauve: "#96788A",
     plum: "#5D3A52",
     burgundy: "#6B2A33",
+  },
+  whites: {
+    chalk: "#F4F2EC",
+    linen: "#F1EBDD",
+    cream: "#F2E6C9",
+    oat: "#E2D6C0",
+    putty: "#CDBFA9",
+    taupe: "#B3A492",
+  },
+  grays: {
+    mist: "#DFE1DE",
+    dove: "#C4C5C0",
+    pebble: "#A5A39B",
+    slate: "#737B80",
+    charcoal: "#45494C",
+    ink: "#26282B",
   },
 } as const;
 

@@ -6,6 +6,7 @@ export const colors = {
   surface: "#FFFFFF",
   surfaceVariant: "#EFF2EE",
   border: "#DFE4DE",
+  swatchOutline: "rgba(21, 32, 28, 0.1)",
   borderStrong: "#86928C",
   textPrimary: "#15201C",
   textSecondary: "#5C6964",
@@ -30,6 +31,7 @@ export type ColorName = keyof typeof colors;
 export const gradients = {
   toBackground: ["rgba(250, 250, 247, 0)", "rgba(250, 250, 247, 1)"],
   fromBackground: ["rgba(250, 250, 247, 0.85)", "rgba(250, 250, 247, 0)"],
+  sheen: ["rgba(255, 255, 255, 0)", "rgba(255, 255, 255, 0.7)", "rgba(255, 255, 255, 0)"],
   toDark: ["rgba(21, 32, 28, 0)", "rgba(21, 32, 28, 0.8)"],
 } as const;
 

@@ -6,8 +6,9 @@ import { hasErrorCode } from "@/services/api/apiError";
 import type { DesignResponse } from "@/types/api";
 import { playImpactHaptic } from "@/utils/haptics";
 
-import { ACCOUNT_QUERY_KEY, useAccessLevel } from "./useAccount";
+import { ACCOUNT_QUERY_KEY } from "./useAccount";
 import { useExclusiveAction } from "./useExclusiveAction";
+import { useNeedsPro } from "./useNeedsPro";
 import { useOpenPaywall } from "./useOpenPaywall";
 import { useServices } from "./useServices";
 import { useTrackDesign } from "./useTrackDesign";
@@ -30,7 +31,7 @@ interface DesignStarter {
 /** The one way to start a design. Without PRO it opens the Paywall instead. */
 export function useStartDesign(): DesignStarter {
   const { queryClient } = useServices();
-  const accessLevel = useAccessLevel();
+  const needsPro = useNeedsPro();
   const openPaywall = useOpenPaywall();
   const trackDesign = useTrackDesign();
   const idempotencyKeys = useRef(new Map<string, string>());
@@ -56,7 +57,7 @@ export function useStartDesign(): DesignStarter {
   }
 
   const startDesign = useExclusiveAction(async (start: DesignStart) => {
-    if (accessLevel !== "pro" && accessLevel !== "unknown") {
+    if (needsPro) {
       openPaywall();
       return;
     }

@@ -25,6 +25,7 @@ export const options = {
   viewRunning: "View",
   uploading: "Uploading your photo",
   uploadFailed: "Your photo wasn't uploaded",
+  colorFamily: "Color family",
   recentColors: "Recent",
   hex: {
     label: "Or enter a hex value",

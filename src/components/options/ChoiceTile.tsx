@@ -1,0 +1,91 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { PressableScale } from "@/components/ui/PressableScale";
+import { borderWidths, colors, iconSizes, radii, spacing } from "@/config/theme";
+import { playSelectionHaptic } from "@/utils/haptics";
+
+interface ChoiceTileProps extends PropsWithChildren {
+  label: string;
+  hint?: string;
+  isSelected: boolean;
+  onSelect: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A radio button that shows `children`, a picture or a color, above its label. */
+export function ChoiceTile({
+  label,
+  hint,
+  isSelected,
+  onSelect,
+  style,
+  children,
+}: ChoiceTileProps): ReactNode {
+  return (
+    <PressableScale
+      role="radio"
+      aria-checked={isSelected}
+      style={style}
+      onPress={() => {
+        playSelectionHaptic();
+        onSelect();
+      }}
+    >
+      <View style={[styles.ring, isSelected && styles.selectedRing]}>
+        <View style={styles.preview}>
+          {children}
+          <View style={styles.outline} />
+        </View>
+        {isSelected && (
+          <View style={styles.checkmark}>
+            <Icon name="checkmark" size="sm" color="onPrimary" />
+          </View>
+        )}
+      </View>
+      <AppText variant="label" color={isSelected ? "primary" : "textPrimary"} isCentered style={styles.label}>
+        {label}
+      </AppText>
+      {hint && (
+        <AppText variant="footnote" color="textSecondary" isCentered>
+          {hint}
+        </AppText>
+      )}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    padding: spacing.xxs,
+    borderRadius: radii.tile,
+    borderWidth: borderWidths.thick,
+    borderColor: colors.background,
+  },
+  selectedRing: { borderColor: colors.primary },
+  preview: { borderRadius: radii.field, overflow: "hidden", backgroundColor: colors.surfaceVariant },
+  // Keeps a white swatch visible on the page.
+  outline: {
+    position: "absolute",
+    inset: 0,
+    borderRadius: radii.field,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.swatchOutline,
+  },
+  checkmark: {
+    position: "absolute",
+    top: spacing.sm,
+    right: spacing.sm,
+    width: iconSizes.lg,
+    height: iconSizes.lg,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.onPrimary,
+    backgroundColor: colors.primary,
+  },
+  label: { paddingTop: spacing.xxs },
+});

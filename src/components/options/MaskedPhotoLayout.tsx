@@ -1,0 +1,77 @@
+import { router } from "expo-router";
+import { type PropsWithChildren, type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  ScrollView,
+  type ScrollViewInstance,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewInstance,
+} from "react-native";
+
+import { MaskedPhoto } from "@/components/mask/MaskedPhoto";
+import { Button } from "@/components/ui/Button";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { colors, radii, spacing } from "@/config/theme";
+import { useRevealFocusedInput } from "@/hooks/useRevealFocusedInput";
+import { useDraftStore } from "@/stores/draftStore";
+import type { Tool } from "@/types/api";
+import type { DraftPhoto } from "@/types/draft";
+import { parseColorHex } from "@/utils/optionsSchema";
+
+const MAX_PHOTO_HEIGHT_FRACTION = 0.31;
+
+/** Scrolls `children` below the whole photo, so that no part of the marked area is cropped. */
+export function MaskedPhotoLayout({
+  tool,
+  photo,
+  children,
+}: PropsWithChildren<{ tool: Tool; photo: DraftPhoto }>): ReactNode {
+  const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const colorHex = useDraftStore((draft) => parseColorHex(draft.options.colorHex));
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const contentRef = useRef<ViewInstance>(null);
+  useRevealFocusedInput(scrollViewRef, contentRef);
+
+  const fullWidthHeight = ((window.width - 2 * spacing.gutter) * photo.height) / photo.width;
+  const height = Math.min(fullWidthHeight, window.height * MAX_PHOTO_HEIGHT_FRACTION);
+
+  return (
+    <>
+      <ScreenHeader title={t(`catalog.tools.${tool}.name`)} />
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+        <View ref={contentRef} collapsable={false}>
+          <View style={styles.photoRow}>
+            <View style={[styles.photo, { height, aspectRatio: photo.width / photo.height }]}>
+              <MaskedPhoto contentFit="cover" tintColor={colorHex} />
+            </View>
+            <Button
+              label={t("options.editArea")}
+              icon="brush-outline"
+              variant="onPhoto"
+              isCompact
+              onPress={() => router.navigate("/create/mask")}
+              style={styles.editButton}
+            />
+          </View>
+          {children}
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photoRow: {
+    alignItems: "center",
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceVariant,
+    overflow: "hidden",
+  },
+  photo: { overflow: "hidden" },
+  editButton: { position: "absolute", right: spacing.sm, bottom: spacing.sm },
+});
