@@ -1,0 +1,26 @@
+import { create } from "axios";
+import ReactNativeFormData from "react-native/Libraries/Network/FormData";
+
+import { deviceFileStore } from "@/services/files/deviceFileStore";
+
+import { uploadPhoto } from "./photos";
+
+// Node's FormData accepts other values than the one that phones use.
+test("React Native's FormData encodes the photo as a JPEG file part", async () => {
+  jest.replaceProperty(globalThis, "FormData", ReactNativeFormData as unknown as typeof FormData);
+  const adapter = jest.fn().mockResolvedValue({ status: 201, data: {} });
+  const file = await deviceFileStore.createFormPart("draft-photo.jpg", "image/jpeg");
+
+  await uploadPhoto(create({ adapter }), { file, origin: "camera" }, jest.fn());
+
+  expect(adapter.mock.calls[0][0].data.getParts()).toMatchObject([
+    {
+      uri: expect.stringMatching(/^file:.*draft-photo\.jpg$/),
+      headers: {
+        "content-disposition": 'form-data; name="file"; filename="draft-photo.jpg"',
+        "content-type": "image/jpeg",
+      },
+    },
+    { fieldName: "origin", string: "camera" },
+  ]);
+});

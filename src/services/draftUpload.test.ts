@@ -1,0 +1,55 @@
+import { createDesign, createSourcePhoto } from "@test/factories";
+import { createTestServices } from "@test/testServices";
+
+import type { DraftPhoto } from "@/types/draft";
+
+import { createDesignFromDraft, resolveSourcePhotoId } from "./draftUpload";
+
+function setUpUploads() {
+  const { services, api } = createTestServices();
+  let uploadCount = 0;
+  api.onPost("/photos").reply(() => [201, createSourcePhoto({ id: `photo-${++uploadCount}` })]);
+
+  async function createPhoto(fileName: string, bytes: number[]): Promise<DraftPhoto> {
+    await services.files.writeFile(fileName, new Uint8Array(bytes), "image/jpeg");
+    return { kind: "file", origin: "library", fileName, width: 800, height: 600 };
+  }
+
+  return { services, api, createPhoto };
+}
+
+test("concurrent callers share one upload", async () => {
+  const { services, createPhoto } = setUpUploads();
+  const photo = await createPhoto("a.jpg", [1]);
+
+  const ids = await Promise.all([resolveSourcePhotoId(services, photo), resolveSourcePhotoId(services, photo)]);
+
+  expect(ids).toEqual(["photo-1", "photo-1"]);
+});
+
+test("the same photo picked again is not uploaded again", async () => {
+  const { services, createPhoto } = setUpUploads();
+  await resolveSourcePhotoId(services, await createPhoto("a.jpg", [1]));
+
+  expect(await resolveSourcePhotoId(services, await createPhoto("b.jpg", [1]))).toBe("photo-1");
+});
+
+test("a different photo gets its own upload", async () => {
+  const { services, createPhoto } = setUpUploads();
+  await resolveSourcePhotoId(services, await createPhoto("a.jpg", [1]));
+
+  expect(await resolveSourcePhotoId(services, await createPhoto("b.jpg", [2]))).toBe("photo-2");
+});
+
+test("a photo that the server purged is uploaded again", async () => {
+  const { services, api, createPhoto } = setUpUploads();
+  api.onPost("/designs").reply(({ data }) => {
+    const { sourcePhotoId } = JSON.parse(data);
+    return sourcePhotoId === "photo-1" ? [404, { code: "not_found" }] : [201, createDesign({ sourcePhotoId })];
+  });
+  const draft = { photo: await createPhoto("a.jpg", [1]), mask: null };
+
+  const design = await createDesignFromDraft(services, draft, { tool: "garden", options: { style: "zen" } });
+
+  expect(design.sourcePhotoId).toBe("photo-2");
+});
