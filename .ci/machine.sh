@@ -21,7 +21,6 @@ install_system_packages() {
   has_command pg_ctlcluster || packages+=(postgresql)
   has_command redis-server || packages+=(redis-server)
   has_command curl || packages+=(curl ca-certificates)
-  has_command bzip2 || packages+=(bzip2)
   python3 -c 'import ensurepip' 2>/dev/null || packages+=(python3-venv)
   if ((${#packages[@]})); then
     apt-get update -qq
