@@ -1,6 +1,6 @@
 import type { AppServices } from "@/services/appServices";
 import { startSession } from "@/services/session/session";
-import type { DesignErrorCode, SubscriptionStatus, Tokens } from "@/types/api";
+import type { DesignErrorCode, SubscriptionStatus, TokensResponse } from "@/types/api";
 
 export interface TestUser {
   email: string;
@@ -13,7 +13,9 @@ export interface ModelBehavior {
 }
 
 export async function signInTestUser(services: AppServices, user: TestUser): Promise<void> {
-  const { data: tokens } = await services.http.post<Tokens>("/dev/login", user, { isAnonymous: true });
+  const { data: tokens } = await services.http.post<TokensResponse>("/dev/login", user, {
+    isAnonymous: true,
+  });
   await startSession(services, tokens);
 }
 
