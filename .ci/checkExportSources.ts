@@ -10,7 +10,10 @@ const sources: string[] = globSync(`${exportDirectory}/**/*.map`).flatMap(
 );
 
 // Guards against a change in the form of the paths, which would let the next check pass on anything.
-assert(sources.includes("/src/registerApp.tsx"), `no source map in ${exportDirectory} lists /src/registerApp.tsx`);
+assert(
+  sources.includes("/src/registerApp.tsx"),
+  `no source map in ${exportDirectory} lists /src/registerApp.tsx`,
+);
 assert.deepEqual(
   sources.filter((source) => DEVELOPMENT_SOURCE.test(source)),
   [],

@@ -9,6 +9,9 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 // The automatic mock of expo-network returns no subscription, which crashes its hook.
 jest.mock("expo-network", () => jest.requireActual("./mockNetwork"));
 
+// The automatic mock of expo-crypto returns the same digest for every input, and no ids.
+jest.mock("expo-crypto", () => jest.requireActual("./mockCrypto"));
+
 jest.mock("zustand", () => jest.requireActual("./resettableZustand"));
 
 beforeEach(async () => {

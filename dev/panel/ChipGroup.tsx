@@ -12,7 +12,12 @@ interface ChipGroupProps<Name extends string> {
   onSelect: (name: Name) => void;
 }
 
-export function ChipGroup<Name extends string>({ title, names, selectedName, onSelect }: ChipGroupProps<Name>): ReactNode {
+export function ChipGroup<Name extends string>({
+  title,
+  names,
+  selectedName,
+  onSelect,
+}: ChipGroupProps<Name>): ReactNode {
   return (
     <>
       <AppText variant="bodyStrong">{title}</AppText>

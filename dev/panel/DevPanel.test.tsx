@@ -9,7 +9,10 @@ import { useFakeBillingStore } from "../billing/fakeBillingStore";
 
 import { DevPanel } from "./DevPanel";
 
-jest.mock("react-native-safe-area-context", () => jest.requireActual("react-native-safe-area-context/jest/mock").default);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
 
 async function openPanel() {
   jest.useFakeTimers();
@@ -25,7 +28,9 @@ async function openPanel() {
 
 test("one tap signs in the PRO test user", async () => {
   const api = await openPanel();
-  api.onPost("/dev/login", { email: "pro@example.com", subscriptionStatus: "active" }).reply(200, createTokens());
+  api
+    .onPost("/dev/login", { email: "pro@example.com", subscriptionStatus: "active" })
+    .reply(200, createTokens());
 
   await fireEvent.press(screen.getByRole("button", { name: "Sign in as PRO" }));
 

@@ -49,16 +49,41 @@ export function DevPanel(): ReactNode {
 
   return (
     <>
-      <PressableScale aria-label="Open the dev panel" hitSlop={spacing.md} style={styles.tab} onPress={() => setIsOpen(true)}>
+      <PressableScale
+        aria-label="Open the dev panel"
+        hitSlop={spacing.md}
+        style={styles.tab}
+        onPress={() => setIsOpen(true)}
+      >
         <Icon name="flask" size="sm" color="onPhoto" />
       </PressableScale>
       <Sheet isOpen={isOpen} title="Dev panel" onClose={() => setIsOpen(false)}>
         {error && <Notice tone="error" message={getErrorMessage(error)} />}
         <AppText variant="bodyStrong">Test users</AppText>
-        <Button label="Sign in as PRO" isCompact isLoading={signIn.isPending} onPress={() => signIn.mutate(PRO_USER)} />
-        <Button label="Sign in as free" variant="outlined" isCompact onPress={() => signIn.mutate(FREE_USER)} />
-        <ChipGroup title="Fake billing" names={FAKE_BILLING_MODES} selectedName={billingMode} onSelect={setFakeBillingMode} />
-        <ChipGroup title="Tint model" names={getKeys(MODEL_BEHAVIORS)} selectedName={modelMode} onSelect={changeModel.mutate} />
+        <Button
+          label="Sign in as PRO"
+          isCompact
+          isLoading={signIn.isPending}
+          onPress={() => signIn.mutate(PRO_USER)}
+        />
+        <Button
+          label="Sign in as free"
+          variant="outlined"
+          isCompact
+          onPress={() => signIn.mutate(FREE_USER)}
+        />
+        <ChipGroup
+          title="Fake billing"
+          names={FAKE_BILLING_MODES}
+          selectedName={billingMode}
+          onSelect={setFakeBillingMode}
+        />
+        <ChipGroup
+          title="Tint model"
+          names={getKeys(MODEL_BEHAVIORS)}
+          selectedName={modelMode}
+          onSelect={changeModel.mutate}
+        />
       </Sheet>
     </>
   );

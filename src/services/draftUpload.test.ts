@@ -22,7 +22,10 @@ test("concurrent callers share one upload", async () => {
   const { services, createPhoto } = setUpUploads();
   const photo = await createPhoto("a.jpg", [1]);
 
-  const ids = await Promise.all([resolveSourcePhotoId(services, photo), resolveSourcePhotoId(services, photo)]);
+  const ids = await Promise.all([
+    resolveSourcePhotoId(services, photo),
+    resolveSourcePhotoId(services, photo),
+  ]);
 
   expect(ids).toEqual(["photo-1", "photo-1"]);
 });
@@ -45,7 +48,9 @@ test("a photo that the server purged is uploaded again", async () => {
   const { services, api, createPhoto } = setUpUploads();
   api.onPost("/designs").reply(({ data }) => {
     const { sourcePhotoId } = JSON.parse(data);
-    return sourcePhotoId === "photo-1" ? [404, { code: "not_found" }] : [201, createDesign({ sourcePhotoId })];
+    return sourcePhotoId === "photo-1"
+      ? [404, { code: "not_found" }]
+      : [201, createDesign({ sourcePhotoId })];
   });
   const draft = { photo: await createPhoto("a.jpg", [1]), mask: null };
 

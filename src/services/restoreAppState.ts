@@ -1,5 +1,6 @@
 import { useDesignIndexStore } from "@/stores/designIndexStore";
 import { useDraftStore } from "@/stores/draftStore";
+import { usePreferencesStore } from "@/stores/preferencesStore";
 
 import type { AppServices } from "./appServices";
 import { restoreSession } from "./session/session";
@@ -8,5 +9,6 @@ import { restoreSession } from "./session/session";
 export async function restoreAppState(services: AppServices): Promise<void> {
   await useDraftStore.persist.rehydrate();
   await useDesignIndexStore.persist.rehydrate();
+  await usePreferencesStore.persist.rehydrate();
   await restoreSession(services);
 }

@@ -29,7 +29,3 @@ export function addRecentColor(colorHex: string): void {
     recentColors: [...new Set([colorHex, ...recentColors])].slice(0, MAX_RECENT_COLOR_COUNT),
   }));
 }
-
-export function clearPreferences(): void {
-  usePreferencesStore.setState(DEFAULT_PREFERENCES);
-}

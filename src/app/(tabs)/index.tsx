@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { BrandHeader } from "@/components/create/BrandHeader";
 import { ToolCard } from "@/components/create/ToolCard";
+import { ActiveDesignCard } from "@/components/generation/ActiveDesignCard";
 import { AppText } from "@/components/ui/AppText";
 import { Grid } from "@/components/ui/Grid";
 import { Screen } from "@/components/ui/Screen";
@@ -34,6 +35,7 @@ export default function CreateScreen(): ReactNode {
           </AppText>
           <AppText color="textSecondary">{t("create.subheading")}</AppText>
         </View>
+        <ActiveDesignCard />
         <Grid columnCount={2} gap={spacing.md}>
           {getKeys(TOOLS).map((tool) => (
             <ToolCard key={tool} tool={tool} onPress={() => openTool(tool)} />

@@ -8,7 +8,9 @@ import { type Draft, startDraft, useDraftStore } from "@/stores/draftStore";
 import { grantUploadConsent, usePreferencesStore } from "@/stores/preferencesStore";
 
 const SIZE = { width: 1280, height: 960 };
-const COMPLETE_DRAFT: Partial<Draft> = { options: { roomType: "bedroom", style: "japandi", palette: "sage" } };
+const COMPLETE_DRAFT: Partial<Draft> = {
+  options: { roomType: "bedroom", style: "japandi", palette: "sage" },
+};
 const LIBRARY_DRAFT: Partial<Draft> = {
   ...COMPLETE_DRAFT,
   photo: { kind: "file", origin: "library", fileName: "draft-photo.jpg", ...SIZE },
@@ -70,7 +72,11 @@ describe("choices", () => {
   });
 
   test("a generated color becomes a recent color", async () => {
-    await renderOptions({ tool: "paint", mask: STORED_MASK, options: { colorHex: "#24384F", finish: "matte" } });
+    await renderOptions({
+      tool: "paint",
+      mask: STORED_MASK,
+      options: { colorHex: "#24384F", finish: "matte" },
+    });
 
     await fireEvent.press(getGenerateButton());
 

@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
@@ -12,10 +11,10 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DraftPhotoImage } from "@/components/photo/DraftPhotoImage";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { colors, gradients, sizes, spacing } from "@/config/theme";
-import { useDraftPhotoSource } from "@/hooks/useDraftPhotoSource";
 import type { DraftPhoto } from "@/types/draft";
 import { navigateBack } from "@/utils/navigation";
 
@@ -26,7 +25,6 @@ const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 export function PhotoLayout({ photo, children }: PropsWithChildren<{ photo: DraftPhoto }>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const source = useDraftPhotoSource(photo);
   const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_FRACTION;
   const coverOffset = photoHeight - insets.top - TOOLBAR_HEIGHT;
 
@@ -54,12 +52,7 @@ export function PhotoLayout({ photo, children }: PropsWithChildren<{ photo: Draf
       </View>
       <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16} bounces={false}>
         <View style={[styles.photo, { height: photoHeight }]}>
-          <Image
-            source={source}
-            cachePolicy="memory"
-            alt={t("options.yourPhoto")}
-            style={StyleSheet.absoluteFill}
-          />
+          <DraftPhotoImage photo={photo} contentFit="cover" />
           <LinearGradient colors={gradients.toBackground} style={styles.bottomFade} />
         </View>
         {children}

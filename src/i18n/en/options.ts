@@ -19,7 +19,6 @@ export const options = {
   },
   changePhoto: "Change photo",
   editArea: "Edit area",
-  yourPhoto: "Your photo",
   generate: "Generate",
   needsPro: "Generating needs PRO",
   viewRunning: "View",

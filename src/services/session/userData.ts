@@ -3,6 +3,7 @@ import type { StoreApi } from "zustand";
 
 import { useDesignIndexStore } from "@/stores/designIndexStore";
 import { useDraftStore } from "@/stores/draftStore";
+import { usePreferencesStore } from "@/stores/preferencesStore";
 
 import type { AppServices } from "../appServices";
 
@@ -18,6 +19,7 @@ function resetStore<State>(store: StoreApi<State>): void {
 function resetUserStores(): void {
   resetStore(useDraftStore);
   resetStore(useDesignIndexStore);
+  resetStore(usePreferencesStore);
 }
 
 /** Removes all that the phone holds of a user, from memory first and then from disk. */

@@ -1,0 +1,35 @@
+import { test } from "../support/fixtures";
+import { getButton } from "../support/photoSteps";
+
+test("Create for a visitor", async ({ page, capture }) => {
+  await page.goto("/");
+  await getButton(page, "Get PRO").waitFor();
+  await capture("create-visitor");
+});
+
+test("Create for a lapsed subscriber", async ({ page, signIn, capture }) => {
+  await signIn("expired");
+  await page.goto("/");
+  await getButton(page, "Renew PRO").waitFor();
+  await capture("create-lapsed");
+});
+
+test("Create for a subscriber", async ({ page, api, signIn, capture }) => {
+  await signIn("active");
+  await page.goto("/");
+  await page.getByLabel("PRO is active").waitFor();
+  await capture("create-pro");
+
+  await api.setModel(30);
+  const design = await api.startDesign();
+  await page.reload();
+  await page.getByRole("progressbar").waitFor();
+  await capture("create-design-in-progress");
+  await api.sendJson("POST", `/designs/${design.id}/cancel`);
+});
+
+test("Not found", async ({ page, capture }) => {
+  await page.goto("/no-such-page");
+  await getButton(page, "Go to Create").waitFor();
+  await capture("not-found");
+});

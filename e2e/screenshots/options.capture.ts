@@ -1,0 +1,107 @@
+import type { Route } from "@playwright/test";
+
+import { test } from "../support/fixtures";
+import { acceptConsent, chooseOptions } from "../support/optionsSteps";
+import { brushArea, chooseExample, chooseLibraryFile, getButton, openTool } from "../support/photoSteps";
+
+test("Interior options for a visitor", async ({ page, capture }) => {
+  await openTool(page, "Interior");
+  await chooseExample(page);
+  await capture("options-interior-incomplete");
+  await chooseOptions(page, "Living room", "Japandi", "Sage");
+  await capture("options-interior-needs-pro");
+});
+
+for (const [toolName, ...choices] of [
+  ["Exterior", "Farmhouse"],
+  ["Garden", "Cottage"],
+  ["Furnish", "Bedroom", "Scandinavian"],
+] as const) {
+  test(`${toolName} options`, async ({ page, capture }) => {
+    await openTool(page, toolName);
+    await chooseExample(page);
+    await chooseOptions(page, ...choices);
+    await capture(`options-${toolName.toLowerCase()}`);
+  });
+}
+
+test("Paint options", async ({ page, capture }) => {
+  await openTool(page, "Paint");
+  await chooseExample(page);
+  await brushArea(page);
+  await getButton(page, "Continue").click();
+  await chooseOptions(page, "Forest");
+  await capture("options-paint");
+  await page.getByLabel("Or enter a hex value").fill("#12345");
+  await chooseOptions(page, "Satin");
+  await capture("options-paint-invalid-hex");
+});
+
+test("Replace options", async ({ page, capture, viewport }) => {
+  const KEYBOARD_HEIGHT_FRACTION = 0.4;
+  await openTool(page, "Replace");
+  await chooseExample(page);
+  await brushArea(page, { x: 0.3, y: 0.6 }, { x: 0.7, y: 0.6 });
+  await getButton(page, "Continue").click();
+  const field = page.getByLabel("Describe the new piece");
+  await field.waitFor();
+  await capture("options-replace");
+  await field.fill("ab");
+  await page.getByText("At least 3 characters").scrollIntoViewIfNeeded();
+  await capture("options-replace-too-short");
+  await field.fill("a deep green velvet sofa ".repeat(9));
+  await capture("options-replace-too-long");
+
+  // A browser shows no keyboard, so the page shrinks to the space above one.
+  await field.fill("A green velvet sofa");
+  await page.setViewportSize({
+    ...viewport!,
+    height: Math.round(viewport!.height * (1 - KEYBOARD_HEIGHT_FRACTION)),
+  });
+  await field.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await capture("options-replace-keyboard");
+});
+
+test("consent and upload", async ({ page, signIn, capture }) => {
+  await signIn("active");
+  await openTool(page, "Garden");
+  await chooseLibraryFile(page);
+  await getButton(page, "Not now").waitFor();
+  await capture("consent");
+  await getButton(page, "Not now").click();
+  await capture("consent-declined");
+
+  const uploadRoute = Promise.withResolvers<Route>();
+  await page.route("**/photos", uploadRoute.resolve);
+  await getButton(page, "Review").click();
+  await acceptConsent(page);
+  await capture("options-uploading");
+  await (await uploadRoute.promise).fulfill({ status: 503, json: { code: "storage_error" } });
+  await capture("options-upload-failed");
+});
+
+test("refused and disconnected", async ({ page, context, signIn, capture }) => {
+  await signIn("active");
+  await openTool(page, "Interior");
+  await chooseExample(page);
+  await chooseOptions(page, "Living room", "Japandi", "Sage");
+
+  for (const [name, status, json] of [
+    ["busy", 409, { code: "busy", designId: "running" }],
+    ["rate-limited", 429, { code: "rate_limited", retryAfter: 240 }],
+  ] as const) {
+    await page.route("**/designs", (route) => route.fulfill({ status, json }));
+    await getButton(page, "Generate").click();
+    await capture(`options-${name}`);
+  }
+
+  await page.route(/\/(designs|health)/, (route) => route.abort());
+  await getButton(page, "Generate").click();
+  await page.getByRole("button", { name: "Generate", disabled: true }).waitFor();
+  await page.waitForTimeout(2000);
+  await capture("options-unreachable");
+
+  await context.setOffline(true);
+  await page.getByText("You're offline").filter({ visible: true }).waitFor();
+  await capture("options-offline");
+});
