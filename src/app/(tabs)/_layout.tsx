@@ -12,6 +12,10 @@ export default function TabsLayout(): ReactNode {
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
-    />
+    >
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="recents" />
+      <Tabs.Screen name="settings" />
+    </Tabs>
   );
 }

@@ -10,31 +10,31 @@ import { PressableScale } from "@/components/ui/PressableScale";
 import { borderWidths, colors, radii, sizes, spacing } from "@/config/theme";
 import { playSelectionHaptic } from "@/utils/haptics";
 
-const TABS = [
-  { routeName: "index", labelKey: "create", icon: "color-wand" },
-  { routeName: "recents", labelKey: "recents", icon: "images" },
-  { routeName: "settings", labelKey: "settings", icon: "settings" },
-] as const;
+const TABS = {
+  index: { labelKey: "create", icon: "color-wand" },
+  recents: { labelKey: "recents", icon: "images" },
+  settings: { labelKey: "settings", icon: "settings" },
+} as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
-  const activeRouteName = state.routes[state.index]?.name;
 
   return (
     <BlurView intensity={80} tint="light" style={styles.bar}>
       <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
-        {TABS.map(({ routeName, labelKey, icon }) => {
-          const isActive = routeName === activeRouteName;
+        {state.routes.map((route, index) => {
+          const { labelKey, icon } = TABS[route.name as keyof typeof TABS];
+          const isActive = index === state.index;
           const color = isActive ? "primary" : "textSecondary";
           return (
             <PressableScale
-              key={routeName}
+              key={route.key}
               role="tab"
               aria-selected={isActive}
               style={styles.tab}
               onPress={() => {
                 playSelectionHaptic();
-                navigation.navigate(routeName);
+                navigateToTab(route.key);
               }}
             >
               <Icon name={isActive ? icon : `${icon}-outline`} size="lg" color={color} />
