@@ -29,18 +29,21 @@ class DesignEndedError(Exception):
 def generate_design(services: Services, design_id: UUID) -> None:
     """Does nothing unless the design is queued, so a repeated message is harmless."""
     design = transitions.start_design(services, design_id)
-    if design is None:
-        return
+    if design is not None:
+        run_started_design(services, design)
+
+
+def run_started_design(services: Services, design: Design) -> None:
     try:
         _store_result(services, design, _edit_photo(services, design))
     except (DesignEndedError, UnauthorizedError):
         logger.info("result_discarded")
     except Exception as error:
         logger.warning("generation_failed", exc_info=True)
-        transitions.fail_design(services, design_id, _get_error_code(error))
+        transitions.fail_design(services, design.id, _get_error_code(error))
     else:
         return
-    transitions.expire_overdue_designs(services, Design.id == design_id)
+    transitions.expire_overdue_designs(services, Design.id == design.id)
 
 
 def _edit_photo(services: Services, design: Design) -> Image.Image:

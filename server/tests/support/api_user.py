@@ -44,6 +44,9 @@ class ApiUser:
     def delete(self, path):
         return self.client.delete(path, headers=self.headers)
 
+    def log_out(self):
+        return self.client.post("/auth/logout", json={"refreshToken": self.tokens["refreshToken"]})
+
     def post_photo(self, content=None, origin="library"):
         content = create_jpeg() if content is None else content
         return self.post("/photos", files={"file": ("photo.jpg", content, "image/jpeg")}, data={"origin": origin})
@@ -54,6 +57,12 @@ class ApiUser:
 
     def upload_photo(self, content=None):
         return read_json(self.post_photo(content), 201)
+
+    def create_example_photo(self, example_key="interior-1"):
+        return read_json(self.post("/photos/from-example", json={"exampleKey": example_key}), 201)
+
+    def create_design_photo(self, design):
+        return read_json(self.post("/photos/from-design", json={"designId": design["id"]}), 201)
 
     def build_request(self, tool="interior", photo=None, **options):
         """Upload what the tool needs, and return a body for POST /designs."""
@@ -68,6 +77,12 @@ class ApiUser:
 
     def get_design(self, design):
         return read_json(self.get(f"/designs/{design['id']}"))
+
+    def cancel_design(self, design):
+        return read_json(self.post(f"/designs/{design['id']}/cancel"))
+
+    def delete_design(self, design):
+        assert self.delete(f"/designs/{design['id']}").status_code == 204
 
     def generate_design(self, services, request=None):
         """Create a design, run it in this process, and return its final state."""

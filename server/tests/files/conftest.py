@@ -1,0 +1,23 @@
+import os
+from uuid import uuid4
+
+import pytest
+
+# The address of an S3-protocol server, with the bucket and keys below. docs/deployment.md shows how to start one.
+S3_ENDPOINT = os.environ.get("TEST_S3_URL")
+S3_ENVIRONMENT = {
+    "AWS_ENDPOINT_URL": S3_ENDPOINT,
+    "AWS_ACCESS_KEY_ID": "test",
+    "AWS_SECRET_ACCESS_KEY": "test-secret",
+    "AWS_ALLOW_HTTP": "true",
+}
+
+
+@pytest.fixture(params=["directory", "s3"] if S3_ENDPOINT else ["directory"])
+def settings(request, settings, monkeypatch):
+    """Runs every test of this directory on each kind of storage."""
+    if request.param == "directory":
+        return settings
+    for name, value in S3_ENVIRONMENT.items():
+        monkeypatch.setenv(name, value)
+    return settings.model_copy(update={"storage_url": f"s3://remaison-test/{uuid4().hex}"})
