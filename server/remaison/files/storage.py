@@ -48,7 +48,8 @@ def create_storage(storage_url: str) -> Storage:
         return ObjectStorage(
             S3Store.from_url(
                 storage_url,
-                client_options={"timeout": S3_TIMEOUT},
+                # AWS_ENDPOINT_URL alone decides between HTTP and HTTPS.
+                client_options={"timeout": S3_TIMEOUT, "allow_http": True},
                 retry_config={"max_retries": 2, "retry_timeout": S3_TIMEOUT},
             )
         )

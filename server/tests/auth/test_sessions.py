@@ -118,6 +118,8 @@ def test_unsigned_access_token_is_refused(client, user):
     assert read_error(get_account(client, jwt.encode(payload, None, "none"))) == (401, "unauthorized")
 
 
-@pytest.mark.parametrize("path", ["/account", "/designs", f"/designs/{UUID(int=1)}", "/photos", "/files/example-paint-1.jpg"])
+@pytest.mark.parametrize(
+    "path", ["/account", "/designs", f"/designs/{UUID(int=1)}", "/photos", "/files/example-paint-1.jpg"]
+)
 def test_request_without_a_token_is_refused(client, path):
     assert read_error(client.get(path)) == (401, "unauthorized")

@@ -18,7 +18,9 @@ def test_new_design_is_queued_with_a_deadline(user, services, body):
     design = user.create_design(body)
 
     assert design["status"] == "queued"
-    assert datetime.fromisoformat(design["deadlineAt"]) - datetime.fromisoformat(design["createdAt"]) == timedelta(seconds=120)
+    assert datetime.fromisoformat(design["deadlineAt"]) - datetime.fromisoformat(design["createdAt"]) == timedelta(
+        seconds=120
+    )
     assert [str(design_id) for design_id in services.queue.design_ids] == [design["id"]]
 
 

@@ -59,6 +59,8 @@ def test_list_filters_by_source_photo(user, services):
     assert list_design_ids(user, sourcePhotoId=design["sourcePhotoId"]) == ([design["id"]], None)
 
 
-@pytest.mark.parametrize("params", [{"cursor": "abc"}, {"cursor": f"{'9' * 18}-{'0' * 32}"}, {"limit": 0}, {"limit": 101}])
+@pytest.mark.parametrize(
+    "params", [{"cursor": "abc"}, {"cursor": f"{'9' * 18}-{'0' * 32}"}, {"limit": 0}, {"limit": 101}]
+)
 def test_invalid_page_parameters_are_refused(user, params):
     assert read_error(user.get("/designs", params=params)) == (422, "invalid_request")

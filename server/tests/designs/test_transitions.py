@@ -87,7 +87,8 @@ def test_active_design_is_reported_until_it_finishes(user, services):
 
 
 @pytest.mark.parametrize(
-    ("method", "suffix"), [("GET", ""), ("DELETE", ""), ("POST", "/cancel"), ("POST", "/regenerate"), ("POST", "/report")]
+    ("method", "suffix"),
+    [("GET", ""), ("DELETE", ""), ("POST", "/cancel"), ("POST", "/regenerate"), ("POST", "/report")],
 )
 def test_design_of_another_user_is_not_found_and_stays_unchanged(client, user, other_user, method, suffix):
     design = user.create_design()

@@ -9,7 +9,6 @@ S3_ENVIRONMENT = {
     "AWS_ENDPOINT_URL": S3_ENDPOINT,
     "AWS_ACCESS_KEY_ID": "test",
     "AWS_SECRET_ACCESS_KEY": "test-secret",
-    "AWS_ALLOW_HTTP": "true",
 }
 
 

@@ -35,7 +35,12 @@ def user_id(user):
 def test_file_is_served_with_its_media_type_and_without_caching(user, design):
     responses = [user.get(f"/files/{design[name]}") for name in DESIGN_KEY_NAMES]
 
-    assert [response.headers["Content-Type"] for response in responses] == ["image/jpeg", "image/png", "image/png", "image/jpeg"]
+    assert [response.headers["Content-Type"] for response in responses] == [
+        "image/jpeg",
+        "image/png",
+        "image/png",
+        "image/jpeg",
+    ]
     assert {response.headers["Cache-Control"] for response in responses} == {"no-store"}
 
 

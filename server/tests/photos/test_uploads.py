@@ -33,7 +33,9 @@ def test_photo_of_exactly_ten_megabytes_is_accepted(user):
 @pytest.mark.parametrize(
     ("create_content", "expected_error"),
     [
-        pytest.param(lambda: create_jpeg().ljust(10 * MEGABYTE + 1, b"\0"), (413, "file_too_large"), id="one byte over"),
+        pytest.param(
+            lambda: create_jpeg().ljust(10 * MEGABYTE + 1, b"\0"), (413, "file_too_large"), id="one byte over"
+        ),
         pytest.param(lambda: bytes(11 * MEGABYTE), (413, "file_too_large"), id="body over the limit"),
         pytest.param(lambda: create_jpeg()[:2000], (415, "unsupported_image"), id="truncated"),
         pytest.param(create_mask_png, (415, "unsupported_image"), id="png"),

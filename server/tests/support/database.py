@@ -23,7 +23,9 @@ def advance_time(services, **duration):
 def count_rows(services):
     """Return the row count of each table that is not empty."""
     with services.engine.connect() as connection:
-        counts = {name: connection.scalar(select(func.count()).select_from(table)) for name, table in metadata.tables.items()}
+        counts = {
+            name: connection.scalar(select(func.count()).select_from(table)) for name, table in metadata.tables.items()
+        }
     return {name: count for name, count in counts.items() if count}
 
 
@@ -42,12 +44,18 @@ def list_referenced_keys(services):
     with services.database() as session:
         rows = [
             *session.execute(
-                select(SourcePhoto.storage_key, SourcePhoto.thumbnail_key).where(SourcePhoto.origin != PhotoOrigin.EXAMPLE)
+                select(SourcePhoto.storage_key, SourcePhoto.thumbnail_key).where(
+                    SourcePhoto.origin != PhotoOrigin.EXAMPLE
+                )
             ),
             *session.execute(select(Mask.storage_key)),
             *session.execute(
                 select(
-                    Design.result_key, Design.thumbnail_key, Design.source_photo_key, Design.original_photo_key, Design.mask_key
+                    Design.result_key,
+                    Design.thumbnail_key,
+                    Design.source_photo_key,
+                    Design.original_photo_key,
+                    Design.mask_key,
                 ).where(Design.status == DesignStatus.SUCCEEDED)
             ),
         ]

@@ -19,7 +19,9 @@ def test_malformed_json_is_an_invalid_request(client, content):
 
 
 def test_oversized_body_without_a_content_length_is_refused(client):
-    response = client.post("/auth/refresh", content=iter([bytes(300 * 1024)]), headers={"Content-Type": "application/json"})
+    response = client.post(
+        "/auth/refresh", content=iter([bytes(300 * 1024)]), headers={"Content-Type": "application/json"}
+    )
 
     assert read_error(response) == (413, "file_too_large")
 
