@@ -17,7 +17,6 @@ SERVER_EXAMPLE_DIRECTORY = PROJECT_DIRECTORY / "server/remaison/photos/examples"
 OUTPUT_DIRECTORY = PROJECT_DIRECTORY / "artwork/output"
 PREVIEW_SCALE = 0.45
 PREVIEW_SAMPLE_COUNT = 5
-JPEG_QUALITY = 88
 
 
 def get_asset_path(picture: Picture) -> Path:
@@ -43,7 +42,9 @@ def render_preview(picture: Picture) -> Path:
     use_fast_denoising()
     width, height = (round(side * PREVIEW_SCALE) for side in picture.render_size)
     path = _create_parent(OUTPUT_DIRECTORY / "previews" / f"{picture.name}.jpg")
-    _grade_picture(picture, render_linear((width, height), PREVIEW_SAMPLE_COUNT)).save(path, quality=JPEG_QUALITY)
+    _grade_picture(picture, render_linear((width, height), PREVIEW_SAMPLE_COUNT)).save(
+        path, quality=picture.jpeg_quality
+    )
     return path
 
 
@@ -51,7 +52,7 @@ def write_asset(picture: Picture) -> Path:
     """Grade the saved linear render and write the JPEG, with the server's copy for an example."""
     image = _grade_picture(picture, np.load(get_linear_path(picture))).resize(picture.size, Image.Resampling.LANCZOS)
     path = _create_parent(get_asset_path(picture))
-    image.save(path, quality=JPEG_QUALITY, optimize=True)
+    image.save(path, quality=picture.jpeg_quality, optimize=True)
     if path.parent.name == "examples":
         shutil.copyfile(path, _create_parent(SERVER_EXAMPLE_DIRECTORY / path.name))
     return path

@@ -19,6 +19,7 @@ class Picture:
     grade: Grade = field(default_factory=Grade)
     sample_count: int = 16
     has_selections: bool = False
+    jpeg_quality: int = 88
 
     @property
     def size(self) -> Size:
