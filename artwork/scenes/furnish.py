@@ -41,7 +41,7 @@ def build_empty_apartment() -> None:
         add_radiator(Pose(window.position), 0.85, height=0.33)
     add_outlet(Pose(-2.0, 0, 0.32))
     add_daylight(room, fill_watts=22, has_buildings=True)
-    add_sun(158, 38, 14)
+    add_sun(158, 33, 20)
     add_camera((1.25, -5.2, 1.3), (-0.55, 0, 1.15), 30)
 
 
@@ -102,7 +102,7 @@ def build_empty_loft() -> None:
         for window in windows:
             add_radiator(Pose(window.center), 1.2, "#3A3A3A", 0.4)
     add_daylight(room, has_buildings=True)
-    add_sun(62, 30, 9)
+    add_sun(62, 30, 14)
     add_camera((-1.5, -5.9, 1.4), (1.0, 0, 1.3), 27)
 
 
@@ -119,13 +119,13 @@ def build_empty_cottage() -> None:
     add_boxes([((x, 0.1, z), (0.85, 0.23, 0.03)) for x in (-1.45, 1.45) for z in (0.71, 1.16, 1.6)], white, 0.003)
     add_outlet(Pose(-1.9, 0, 0.3))
     add_daylight(room, 28, 16)
-    add_sun(-84, 24, 8, "#FFE0B8")
+    add_sun(-78, 22, 14, "#FFE0B8")
     add_camera((0.15, -5.1, 1.25), (-0.05, 0, 1.1), 27)
 
 
 PICTURES = [
-    Picture("examples/furnish-1", build_empty_apartment, Grade(key=0.42)),
-    Picture("examples/furnish-2", build_empty_loft, Grade(key=0.25)),
-    Picture("examples/furnish-3", build_empty_cottage, Grade(key=0.38)),
-    Picture("showcase/furnish", build_furnished_apartment, Grade(key=0.38), sample_count=28),
+    Picture("examples/furnish-1", build_empty_apartment, Grade(key=0.42), sample_count=12),
+    Picture("examples/furnish-2", build_empty_loft, Grade(key=0.25), sample_count=12),
+    Picture("examples/furnish-3", build_empty_cottage, Grade(key=0.38), sample_count=12),
+    Picture("showcase/furnish", build_furnished_apartment, Grade(key=0.38), sample_count=24),
 ]

@@ -117,20 +117,21 @@ def build_dated_bedroom() -> None:
     add_curtains(room, window, create_fabric(floral, repeat_size=0.45), 0.4)
     add_radiator(Pose(1.15), 0.9)
     with room.use_wall("left"):
-        add_bed(Pose(-1.75, -0.06), pine, create_fabric(floral, repeat_size=0.6), create_velvet("#96505A"))
-        add_slatted_bed_end(Pose(-1.75), 1.1, pine)
-        add_slatted_bed_end(Pose(-1.75, -2.3), 0.62, pine)
-        for x in (-0.58, -2.95):
+        add_bed(Pose(-1.95, -0.06), pine, create_fabric(floral, repeat_size=0.6), create_velvet("#96505A"))
+        add_slatted_bed_end(Pose(-1.95), 1.1, pine)
+        add_slatted_bed_end(Pose(-1.95, -2.3), 0.62, pine)
+        for x in (-0.78, -3.15):
             add_cabinet(Pose(x, -0.03), (0.44, 0.38, 0.56), pine, (1, 3), leg_height=0.05)
-        add_table_lamp(Pose(-0.58, -0.22, 0.56, scale=0.85), "#C98F8A", "urn")
-        add_book_stack(Pose(-2.95, -0.22, 0.56, scale=0.8), 2)
+        add_table_lamp(Pose(-0.78, -0.22, 0.56, scale=0.85), "#C98F8A", "urn")
+        add_book_stack(Pose(-3.15, -0.22, 0.56, scale=0.8), 2)
         add_framed_print(
-            Pose(-1.75, 0, 1.68), (0.6, 0.45), draw_landscape(["#CBD3D2", "#A5B0A0", "#7F8F6C"]), create_brass(), 0.05
+            Pose(-1.95, 0, 1.68), (0.6, 0.45), draw_landscape(["#CBD3D2", "#A5B0A0", "#7F8F6C"]), create_brass(), 0.05
         )
-    add_cabinet(Pose(-0.6, -0.03), (1.2, 0.52, 1.9), pine, (2, 1), "paneled", 0.07)
+    add_cabinet(Pose(-0.6, -0.03), (1.2, 0.52, 0.5), pine, (1, 2), "paneled", 0.07)
+    add_cabinet(Pose(-0.6, -0.03, 0.5), (1.2, 0.52, 1.4), pine, (2, 1), "paneled")
     add_daylight(room, fill_watts=8)
-    add_sun(150, 32, 6)
-    add_camera((1.75, -4.3, 1.35), (-0.65, -0.8, 0.92), 28)
+    add_sun(150, 32, 10)
+    add_camera((1.85, -4.55, 1.35), (-0.7, -0.9, 0.9), 27)
 
 
 def build_dated_kitchen() -> None:
@@ -168,8 +169,8 @@ def build_dated_kitchen() -> None:
     add_clock(Pose(0.1, 0, 2.33), 0.1, oak)
     add_round_table(Pose(-0.95, -1.75), 0.48, 0.74, create_varnished_pine())
     add_bowl(Pose(-0.95, -1.75, 0.74), 0.14, create_paint("#6F7F45", 0.2))
-    add_spindle_chair(Pose(-0.35, -1.6, yaw=-70), oak)
-    add_spindle_chair(Pose(-1.2, -1.2, yaw=20), oak)
+    add_spindle_chair(Pose(-0.45, -1.55, yaw=-65), create_varnished_pine())
+    add_spindle_chair(Pose(-1.2, -1.25, yaw=20), create_varnished_pine())
     add_dome_pendant(Pose(-0.95, -1.75, 1.9), 0.18, create_paint("#B9772B", 0.25))
     add_daylight(room, fill_watts=10)
     add_sun(-70, 25, 4)

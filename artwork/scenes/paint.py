@@ -67,7 +67,7 @@ def build_living_room() -> None:
     add_framed_print(Pose(-0.25, 0, 1.62), (0.55, 0.72), draw_botanical("#4C5C45"), oak)
     add_framed_print(Pose(0.38, 0, 1.52), (0.46, 0.52), draw_shapes("#C79A62", "#A8593A", "#3C3A36"), oak, 0.05)
     add_daylight(room)
-    add_sun(66, 31, 7)
+    add_sun(58, 21, 10)
     add_camera((-0.55, -4.9, 1.2), (0.55, 0, 1.08), 34)
 
 
@@ -80,7 +80,7 @@ def build_bedroom() -> None:
     add_rug(Pose(0.1, -1.9), (2.9, 2.0), draw_jute("#CDBB9A"))
     add_padded_headboard(Pose(0.1), create_fabric("#B8A68C"))
     add_bed(
-        Pose(0.1, -0.1), walnut, create_fabric("#E9E4DA", 260), create_velvet("#A5603C"), create_fabric("#A98757", 90)
+        Pose(0.1, -0.1), walnut, create_fabric("#E9E4DA", 260), create_velvet("#A5603C"), create_fabric("#94795A", 90)
     )
     for x in (-1.15, 1.35):
         add_cabinet(Pose(x, -0.04), (0.5, 0.38, 0.54), walnut, (1, 2), leg_height=0.2)
@@ -91,8 +91,8 @@ def build_bedroom() -> None:
     add_paper_lantern(Pose(0.1, -1.5, 2.28), 0.26, glow=0.15)
     with room.use_wall("left"):
         add_radiator(Pose(-1.35), 0.9)
-    add_daylight(room, 34)
-    add_sun(-92, 24, 8)
+    add_daylight(room, fill_watts=6)
+    add_sun(-68, 20, 10)
     add_camera((1.65, -4.7, 1.25), (-0.3, 0, 1.02), 31)
 
 
@@ -118,13 +118,13 @@ def build_dining_room() -> None:
         add_round_mirror(Pose(1.5, 0, 1.55), 0.38, create_brass())
         add_vase(Pose(1.15, -0.24, 0.78), "moon", 0.26, "#B5714F")
         add_candles(Pose(1.9, -0.24, 0.78), create_brass())
-    add_daylight(room, fill_watts=8)
-    add_sun(-72, 22, 6)
+    add_daylight(room, 18, 4)
+    add_sun(-55, 17, 8)
     add_camera((-0.9, -5.1, 1.25), (0.6, 0, 1.2), 30)
 
 
 PICTURES = [
-    Picture("examples/paint-1", build_living_room, Grade(key=0.5), sample_count=24, has_selections=True),
+    Picture("examples/paint-1", build_living_room, Grade(key=0.5), sample_count=20, has_selections=True),
     Picture("examples/paint-2", build_bedroom, Grade(key=0.42), has_selections=True),
     Picture("examples/paint-3", build_dining_room, Grade(key=0.42), has_selections=True),
 ]

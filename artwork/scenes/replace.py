@@ -49,7 +49,7 @@ def add_lounge() -> None:
     add_bouquet(Pose(1.52, -0.68, 0.48), "bottle", 0.24, "#E9E2D5")
     add_paper_lantern(Pose(1.4, -0.6, 1.85), 0.27)
     add_daylight(room)
-    add_sun(-62, 24, 9)
+    add_sun(-62, 24, 11)
     add_camera((0.1, -4.5, 1.1), (-0.1, 0, 0.98), 37)
 
 
@@ -86,7 +86,7 @@ def build_reading_corner() -> None:
     add_book_stack(Pose(-0.45, -1.2, 0.52, 20, 0.85), 3)
     add_floor_lamp(Pose(1.35, -0.5), create_brass())
     add_daylight(room)
-    add_sun(95, 32, 6)
+    add_sun(88, 32, 10)
     add_camera((-0.55, -4.2, 1.15), (0.6, 0, 0.85), 33)
 
 
@@ -107,7 +107,7 @@ def build_hallway() -> None:
     add_vase(Pose(0.68, -0.28), "urn", 0.5, "#A8957A")
     add_outlet(Pose(0.78, 0, 1.15))
     add_daylight(room, 30)
-    add_sun(-60, 27, 6)
+    add_sun(-60, 27, 10)
     add_camera((1.15, -4.1, 1.25), (-0.2, 0, 1.05), 30)
 
 
@@ -115,5 +115,5 @@ PICTURES = [
     Picture("examples/replace-1", build_lounge_with_worn_sofa, LOUNGE_GRADE),
     Picture("examples/replace-2", build_reading_corner, Grade(key=0.13)),
     Picture("examples/replace-3", build_hallway, Grade(key=0.38)),
-    Picture("showcase/replace", build_lounge_with_new_sofa, LOUNGE_GRADE, sample_count=24),
+    Picture("showcase/replace", build_lounge_with_new_sofa, LOUNGE_GRADE, sample_count=20),
 ]
