@@ -5,6 +5,8 @@ const UNTRANSPILED_PACKAGES = [
   "@expo",
   "standard-navigation",
   "@shopify/flash-list",
+  "fast-check",
+  "pure-rand",
   "fast-png",
   "iobuffer",
 ];

@@ -12,6 +12,15 @@ jest.mock("expo-network", () => jest.requireActual("./mockNetwork"));
 // The automatic mock of expo-crypto returns the same digest for every input, and no ids.
 jest.mock("expo-crypto", () => jest.requireActual("./mockCrypto"));
 
+// Without native measurements, the real provider renders no children.
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// Gesture Handler asks for the UI runtime when it is imported, which can precede expo-router's own mock.
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+
 jest.mock("zustand", () => jest.requireActual("./resettableZustand"));
 
 beforeEach(async () => {
