@@ -13,7 +13,7 @@ from remaison.models import metadata
 from tests.support.api_user import ApiUser
 from tests.support.stand_ins import ManualQueue, ScriptedImageModel
 
-pytest_plugins = ["tests.support.stub_servers"]
+pytest_plugins = ["tests.support.production", "tests.support.stub_servers"]
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
