@@ -32,6 +32,7 @@ export const gradients = {
   toBackground: ["rgba(250, 250, 247, 0)", "rgba(250, 250, 247, 1)"],
   fromBackground: ["rgba(250, 250, 247, 0.85)", "rgba(250, 250, 247, 0)"],
   sheen: ["rgba(255, 255, 255, 0)", "rgba(255, 255, 255, 0.7)", "rgba(255, 255, 255, 0)"],
+  toLight: ["rgba(255, 255, 255, 0)", "rgba(255, 255, 255, 0.55)"],
   toDark: ["rgba(21, 32, 28, 0)", "rgba(21, 32, 28, 0.8)"],
 } as const;
 

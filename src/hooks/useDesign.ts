@@ -13,7 +13,7 @@ import { useServices } from "./useServices";
 
 export const POLL_INTERVAL_MS = 2_000;
 
-interface DesignState {
+export interface DesignState {
   /** Undefined until it has loaded; null if the server has no such design. */
   design: DesignResponse | null | undefined;
   /** True if the last read failed. Reading continues by itself. */

@@ -13,3 +13,9 @@ export function navigateBack(): void {
 export function dismissToTab(href: Extract<Href, string>): void {
   router.dismissTo(href);
 }
+
+/** Ends the flow at a result, so that Back leads to the tabs and not to the steps of an earlier draft. */
+export function dismissToResult(designId: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(`/result/${designId}`);
+}

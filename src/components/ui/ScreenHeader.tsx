@@ -30,7 +30,7 @@ export function ScreenHeader({
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="caption" color="textSecondary" isCentered>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2} isCentered>
             {subtitle}
           </AppText>
         )}

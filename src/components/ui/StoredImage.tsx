@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from "expo-image";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
@@ -9,7 +9,9 @@ import { useStoredImage } from "@/hooks/useStoredImage";
 import { Icon } from "./Icon";
 import { Skeleton } from "./Skeleton";
 
-interface StoredImageProps extends Pick<ImageProps, "contentFit" | "blurRadius" | "allowDownscaling"> {
+type ForwardedProps = Pick<ImageProps, "contentFit" | "blurRadius" | "allowDownscaling" | "onDisplay">;
+
+export interface StoredImageProps extends ForwardedProps {
   storageKey: string | null;
   /** A thumbnail to show until the picture itself has loaded. */
   previewKey?: string | null;
@@ -27,11 +29,16 @@ export function StoredImage({
   const { t } = useTranslation();
   const picture = useStoredImage(storageKey);
   const preview = useStoredImage(previewKey);
-  const uri = picture.uri ?? preview.uri;
+  const [uri, setUri] = useState<string | null>(null);
+  // When the key changes, the last picture stays until the next has loaded, which prevents a flash.
+  const nextUri = picture.uri ?? preview.uri ?? (picture.status === "loading" ? uri : null);
+  if (nextUri !== uri) setUri(nextUri);
 
   return (
     <View style={[styles.frame, style]}>
-      {uri && <Image source={{ uri }} cachePolicy="memory" style={styles.fill} {...imageProps} />}
+      {uri && (
+        <Image source={{ uri }} cachePolicy="memory" loading="eager" style={styles.fill} {...imageProps} />
+      )}
       {!uri && picture.status === "loading" && <Skeleton style={styles.fill} />}
       {!uri && picture.status === "unavailable" && (
         <View accessible role="img" aria-label={t("connection.pictureUnavailable")} style={styles.fill}>

@@ -7,6 +7,8 @@ import { generation } from "./generation";
 import { mask } from "./mask";
 import { options } from "./options";
 import { photo } from "./photo";
+import { recents } from "./recents";
+import { result } from "./result";
 
 export const english = {
   catalog,
@@ -18,4 +20,6 @@ export const english = {
   mask,
   options,
   photo,
+  recents,
+  result,
 };

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from "axios";
 
-import type { ActiveDesign, DesignResponse, DesignPageResponse, ReportRequest } from "@/types/api";
+import type { ActiveDesignResponse, DesignResponse, DesignPageResponse, ReportRequest } from "@/types/api";
 
 interface ListDesignsParameters {
   cursor?: string | null;
@@ -24,7 +24,7 @@ export async function getActiveDesign(
   http: AxiosInstance,
   signal: AbortSignal,
 ): Promise<DesignResponse | null> {
-  return (await http.get<ActiveDesign>("/designs/active", { signal })).data.design;
+  return (await http.get<ActiveDesignResponse>("/designs/active", { signal })).data.design;
 }
 
 export async function listDesigns(

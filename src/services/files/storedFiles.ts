@@ -1,17 +1,37 @@
 import type { AppServices } from "@/services/appServices";
+import type { DesignResponse } from "@/types/api";
 
 import type { StoredFile } from "./pictureCache";
 import type { Picture } from "./sharedFiles";
+
+/** The phone has no copy of a picture and could not download one. */
+export class PictureMissingError extends Error {}
 
 /** Resolves to the phone's copy of the server's file at `storageKey`, downloading it if needed. */
 export function loadStoredFile({ pictures }: AppServices, storageKey: string): Promise<StoredFile> {
   return pictures.loadFile(storageKey);
 }
 
-export async function readStoredPicture(services: AppServices, storageKey: string): Promise<Picture> {
-  const { fileName } = await loadStoredFile(services, storageKey);
+/** Loads the first of `storageKeys` that is on the phone or can be downloaded. */
+export async function loadFirstAvailableFile(
+  services: AppServices,
+  storageKeys: (string | null | undefined)[],
+): Promise<StoredFile & { storageKey: string }> {
+  for (const storageKey of storageKeys) {
+    if (!storageKey) continue;
+    const file = await loadStoredFile(services, storageKey).catch(() => null);
+    if (file) return { ...file, storageKey };
+  }
+  throw new PictureMissingError(`none of storageKeys=${storageKeys.join()} is available`);
+}
+
+export async function readResultPicture(
+  services: AppServices,
+  { resultKey }: DesignResponse,
+): Promise<Picture> {
+  const { fileName } = await loadFirstAvailableFile(services, [resultKey]);
   return {
     content: new Uint8Array(await services.files.readFile(fileName)),
-    mimeType: storageKey.endsWith(".png") ? "image/png" : "image/jpeg",
+    mimeType: fileName.endsWith(".png") ? "image/png" : "image/jpeg",
   };
 }

@@ -1,0 +1,101 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/ui/AppText";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenFooter } from "@/components/ui/ScreenFooter";
+import { StoredImage } from "@/components/ui/StoredImage";
+import { colors, gradients, radii, shadows, spacing } from "@/config/theme";
+import type { DesignResponse } from "@/types/api";
+
+const BACKDROP_BLUR_RADIUS = 40;
+const PHOTO_HEIGHT_FRACTION = 0.34;
+
+interface GenerationLayoutProps extends PropsWithChildren {
+  design: DesignResponse;
+  title: string;
+  message: string;
+  /** Covers the sharp copy of the photo. */
+  photoOverlay: ReactNode;
+  footer: ReactNode;
+}
+
+/** The photo, sharp over a blurred copy of itself, above a title and the screen's actions. */
+export function GenerationLayout({
+  design,
+  title,
+  message,
+  photoOverlay,
+  footer,
+  children,
+}: GenerationLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const aspectRatio = design.width / design.height;
+  const photoHeight = window.height * PHOTO_HEIGHT_FRACTION;
+
+  return (
+    <Screen isFullBleed>
+      <View style={[styles.body, { paddingTop: insets.top }]}>
+        <View aria-hidden style={styles.layer}>
+          <StoredImage
+            storageKey={design.sourcePhotoKey}
+            blurRadius={BACKDROP_BLUR_RADIUS}
+            alt=""
+            style={[styles.layer, styles.backdrop]}
+          />
+          <LinearGradient colors={gradients.toBackground} locations={[0.1, 0.7]} style={styles.layer} />
+        </View>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={[styles.photoCard, { width: photoHeight * aspectRatio, aspectRatio }]}>
+            <View style={styles.photoClip}>
+              <StoredImage
+                storageKey={design.sourcePhotoKey}
+                alt={t("generation.photo")}
+                style={styles.layer}
+              />
+              {photoOverlay}
+            </View>
+          </View>
+          <View style={styles.text}>
+            <AppText variant="title" role="heading" isCentered>
+              {title}
+            </AppText>
+            <AppText color="textSecondary" isCentered>
+              {message}
+            </AppText>
+          </View>
+          {children}
+        </ScrollView>
+      </View>
+      <ScreenFooter>{footer}</ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, overflow: "hidden" },
+  layer: { position: "absolute", inset: 0 },
+  backdrop: { opacity: 0.55 },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.gutter,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.lg,
+  },
+  photoCard: {
+    maxWidth: "100%",
+    padding: spacing.xs,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  photoClip: { flex: 1, overflow: "hidden", borderRadius: radii.sheet - spacing.xs },
+  text: { gap: spacing.xs, paddingTop: spacing.xs },
+});

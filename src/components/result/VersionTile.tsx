@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { PhotoTag } from "@/components/ui/PhotoTag";
+import { PressableScale } from "@/components/ui/PressableScale";
+import { StoredImage } from "@/components/ui/StoredImage";
+import { borderWidths, colors, radii, spacing } from "@/config/theme";
+import type { DesignResponse } from "@/types/api";
+import { getDesignTitle } from "@/utils/designLabels";
+import { playSelectionHaptic } from "@/utils/haptics";
+
+const TILE_WIDTH = 112;
+
+interface VersionTileProps {
+  design: DesignResponse;
+  role: "radio" | "checkbox";
+  isSelected: boolean;
+  /** The version's letter in a comparison. */
+  letter?: string;
+  onPress: () => void;
+}
+
+export function VersionTile({ design, role, isSelected, letter, onPress }: VersionTileProps): ReactNode {
+  return (
+    <PressableScale
+      role={role}
+      aria-checked={isSelected}
+      style={styles.tile}
+      onPress={() => {
+        playSelectionHaptic();
+        onPress();
+      }}
+    >
+      <View style={[styles.ring, isSelected && styles.selectedRing]}>
+        <StoredImage storageKey={design.thumbnailKey} alt="" style={styles.thumbnail} />
+        {Boolean(letter) && <PhotoTag label={letter ?? ""} style={styles.letter} />}
+      </View>
+      <AppText variant="label" color={isSelected ? "primary" : "textPrimary"} numberOfLines={2} isCentered>
+        {getDesignTitle(design)}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: TILE_WIDTH, gap: spacing.xxs },
+  ring: {
+    padding: spacing.xxs,
+    borderRadius: radii.tile,
+    borderWidth: borderWidths.thick,
+    borderColor: colors.background,
+  },
+  selectedRing: { borderColor: colors.primary },
+  thumbnail: { aspectRatio: 4 / 3, borderRadius: radii.field },
+  letter: { position: "absolute", top: spacing.sm, left: spacing.sm, backgroundColor: colors.primary },
+});

@@ -1,0 +1,21 @@
+export const recents = {
+  heading: "Recents",
+  hint: "Touch and hold a design to delete it.",
+  today: "Today",
+  yesterday: "Yesterday",
+  offline: "Showing the designs saved on this phone.",
+  syncFailed: "We couldn't update your designs.",
+  empty: {
+    title: "No designs yet",
+    message: "Start with a photo of a room, your house or your garden. Every design is kept here.",
+    action: "Create a design",
+  },
+  signedOut: {
+    title: "Your designs live here",
+    message: "Sign in to keep every design and see it on all your devices.",
+  },
+  loadFailed: {
+    title: "We couldn't load your designs",
+    message: "They're safe in your account. Check your connection and try again.",
+  },
+};
