@@ -58,6 +58,7 @@ export function Button({
     <PressableScale
       onPress={() => onPress()}
       disabled={isDisabled || isLoading}
+      aria-label={label}
       aria-busy={isLoading}
       style={[
         styles.button,

@@ -21,6 +21,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode
   return (
     <PressableScale
       role={isSelected === undefined ? "button" : "radio"}
+      aria-label={label}
       aria-checked={isSelected}
       style={[styles.chip, isSelected && styles.selected]}
       onPress={() => {
