@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 import pytest
+import structlog
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 
@@ -14,6 +15,9 @@ from tests.support.api_user import ApiUser
 from tests.support.stand_ins import ManualQueue, ScriptedImageModel
 
 pytest_plugins = ["tests.support.production", "tests.support.stub_servers"]
+
+# The default renderer takes seconds to print a traceback with its local variables.
+structlog.configure(processors=[structlog.processors.format_exc_info, structlog.processors.KeyValueRenderer()])
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
