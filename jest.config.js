@@ -15,7 +15,7 @@ function createProject(platform, testFilePattern) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ["src", "dev", "test"],
+    roots: ["src", "dev", "modules", "test"],
     testMatch: [testFilePattern],
     resolver: "react-native-reanimated/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
