@@ -45,4 +45,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // A static import of react-native-passkeys would throw in Expo Go.
+    files: ["dev/devPasskeys.ts"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
 ]);

@@ -4,6 +4,8 @@ import { createAppServices, type PlatformServices } from "@/services/appServices
 
 import { createFakeWebSockets } from "./FakeWebSocket";
 import { createMemoryFileStore } from "./memoryFileStore";
+import { createMockBilling } from "./mockBilling";
+import { createMockPasskeys } from "./mockPasskeys";
 
 function createMemoryStorage() {
   const values = new Map<string, string>();
@@ -19,6 +21,8 @@ export function createTestServices(overrides: Partial<PlatformServices> = {}) {
   const { sockets, createWebSocket } = createFakeWebSockets();
   const services = createAppServices({
     apiUrl: "http://127.0.0.1:1",
+    billing: createMockBilling(),
+    passkeys: createMockPasskeys(),
     files: createMemoryFileStore(),
     secureStorage: createMemoryStorage(),
     photoLibrary: { requestWritePermission: jest.fn(async () => true), savePicture: jest.fn() },

@@ -21,6 +21,23 @@ export function useAccount(): UseQueryResult<AccountResponse> {
   });
 }
 
+/** Returns a function that loads the account of whoever is signed in when it is called. */
+export function useFetchAccount(): () => Promise<AccountResponse> {
+  const { http, queryClient } = useServices();
+  return () =>
+    queryClient.fetchQuery({
+      queryKey: [...ACCOUNT_QUERY_KEY, useSessionStore.getState().userId],
+      queryFn: () => getAccount(http),
+      networkMode: "always",
+    });
+}
+
+/** Returns a function that reloads the account on every screen that shows it. */
+export function useRefreshAccount(): () => Promise<void> {
+  const { queryClient } = useServices();
+  return () => queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+}
+
 /** A hint for the interface: the server checks entitlement on every generation request. */
 export function useAccessLevel(): AccessLevel {
   const userId = useSessionStore((session) => session.userId);

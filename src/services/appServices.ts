@@ -2,8 +2,10 @@ import { QueryClient } from "@tanstack/react-query";
 import type { AxiosInstance } from "axios";
 
 import { createHttpClient } from "./api/httpClient";
+import type { BillingService } from "./billing/billingService";
 import type { FileStore } from "./files/fileStore";
 import { createPictureCache, type PictureCache } from "./files/pictureCache";
+import type { PasskeyService } from "./passkeys/passkeyService";
 import type { PhotoLibrary } from "./photoLibrary";
 import type { SecureStorage } from "./secureStorage";
 import { getFreshAccessToken } from "./session/accessToken";
@@ -13,6 +15,8 @@ import { addSessionInterceptors } from "./session/sessionInterceptors";
 /** What an entry point hands in: everything that differs between a store build and development. */
 export interface PlatformServices {
   apiUrl: string;
+  billing: BillingService;
+  passkeys: PasskeyService;
   files: FileStore;
   secureStorage: SecureStorage;
   photoLibrary: PhotoLibrary;

@@ -6,9 +6,13 @@ import { errors } from "./errors";
 import { generation } from "./generation";
 import { mask } from "./mask";
 import { options } from "./options";
+import { passkeys } from "./passkeys";
+import { paywall } from "./paywall";
 import { photo } from "./photo";
 import { recents } from "./recents";
 import { result } from "./result";
+import { settings } from "./settings";
+import { signIn } from "./signIn";
 
 export const english = {
   catalog,
@@ -19,7 +23,11 @@ export const english = {
   generation,
   mask,
   options,
+  passkeys,
+  paywall,
   photo,
   recents,
   result,
+  settings,
+  signIn,
 };

@@ -10,6 +10,8 @@ export interface ApiError {
   retryAfterSeconds?: number | null;
   /** Set for `busy`: the design that is running. */
   designId?: string | null;
+  /** Set for `invalid_code`, unless the code has expired. */
+  attemptsRemaining?: number | null;
 }
 
 const TIMEOUT_CODES: unknown[] = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT];
@@ -25,7 +27,12 @@ export function parseApiError(error: unknown): ApiError {
   const { status, data } = error.response;
   // A proxy in front of a stopped API answers 5xx with a body of its own.
   const fallbackCode = status >= 500 ? "service_unavailable" : "unknown";
-  return { code: data?.code ?? fallbackCode, retryAfterSeconds: data?.retryAfter, designId: data?.designId };
+  return {
+    code: data?.code ?? fallbackCode,
+    retryAfterSeconds: data?.retryAfter,
+    designId: data?.designId,
+    attemptsRemaining: data?.attemptsRemaining,
+  };
 }
 
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {

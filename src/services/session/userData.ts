@@ -4,6 +4,7 @@ import type { StoreApi } from "zustand";
 import { useDesignIndexStore } from "@/stores/designIndexStore";
 import { useDraftStore } from "@/stores/draftStore";
 import { usePreferencesStore } from "@/stores/preferencesStore";
+import { useUploadStore } from "@/stores/uploadStore";
 
 import type { AppServices } from "../appServices";
 
@@ -20,6 +21,7 @@ function resetUserStores(): void {
   resetStore(useDraftStore);
   resetStore(useDesignIndexStore);
   resetStore(usePreferencesStore);
+  resetStore(useUploadStore);
 }
 
 /** Removes all that the phone holds of a user, from memory first and then from disk. */

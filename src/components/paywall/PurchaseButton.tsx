@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import type { BillingActions } from "@/hooks/useBillingActions";
+import { usePurchaseSync } from "@/hooks/usePurchaseSync";
+import type { PlanOffer } from "@/types/billing";
+import { formatLongDate } from "@/utils/formatLongDate";
+import { addPeriod } from "@/utils/plans";
+
+interface PurchaseButtonProps {
+  offer: PlanOffer | undefined;
+  billing: BillingActions;
+}
+
+/** The button, under the date and amount of the first charge. */
+export function PurchaseButton({ offer, billing }: PurchaseButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const purchaseSync = usePurchaseSync();
+
+  if (billing.outcome === "awaitingConfirmation") {
+    return (
+      <Button
+        label={t("paywall.checkAgain")}
+        isLoading={purchaseSync.isFetching}
+        onPress={purchaseSync.refetch}
+      />
+    );
+  }
+
+  if (!offer) return <Button label={t("paywall.subscribe")} isDisabled onPress={() => undefined} />;
+
+  const { plan, displayPrice: price, period, trial } = offer;
+  const unit = t(`paywall.units.${period.unit}`);
+  const isPurchasing = billing.runningAction === "purchase";
+
+  return (
+    <>
+      <AppText variant="captionStrong" isCentered aria-live="polite">
+        {trial
+          ? t("paywall.chargeAfterTrial", { price, date: formatLongDate(addPeriod(new Date(), trial)) })
+          : t("paywall.chargeToday", { price, unit })}
+      </AppText>
+      <Button
+        label={t(isPurchasing ? "paywall.purchasing" : "paywall.subscribe")}
+        isLoading={isPurchasing}
+        isDisabled={billing.runningAction === "restore"}
+        onPress={() => billing.purchase(plan)}
+      />
+    </>
+  );
+}

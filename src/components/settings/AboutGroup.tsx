@@ -1,0 +1,48 @@
+import Constants from "expo-constants";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { spacing } from "@/config/theme";
+import { useExternalLinks } from "@/hooks/useExternalLinks";
+
+import { SettingsGroup } from "./SettingsGroup";
+import { SettingsRow } from "./SettingsRow";
+
+export function AboutGroup(): ReactNode {
+  const { t } = useTranslation();
+  const { openTerms, openPrivacy } = useExternalLinks();
+
+  return (
+    <>
+      <SettingsGroup title={t("settings.groups.about")}>
+        <View style={styles.about}>
+          <AppText>{t("settings.about")}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t("settings.disclaimer")}
+          </AppText>
+        </View>
+        <SettingsRow
+          icon="document-text-outline"
+          label={t("settings.terms")}
+          trailingIcon="open-outline"
+          onPress={openTerms}
+        />
+        <SettingsRow
+          icon="shield-checkmark-outline"
+          label={t("settings.privacy")}
+          trailingIcon="open-outline"
+          onPress={openPrivacy}
+        />
+      </SettingsGroup>
+      <AppText variant="footnote" color="textSecondary" isCentered>
+        {t("settings.version", { version: Constants.expoConfig?.version })}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  about: { gap: spacing.sm, paddingVertical: spacing.lg },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Notice } from "@/components/ui/Notice";
+import { useAddPasskey, usePasskeys, useRemovePasskey } from "@/hooks/usePasskeys";
+import { useServices } from "@/hooks/useServices";
+import { getPasskeyErrorMessage } from "@/services/passkeys/passkeyCeremonies";
+import { formatLongDate } from "@/utils/formatLongDate";
+
+import { ConfirmedRow } from "./ConfirmedRow";
+import { SettingsGroup } from "./SettingsGroup";
+import { SettingsRow } from "./SettingsRow";
+
+export function PasskeyGroup(): ReactNode {
+  const { t } = useTranslation();
+  const { isSupported } = useServices().passkeys;
+  const { data: passkeys = [], isLoadingError, refetch } = usePasskeys();
+  const addition = useAddPasskey();
+  const removePasskey = useRemovePasskey();
+
+  if (!isSupported && passkeys.length === 0) return null;
+
+  return (
+    <>
+      <SettingsGroup title={t("settings.groups.passkeys")}>
+        {passkeys.map(({ id, name, createdAt, lastUsedAt }) => (
+          <ConfirmedRow
+            key={id}
+            icon="finger-print"
+            label={name || t("passkeys.unnamed")}
+            detail={t(lastUsedAt ? "passkeys.lastUsed" : "passkeys.created", {
+              date: formatLongDate(lastUsedAt ?? createdAt),
+            })}
+            trailingIcon="trash-outline"
+            accessibilityHint={t("passkeys.removeHint")}
+            confirmation={t("passkeys.remove", { returnObjects: true })}
+            onConfirm={() => removePasskey(id)}
+          />
+        ))}
+        {isLoadingError && (
+          <SettingsRow icon="refresh-outline" label={t("passkeys.reload")} onPress={refetch} />
+        )}
+        {isSupported && (
+          <SettingsRow
+            icon="add-circle-outline"
+            label={t("passkeys.add")}
+            isLoading={addition.isPending}
+            onPress={addition.run}
+          />
+        )}
+      </SettingsGroup>
+      {addition.error && <Notice tone="error" message={getPasskeyErrorMessage(addition.error, "add")} />}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { Children, type PropsWithChildren, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { borderWidths, colors, radii, spacing } from "@/config/theme";
+
+/** A white card of rows with dividers between them. */
+export function SettingsGroup({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  return (
+    <View style={styles.group}>
+      <AppText variant="captionStrong" color="textSecondary" role="heading" style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.card}>
+        {Children.toArray(children).map((row, index) => (
+          <View key={index} style={index > 0 && styles.divider}>
+            {row}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  title: { paddingHorizontal: spacing.xs },
+  card: {
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.tile,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import type { Action } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { PressableScale } from "@/components/ui/PressableScale";
+import { colors, sizes, spacing } from "@/config/theme";
+import type { IconName } from "@/types/icon";
+
+interface SettingsRowProps extends Action {
+  icon: IconName;
+  detail?: string;
+  trailingIcon?: IconName;
+  accessibilityHint?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+}
+
+export function SettingsRow({
+  icon,
+  label,
+  detail,
+  trailingIcon = "chevron-forward",
+  accessibilityHint,
+  isDestructive = false,
+  isLoading = false,
+  onPress,
+}: SettingsRowProps): ReactNode {
+  return (
+    <PressableScale
+      onPress={() => onPress()}
+      disabled={isLoading}
+      aria-busy={isLoading}
+      accessibilityHint={accessibilityHint}
+      style={styles.row}
+    >
+      <Icon name={icon} color={isDestructive ? "error" : "primary"} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={isDestructive ? "error" : "textPrimary"}>
+          {label}
+        </AppText>
+        {detail && (
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {isLoading ? (
+        <ActivityIndicator color={colors.primary} aria-hidden />
+      ) : (
+        <Icon name={trailingIcon} size="sm" color="borderStrong" />
+      )}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.row, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  text: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BillingNotice } from "@/components/account/BillingNotice";
+import { useAccessLevel } from "@/hooks/useAccount";
+import { useBillingActions } from "@/hooks/useBillingActions";
+import { useExternalLinks } from "@/hooks/useExternalLinks";
+
+import { SettingsGroup } from "./SettingsGroup";
+import { SettingsRow } from "./SettingsRow";
+
+export function SubscriptionGroup(): ReactNode {
+  const { t } = useTranslation();
+  const { openManagement } = useExternalLinks();
+  const { restore, runningAction, outcome } = useBillingActions();
+  // A subscriber whose routine sync failed is waiting for nothing.
+  const isOutcomeObsolete = useAccessLevel() === "pro" && outcome === "awaitingConfirmation";
+
+  return (
+    <>
+      <SettingsGroup title={t("settings.groups.subscription")}>
+        <SettingsRow
+          icon="card-outline"
+          label={t("settings.manageSubscription")}
+          trailingIcon="open-outline"
+          onPress={openManagement}
+        />
+        <SettingsRow
+          icon="refresh-outline"
+          label={t("settings.restorePurchases")}
+          isLoading={runningAction === "restore"}
+          onPress={restore}
+        />
+      </SettingsGroup>
+      {!isOutcomeObsolete && <BillingNotice outcome={outcome} />}
+    </>
+  );
+}

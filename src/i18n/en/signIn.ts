@@ -1,0 +1,23 @@
+export const signIn = {
+  email: {
+    title: "Sign in to Remaison",
+    message: "We'll e-mail you a code. New here? That creates your account, too.",
+    label: "E-mail",
+    placeholder: "you@example.com",
+    invalid: "Enter an e-mail address like you@example.com",
+    submit: "Send code",
+  },
+  code: {
+    title: "Check your inbox",
+    message: "Enter the 6-digit code we sent to",
+    label: "6-digit code",
+    hint: "It's valid for 10 minutes. Not there? Look in spam.",
+    verifying: "Checking your code…",
+    tooManyAttempts: "Too many attempts. Send a new code to continue.",
+    resend: "Send a new code",
+    resendIn: "New code in {{seconds}} s",
+    editEmail: "Use another e-mail",
+  },
+  rateLimited: "Too many attempts",
+  agreement: "By continuing, you agree to our",
+};

@@ -1,0 +1,10 @@
+import i18next from "i18next";
+
+/** "March 1, 2027" */
+export function formatLongDate(date: Date | string): string {
+  return new Date(date).toLocaleDateString(i18next.language, {
+    year: "numeric",
+    month: "long",
+    day: "numeric",
+  });
+}
