@@ -7,7 +7,6 @@ import {
   useTapGesture,
 } from "react-native-gesture-handler";
 import {
-  clamp,
   Easing,
   type SharedValue,
   useSharedValue,
@@ -17,6 +16,7 @@ import {
 import { scheduleOnRN } from "react-native-worklets";
 
 import { durations, spacing } from "@/config/theme";
+import { clamp } from "@/utils/clamp";
 
 const RESTING_POSITION = 0.5;
 

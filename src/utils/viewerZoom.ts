@@ -1,5 +1,7 @@
 import type { Size } from "@/types/draft";
 
+import { clamp } from "./clamp";
+
 export const MAX_VIEWER_SCALE = 5;
 
 /** A picture's scale, and the offset of its center from the viewport's center. */
@@ -14,7 +16,7 @@ export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 function limitOffset(offset: number, pictureLength: number, viewportLength: number): number {
   "worklet";
   const maxOffset = Math.max(0, (pictureLength - viewportLength) / 2);
-  return Math.min(Math.max(offset, -maxOffset), maxOffset);
+  return clamp(offset, -maxOffset, maxOffset);
 }
 
 /** Keeps the picture's edges from moving inside the viewport. `picture` is its size at scale 1. */
@@ -30,7 +32,7 @@ export function limitZoom({ scale, x, y }: Zoom, picture: Size, viewport: Size):
 /** Scales by `factor` and keeps the point at (`focalX`, `focalY`), from the viewport's center, in place. */
 export function scaleZoom(zoom: Zoom, factor: number, focalX: number, focalY: number): Zoom {
   "worklet";
-  const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_VIEWER_SCALE);
+  const scale = clamp(zoom.scale * factor, 1, MAX_VIEWER_SCALE);
   const ratio = scale / zoom.scale;
   return { scale, x: focalX - (focalX - zoom.x) * ratio, y: focalY - (focalY - zoom.y) * ratio };
 }

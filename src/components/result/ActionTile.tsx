@@ -28,6 +28,7 @@ export function ActionTile({
     <PressableScale
       onPress={() => onPress()}
       disabled={isDisabled || isLoading}
+      aria-label={label}
       aria-busy={isLoading}
       style={[styles.tile, isDisabled && styles.disabled]}
     >
