@@ -1,7 +1,5 @@
 # Installs the programs and starts the servers that the tests need. Sourced by .ci/run.
 
-S3_PORT=18333
-
 has_command() {
   command -v "$1" >/dev/null
 }
@@ -78,4 +76,13 @@ start_redis() {
 
 start_s3_server() {
   install_from_conda_forge seaweedfs
+  export TEST_S3_URL=http://127.0.0.1:8333
+  mkdir "$WORK_DIRECTORY/s3"
+  AWS_ACCESS_KEY_ID=test AWS_SECRET_ACCESS_KEY=test-secret \
+    weed server -dir="$WORK_DIRECTORY/s3" -ip=127.0.0.1 -ip.bind=127.0.0.1 -master.telemetry=false \
+    -master.volumeSizeLimitMB=64 -volume.port=9340 -volume.preStopSeconds=0 -s3 -s3.port.iceberg=0 \
+    >"$WORK_DIRECTORY/s3.log" 2>&1 &
+  background_pids+=($!)
+  wait_until curl "$TEST_S3_URL"
+  echo 's3.bucket.create -name remaison-test' | weed shell -master=127.0.0.1:9333
 }

@@ -9,11 +9,6 @@ import { useFakeBillingStore } from "../billing/fakeBillingStore";
 
 import { DevPanel } from "./DevPanel";
 
-jest.mock(
-  "react-native-safe-area-context",
-  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
-);
-
 async function openPanel() {
   jest.useFakeTimers();
   const { services, api } = createTestServices();

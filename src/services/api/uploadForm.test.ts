@@ -6,7 +6,7 @@ import { uploadPhoto } from "./photos";
 
 // Node's FormData accepts other values than the one that phones use.
 test("React Native's FormData encodes the photo as a JPEG file part", async () => {
-  jest.replaceProperty(globalThis, "FormData", jest.requireActual("react-native/Libraries/Network/FormData").default);
+  globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormData").default;
   const adapter = jest.fn().mockResolvedValue({ status: 201, data: {} });
   const file = await deviceFileStore.createFormPart("draft-photo.jpg", "image/jpeg");
 
