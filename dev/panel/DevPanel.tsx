@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -48,7 +49,7 @@ export function DevPanel(): ReactNode {
   const error = signIn.error ?? changeModel.error;
 
   return (
-    <>
+    <SafeAreaProvider style={styles.overlay}>
       <PressableScale
         aria-label="Open the dev panel"
         hitSlop={spacing.md}
@@ -85,11 +86,12 @@ export function DevPanel(): ReactNode {
           onSelect={changeModel.mutate}
         />
       </Sheet>
-    </>
+    </SafeAreaProvider>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   tab: {
     position: "absolute",
     right: 0,

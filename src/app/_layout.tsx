@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { BackgroundSync } from "@/components/layout/BackgroundSync";
 import { ToastHost } from "@/components/ui/ToastHost";
@@ -25,11 +26,12 @@ export default function RootLayout(): ReactNode {
   if (!isReady) return null;
 
   return (
-    <>
+    // The router's own provider reports no insets in the screenshot captures.
+    <SafeAreaProvider>
       <StatusBar style="dark" />
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
       <BackgroundSync />
       <ToastHost />
-    </>
+    </SafeAreaProvider>
   );
 }

@@ -13,7 +13,7 @@ import { ChoiceStrip } from "./ChoiceStrip";
 import { ChoiceTile } from "./ChoiceTile";
 import type { PickerProps } from "./pickerProps";
 
-const STRIP_TILE_WIDTH = 112;
+const STRIP_TILE_WIDTH = 104;
 const MIN_COLUMN_WIDTH = 92;
 const MAX_GRID_OPTION_COUNT = 2;
 

@@ -1,5 +1,5 @@
 export const create = {
-  heading: "See your home, reimagined",
+  heading: "Reimagine your home",
   subheading: "One photo is all it takes.",
   getPro: "Get PRO",
   renewPro: "Renew PRO",
