@@ -1,50 +1,18 @@
 """Potted plants and cut branches."""
 
 from math import cos, pi, sin, tau
-from random import gauss, uniform
+from random import uniform
 
 from bpy.types import Material
 from mathutils import Vector
 
 from artwork.furniture.decor import add_vase
+from artwork.furniture.foliage import UP, Foliage, create_random_vector
 from artwork.geometry.curves import add_tube, smooth_path
-from artwork.geometry.meshes import Face, add_mesh, build_grid_faces
 from artwork.geometry.poses import Pose, accept_pose
 from artwork.geometry.solids import add_cylinder, add_lathe
-from artwork.geometry.transforms import Point, Point2D
-from artwork.materials.surfaces import create_mineral, create_paint, create_translucent
-
-UP = Vector((0, 0, 1))
-
-
-class Foliage:
-    """Collects leaves into one mesh."""
-
-    def __init__(self) -> None:
-        self.vertices: list[Point] = []
-        self.faces: list[Face] = []
-
-    def add_leaf(self, base: Vector, direction: Vector, size: Point2D, droop: float = 0.25) -> None:
-        length, width = size
-        row_count = 9 if length > 0.15 else 5
-        direction = direction.normalized()
-        across = direction.cross(UP + _create_random_vector(0.55)).normalized()
-        normal = across.cross(direction)
-        self.faces += [[len(self.vertices) + index for index in face] for face in build_grid_faces(row_count, 3)]
-        for row in range(row_count):
-            fraction = (1 - cos(pi * row / (row_count - 1))) / 2
-            center = base + (direction * fraction - UP * droop * fraction**2) * length
-            half_width = width / 2 * (abs(sin(fraction * pi)) ** 0.7 + 0.02)
-            self.vertices += [
-                center + (across * side + normal * abs(side) * uniform(0.2, 0.4)) * half_width for side in (-1, 0, 1)
-            ]
-
-    def add_to_scene(self, color: str, roughness: float = 0.4) -> None:
-        add_mesh(self.vertices, self.faces, create_translucent(color, 0.28, roughness, tint=0.5), smooth=True)
-
-
-def _create_random_vector(deviation: float) -> Vector:
-    return Vector([gauss(0, deviation) for _ in range(3)])
+from artwork.geometry.transforms import Point2D
+from artwork.materials.surfaces import create_mineral, create_paint
 
 
 def _build_stem(
@@ -52,7 +20,7 @@ def _build_stem(
 ) -> list[Vector]:
     points = [start]
     for _ in range(10):
-        direction = (direction.normalized() + _create_random_vector(jitter) - UP * droop).normalized()
+        direction = (direction.normalized() + create_random_vector(jitter) - UP * droop).normalized()
         points.append(points[-1] + direction * length / 10)
     return points
 
@@ -68,7 +36,7 @@ def _add_twig(
     add_tube(stem, 0.0035, bark, 0.0012, side_count=5)
     for index in range(3, len(stem)):
         for _ in range(leaves_per_node):
-            direction = (stem[index] - stem[index - 1]).normalized() + _create_random_vector(0.75)
+            direction = (stem[index] - stem[index - 1]).normalized() + create_random_vector(0.75)
             scale = uniform(0.7, 1.15)
             foliage.add_leaf(stem[index], direction, (leaf_size[0] * scale, leaf_size[1] * scale))
 
@@ -92,7 +60,7 @@ def add_olive_tree(pot_color: str) -> None:
         )
         add_tube(branch, 0.008, bark, 0.003)
         for node in range(3, 11):
-            direction = (branch[node] - branch[node - 1]).normalized() + _create_random_vector(0.7)
+            direction = (branch[node] - branch[node - 1]).normalized() + create_random_vector(0.7)
             _add_twig(foliage, _build_stem(branch[node], direction, uniform(0.18, 0.32)), (0.07, 0.018), bark)
     foliage.add_to_scene("#6F8550")
 
@@ -164,6 +132,6 @@ def add_bouquet(shape: str, height: float, vase_color: str, leaf_color: str = "#
         stem = _build_stem(UP * height * 0.88, _create_spread_direction(index, 0.35), length * uniform(0.65, 1), 0.04)
         _add_twig(foliage, stem, (0.055, 0.026), bark, leaves_per_node=1)
         for node in (4, 6, 8):
-            direction = (stem[node] - stem[node - 1]).normalized() + _create_random_vector(0.5)
+            direction = (stem[node] - stem[node - 1]).normalized() + create_random_vector(0.5)
             _add_twig(foliage, _build_stem(stem[node], direction, length * 0.35), (0.04, 0.02), bark, leaves_per_node=1)
     foliage.add_to_scene(leaf_color)

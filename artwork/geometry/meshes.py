@@ -6,7 +6,7 @@ from math import radians
 import bpy
 from bpy.types import Material, Mesh, Object
 
-from artwork.geometry.transforms import ORIGIN, Point, add_object
+from artwork.geometry.transforms import ORIGIN, Point, Point2D, add_object
 
 Face = Sequence[int]
 SMOOTH_ANGLE = radians(50)
@@ -39,6 +39,12 @@ def build_grid_faces(row_count: int, column_count: int, closed: bool = False) ->
     return faces
 
 
+def set_uv_map(scene_object: Object, vertex_coordinates: Sequence[Point2D]) -> None:
+    mesh = scene_object.data
+    loop_coordinates = [value for loop in mesh.loops for value in vertex_coordinates[loop.vertex_index]]
+    mesh.uv_layers.new().data.foreach_set("uv", loop_coordinates)
+
+
 def add_surface(
     compute_point: Callable[[float, float], Point], segment_counts: tuple[int, int], material: Material
 ) -> Object:
@@ -47,8 +53,7 @@ def add_surface(
     parameters = [(u / u_count, v / v_count) for v in range(v_count + 1) for u in range(u_count + 1)]
     faces = build_grid_faces(v_count + 1, u_count + 1)
     surface = add_mesh([compute_point(u, v) for u, v in parameters], faces, material, smooth=True)
-    loop_coordinates = [coordinate for face in faces for index in face for coordinate in parameters[index]]
-    surface.data.uv_layers.new().data.foreach_set("uv", loop_coordinates)
+    set_uv_map(surface, parameters)
     return surface
 
 
