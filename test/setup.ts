@@ -23,6 +23,9 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 
 jest.mock("zustand", () => jest.requireActual("./resettableZustand"));
 
+// Node's FormData accepts other values than the one on phones.
+globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormData").default;
+
 beforeEach(async () => {
   jest.requireMock("zustand").resetStores();
   jest.requireMock("expo-network").setNetworkConnected(true);

@@ -27,13 +27,12 @@ export function ProBadge(): ReactNode {
     );
   }
 
+  const label = t(accessLevel === "lapsed" ? "create.renewPro" : "create.getPro");
   return (
-    <PressableScale onPress={openPaywall} style={styles.touchTarget}>
+    <PressableScale aria-label={label} onPress={openPaywall} style={styles.touchTarget}>
       <View style={styles.badge}>
         <Icon name="sparkles" size="sm" />
-        <AppText variant="captionStrong">
-          {t(accessLevel === "lapsed" ? "create.renewPro" : "create.getPro")}
-        </AppText>
+        <AppText variant="captionStrong">{label}</AppText>
       </View>
     </PressableScale>
   );

@@ -14,9 +14,11 @@ import type { Tool } from "@/types/api";
 export function ToolCard({ tool, onPress }: { tool: Tool; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const { before, after } = SHOWCASES[tool];
+  const name = t(`catalog.tools.${tool}.name`);
+  const caption = t(`catalog.tools.${tool}.caption`);
 
   return (
-    <PressableScale onPress={onPress} style={styles.card}>
+    <PressableScale aria-label={`${name} – ${caption}`} onPress={onPress} style={styles.card}>
       <View>
         <Image source={after} style={styles.after} alt="" />
         <Image source={before} style={styles.before} alt="" />
@@ -24,10 +26,10 @@ export function ToolCard({ tool, onPress }: { tool: Tool; onPress: () => void })
       <View style={styles.text}>
         <View style={styles.nameRow}>
           <Icon name={TOOLS[tool].icon} size="sm" color="primary" />
-          <AppText variant="button">{t(`catalog.tools.${tool}.name`)}</AppText>
+          <AppText variant="button">{name}</AppText>
         </View>
         <AppText variant="caption" color="textSecondary">
-          {t(`catalog.tools.${tool}.caption`)}
+          {caption}
         </AppText>
       </View>
     </PressableScale>

@@ -30,6 +30,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
             <PressableScale
               key={route.key}
               role="tab"
+              aria-label={t(`common.tabs.${labelKey}`)}
               aria-selected={isActive}
               style={styles.tab}
               onPress={() => {

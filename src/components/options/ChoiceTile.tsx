@@ -27,6 +27,7 @@ export function ChoiceTile({
   return (
     <PressableScale
       role="radio"
+      aria-label={hint ? `${label}, ${hint}` : label}
       aria-checked={isSelected}
       style={style}
       onPress={() => {

@@ -4,9 +4,7 @@ import { deviceFileStore } from "@/services/files/deviceFileStore";
 
 import { uploadPhoto } from "./photos";
 
-// Node's FormData accepts other values than the one that phones use.
 test("React Native's FormData encodes the photo as a JPEG file part", async () => {
-  globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormData").default;
   const adapter = jest.fn().mockResolvedValue({ status: 201, data: {} });
   const file = await deviceFileStore.createFormPart("draft-photo.jpg", "image/jpeg");
 
