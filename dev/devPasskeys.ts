@@ -1,7 +1,7 @@
+import type { PasskeyService } from "@/services/passkeys/passkeyService";
 import { requireOptionalNativeModule } from "expo";
 import { Platform } from "react-native";
 
-import type { PasskeyService } from "@/services/passkeys/passkeyService";
 
 async function rejectAsUnavailable(): Promise<never> {
   throw new Error("passkeys need a development build that includes react-native-passkeys");

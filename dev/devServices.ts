@@ -1,7 +1,7 @@
-import { Platform } from "react-native";
 
 import type { PlatformServices } from "@/services/appServices";
 import { deviceAdapters } from "@/services/deviceAdapters";
+import { Platform } from "react-native";
 
 import { FakeBillingService } from "./billing/FakeBillingService";
 import { browserAdapters } from "./browser/browserAdapters";

@@ -47,7 +47,7 @@ test("Delete account removes the account while a design is running", async ({ pa
 
   await confirmSettingsAction(page, "Delete account", "Delete my account");
 
-  await expect(getButton(page, "Sign in")).toBeVisible();
+  await expect(page.getByText("Your account has been deleted")).toBeVisible();
   expect((await api.send("GET", "/account")).status()).toBe(401);
   await api.logIn(null);
   expect(await api.listDesigns()).toEqual([]);

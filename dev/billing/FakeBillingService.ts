@@ -1,10 +1,10 @@
-import { randomUUID } from "expo-crypto";
 
 import type { BillingService } from "@/services/billing/billingService";
 import { showToast } from "@/stores/toastStore";
 import type { Plan } from "@/types/api";
 import type { PlanOffer, PurchaseResult, StorePurchase } from "@/types/billing";
 import { addPeriod } from "@/utils/plans";
+import { randomUUID } from "expo-crypto";
 
 import { type FakeBillingMode, type FakePurchase, useFakeBillingStore } from "./fakeBillingStore";
 

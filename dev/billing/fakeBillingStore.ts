@@ -1,6 +1,6 @@
+import type { Plan } from "@/types/api";
 import { create } from "zustand";
 
-import type { Plan } from "@/types/api";
 
 export const FAKE_BILLING_MODES = ["succeed", "cancel", "fail", "pending", "expire", "unavailable"] as const;
 

@@ -11,7 +11,7 @@ export default function SignInScreen(): ReactNode {
   const { step, sendCode, editEmail, offerPasskey, finishSignIn } = useSignInFlow();
 
   return (
-    <PictureScreen picture={SHOWCASES.interior.after}>
+    <PictureScreen picture={SHOWCASES.exterior.after}>
       {step.name === "email" && (
         <EmailStep initialEmail={step.email} onSendCode={sendCode} onPasskeySignIn={finishSignIn} />
       )}

@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 
+import { useServices } from "./useServices";
+
 import { deleteAccount, deleteAllDesigns } from "@/services/api/account";
 import { forgetAllDesigns } from "@/services/designs/designUpdates";
 import { endSession, signOut } from "@/services/session/session";
 import { clearDraft } from "@/stores/draftStore";
 import { showToast } from "@/stores/toastStore";
 
-import { useServices } from "./useServices";
 
 type AccountActions = Record<"signOut" | "deleteAllDesigns" | "deleteAccount", () => Promise<void>>;
 

@@ -1,12 +1,13 @@
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { useRefreshAccount } from "./useAccount";
+import { useServices } from "./useServices";
+
 import { syncStorePurchase } from "@/services/billing/purchases";
 import { useSessionStore } from "@/stores/sessionStore";
 import type { BillingOutcome } from "@/types/billing";
 
-import { useRefreshAccount } from "./useAccount";
-import { useServices } from "./useServices";
 
 export const PURCHASE_SYNC_QUERY_KEY = ["purchaseSync"];
 
@@ -27,6 +28,9 @@ export function usePurchaseSync(): UseQueryResult<BillingOutcome | null> {
   return useQuery({
     queryKey: [...PURCHASE_SYNC_QUERY_KEY, userId],
     queryFn: userId === null ? skipToken : () => syncPurchase(userId),
+    // "Check again" must make an attempt even while the server counts as unreachable.
+    networkMode: "always",
+    refetchOnReconnect: true,
     refetchOnMount: false,
     refetchInterval: ({ state }) => state.data === "awaitingConfirmation" && CONFIRMATION_RETRY_MS,
   });

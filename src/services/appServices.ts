@@ -9,8 +9,8 @@ import type { PasskeyService } from "./passkeys/passkeyService";
 import type { PhotoLibrary } from "./photoLibrary";
 import type { SecureStorage } from "./secureStorage";
 import { getFreshAccessToken } from "./session/accessToken";
-import type { ShareSheet } from "./shareSheet";
 import { addSessionInterceptors } from "./session/sessionInterceptors";
+import type { ShareSheet } from "./shareSheet";
 
 /** What an entry point hands in: everything that differs between a store build and development. */
 export interface PlatformServices {

@@ -1,11 +1,12 @@
-import { createAccount, createSubscription, USER_ID } from "@test/factories";
-import { createMockBilling, STORE_PURCHASE, WEEKLY_OFFER, YEARLY_OFFER } from "@test/mockBilling";
-import { renderApp } from "@test/renderApp";
-import { createTestServices } from "@test/testServices";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { setSessionTokens } from "@/stores/sessionStore";
 import { formatLongDate } from "@/utils/formatLongDate";
+import { createAccount, createSubscription, USER_ID } from "@test/factories";
+import { createMockBilling, STORE_PURCHASE, WEEKLY_OFFER, YEARLY_OFFER } from "@test/mockBilling";
+import { renderApp } from "@test/renderApp";
+import { createTestServices } from "@test/testServices";
+
 
 const DAY_MS = 86_400_000;
 

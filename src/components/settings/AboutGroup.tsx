@@ -3,12 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { SettingsGroup } from "./SettingsGroup";
+import { SettingsRow } from "./SettingsRow";
+
 import { AppText } from "@/components/ui/AppText";
 import { spacing } from "@/config/theme";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
 
-import { SettingsGroup } from "./SettingsGroup";
-import { SettingsRow } from "./SettingsRow";
 
 export function AboutGroup(): ReactNode {
   const { t } = useTranslation();

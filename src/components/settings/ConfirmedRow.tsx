@@ -1,10 +1,11 @@
 import { type ComponentProps, type PropsWithChildren, type ReactNode, useState } from "react";
 
+import { SettingsRow } from "./SettingsRow";
+
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
 import { getErrorMessage } from "@/services/api/errorMessage";
 
-import { SettingsRow } from "./SettingsRow";
 
 interface ConfirmedRowProps extends PropsWithChildren, Omit<ComponentProps<typeof SettingsRow>, "onPress"> {
   confirmation: { title: string; message: string; confirmLabel: string };

@@ -1,15 +1,16 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ConfirmedRow } from "./ConfirmedRow";
+import { SettingsGroup } from "./SettingsGroup";
+import { SettingsRow } from "./SettingsRow";
+
 import { Notice } from "@/components/ui/Notice";
 import { useAddPasskey, usePasskeys, useRemovePasskey } from "@/hooks/usePasskeys";
 import { useServices } from "@/hooks/useServices";
 import { getPasskeyErrorMessage } from "@/services/passkeys/passkeyCeremonies";
 import { formatLongDate } from "@/utils/formatLongDate";
 
-import { ConfirmedRow } from "./ConfirmedRow";
-import { SettingsGroup } from "./SettingsGroup";
-import { SettingsRow } from "./SettingsRow";
 
 export function PasskeyGroup(): ReactNode {
   const { t } = useTranslation();

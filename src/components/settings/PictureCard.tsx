@@ -5,13 +5,18 @@ import { StyleSheet, View } from "react-native";
 import { SHOWCASES } from "@/config/showcases";
 import { borderWidths, colors, radii, shadows, spacing } from "@/config/theme";
 
-const PICTURE_ASPECT_RATIO = 3.4;
+const PICTURE_ASPECT_RATIO = 3;
 
 /** The card at the top of Settings: a strip of a finished room above `children`. */
 export function PictureCard({ children }: PropsWithChildren): ReactNode {
   return (
     <View style={styles.card}>
-      <Image source={SHOWCASES.furnish.after} style={styles.picture} alt="" />
+      <Image
+        source={SHOWCASES.furnish.after}
+        contentPosition={{ top: "62%", left: "50%" }}
+        style={styles.picture}
+        alt=""
+      />
       <View style={styles.content}>{children}</View>
     </View>
   );

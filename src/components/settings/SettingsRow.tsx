@@ -31,6 +31,7 @@ export function SettingsRow({
     <PressableScale
       onPress={() => onPress()}
       disabled={isLoading}
+      aria-label={detail ? `${label}, ${detail}` : label}
       aria-busy={isLoading}
       accessibilityHint={accessibilityHint}
       style={styles.row}

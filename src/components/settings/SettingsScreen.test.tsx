@@ -1,12 +1,13 @@
-import { createDesign, createSubscription } from "@test/factories";
-import { createMockBilling, STORE_PURCHASE } from "@test/mockBilling";
-import { renderApp } from "@test/renderApp";
-import { createTestServices } from "@test/testServices";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { addIndexedDesigns, useDesignIndexStore } from "@/stores/designIndexStore";
 import { useSessionStore } from "@/stores/sessionStore";
+import { createDesign, createSubscription } from "@test/factories";
+import { createMockBilling, STORE_PURCHASE } from "@test/mockBilling";
+import { renderApp } from "@test/renderApp";
+import { createTestServices } from "@test/testServices";
+
 
 const PASSKEY = { id: "passkey-1", name: "iPhone", createdAt: "2027-01-05T12:00:00Z", lastUsedAt: null };
 

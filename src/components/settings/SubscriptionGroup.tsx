@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SettingsGroup } from "./SettingsGroup";
+import { SettingsRow } from "./SettingsRow";
+
 import { BillingNotice } from "@/components/account/BillingNotice";
 import { useAccessLevel } from "@/hooks/useAccount";
 import { useBillingActions } from "@/hooks/useBillingActions";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
 
-import { SettingsGroup } from "./SettingsGroup";
-import { SettingsRow } from "./SettingsRow";
 
 export function SubscriptionGroup(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { useSessionStore } from "@/stores/sessionStore";
 import { createAccount, createSubscription, createTokens, USER_ID } from "@test/factories";
 import { createMockPasskeys, CREDENTIAL } from "@test/mockPasskeys";
 import { renderApp } from "@test/renderApp";
 import { createTestServices } from "@test/testServices";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { useSessionStore } from "@/stores/sessionStore";
 
 async function openSignIn(url = "/sign-in", isPasskeySupported = true) {
   const passkeys = { ...createMockPasskeys(), isSupported: isPasskeySupported };

@@ -1,7 +1,7 @@
 export const signIn = {
   email: {
     title: "Sign in to Remaison",
-    message: "We'll e-mail you a code. New here? That creates your account, too.",
+    message: "New or returning, we'll e-mail you a code.",
     label: "E-mail",
     placeholder: "you@example.com",
     invalid: "Enter an e-mail address like you@example.com",

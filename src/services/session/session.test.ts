@@ -1,14 +1,17 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createTokens, USER_ID } from "@test/factories";
-import { storeSession } from "@test/storeSession";
-import { createTestServices } from "@test/testServices";
-
-import { startDraft, useDraftStore } from "@/stores/draftStore";
-import { setSessionTokens, useSessionStore } from "@/stores/sessionStore";
 
 import type { AppServices } from "../appServices";
 
 import { restoreSession, signOut, startSession } from "./session";
+
+import { startDraft, useDraftStore } from "@/stores/draftStore";
+import { setSessionTokens, useSessionStore } from "@/stores/sessionStore";
+import { createTokens, USER_ID } from "@test/factories";
+import { storeSession } from "@test/storeSession";
+import { createTestServices } from "@test/testServices";
+
+
+
 
 async function createUserData(services: AppServices) {
   startDraft({ tool: "garden" });
