@@ -31,7 +31,6 @@ export function useCanvasZoom(layout: CanvasLayout): CanvasZoom {
   const [settledScale, setSettledScale] = useState(FITTED_ZOOM.scale);
 
   const pinchGesture = usePinchGesture({
-    testID: "mask-pinch",
     onUpdate: (event) => {
       zoom.set(scaleZoom(layout, zoom.get(), event.scaleChange, { x: event.focalX, y: event.focalY }));
     },
@@ -41,7 +40,6 @@ export function useCanvasZoom(layout: CanvasLayout): CanvasZoom {
   });
 
   const panGesture = usePanGesture({
-    testID: "mask-pan",
     minPointers: 2,
     averageTouches: true,
     onUpdate: (event) => {

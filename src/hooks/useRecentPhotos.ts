@@ -2,12 +2,12 @@ import { useQuery } from "@tanstack/react-query";
 
 import { listRecentPhotos } from "@/services/api/recentPhotos";
 import { useSessionStore } from "@/stores/sessionStore";
-import type { SourcePhoto } from "@/types/api";
+import type { SourcePhotoResponse } from "@/types/api";
 
 import { useServices } from "./useServices";
 
 /** The photos of the user's earlier designs. They are only a shortcut, so a failed request yields none. */
-export function useRecentPhotos(): SourcePhoto[] {
+export function useRecentPhotos(): SourcePhotoResponse[] {
   const { http } = useServices();
   const userId = useSessionStore((session) => session.userId);
   const { data } = useQuery({

@@ -5,12 +5,12 @@ export interface Point {
   y: number;
 }
 
-/** The marked spans of one pixel row, as ascending columns: `[start, end, start, end, ...]`, ends excluded. */
-export type MaskRow = readonly number[];
+/** 32 by 32 pixels: one word per row, with the leftmost pixel in the most significant bit. */
+export type MaskTile = Uint32Array;
 
-/** A run-length encoded mask at the photo's size. Rasters are immutable and share their unchanged rows. */
+/** A bitmap at the photo's size, as tiles in row-major order. Rasters are immutable and share unchanged tiles. */
 export interface MaskRaster extends Size {
-  rows: readonly MaskRow[];
+  tiles: readonly MaskTile[];
   markedPixelCount: number;
 }
 

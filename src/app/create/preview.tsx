@@ -1,16 +1,15 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { DraftPhotoImage } from "@/components/photo/DraftPhotoImage";
-import { PhotoBackdrop } from "@/components/photo/PhotoBackdrop";
+import { PhotoCard } from "@/components/photo/PhotoCard";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { radii, spacing } from "@/config/theme";
+import { spacing } from "@/config/theme";
 import { TOOLS } from "@/config/tools";
 import { useRequiredDraftPhoto } from "@/hooks/useRequiredDraftPhoto";
 import { useDraftStore } from "@/stores/draftStore";
@@ -25,10 +24,7 @@ export default function PhotoPreviewScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t("photo.preview.title")} />
-      <View style={styles.stage}>
-        <PhotoBackdrop photo={photo} />
-        <DraftPhotoImage photo={photo} contentFit="contain" />
-      </View>
+      <PhotoCard photo={photo} />
       <ScreenFooter>
         <AppText variant="caption" color="textSecondary" isCentered style={styles.nextStep}>
           {t(TOOLS[tool].requiresMask ? "photo.preview.nextMask" : "photo.preview.nextOptions")}
@@ -46,12 +42,5 @@ export default function PhotoPreviewScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    flex: 1,
-    marginTop: spacing.xs,
-    marginHorizontal: spacing.gutter,
-    borderRadius: radii.card,
-    overflow: "hidden",
-  },
   nextStep: { paddingBottom: spacing.xs },
 });

@@ -86,7 +86,7 @@ export function Viewfinder({ isPermitted, onUnavailable }: ViewfinderProps): Rea
         <ShutterButton
           isReady={isReady}
           isCapturing={isImporting}
-          onPress={() => importPhoto(capturePhoto)}
+          onPress={() => void importPhoto(capturePhoto)}
         />
       </LinearGradient>
     </View>

@@ -1,35 +1,16 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { useAnimatedStyle, withDelay, withTiming } from "react-native-reanimated";
 
 import { borderWidths, colors, durations, radii } from "@/config/theme";
 
-/** Shows the brush at its true size for a moment after `brushSize` changes. */
-export function BrushRing({ brushSize }: { brushSize: number }): ReactNode {
-  const opacity = useSharedValue(0);
-  const shownSize = useRef(brushSize);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+/** Shows the brush at its true size, and stays for a moment after `isVisible` turns false. */
+export function BrushRing({ brushSize, isVisible }: { brushSize: number; isVisible: boolean }): ReactNode {
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: isVisible ? 1 : withDelay(durations.slow, withTiming(0, { duration: durations.base })),
+  }));
 
-  useEffect(() => {
-    if (shownSize.current === brushSize) return;
-    shownSize.current = brushSize;
-    opacity.set(1);
-    // With Reduce Motion, a delay is skipped by default and the ring would never be seen.
-    opacity.set(withDelay(durations.pulse, withTiming(0, { duration: durations.base }), ReduceMotion.Never));
-  }, [brushSize, opacity]);
-
-  return (
-    <Animated.View
-      testID="brush-ring"
-      style={[styles.ring, { width: brushSize, height: brushSize }, fadeStyle]}
-    />
-  );
+  return <Animated.View style={[styles.ring, { width: brushSize, height: brushSize }, fadeStyle]} />;
 }
 
 const styles = StyleSheet.create({

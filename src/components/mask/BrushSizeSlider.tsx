@@ -13,9 +13,10 @@ export const DEFAULT_BRUSH_SIZE = 36;
 interface BrushSizeSliderProps {
   brushSize: number;
   onChange: (brushSize: number) => void;
+  onSlidingChange: (isSliding: boolean) => void;
 }
 
-export function BrushSizeSlider({ brushSize, onChange }: BrushSizeSliderProps): ReactNode {
+export function BrushSizeSlider({ brushSize, onChange, onSlidingChange }: BrushSizeSliderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -30,6 +31,8 @@ export function BrushSizeSlider({ brushSize, onChange }: BrushSizeSliderProps): 
         // The slider is uncontrolled: `value` only sets where it starts.
         value={DEFAULT_BRUSH_SIZE}
         onValueChange={onChange}
+        onSlidingStart={() => onSlidingChange(true)}
+        onSlidingComplete={() => onSlidingChange(false)}
         tapToSeek
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.borderStrong}

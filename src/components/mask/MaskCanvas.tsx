@@ -24,9 +24,16 @@ interface MaskCanvasProps extends StrokeOptions {
   photo: DraftPhoto;
   raster: MaskRaster;
   isErasing: boolean;
+  isBrushShown: boolean;
 }
 
-export function MaskCanvas({ photo, raster, isErasing, ...strokeOptions }: MaskCanvasProps): ReactNode {
+export function MaskCanvas({
+  photo,
+  raster,
+  isErasing,
+  isBrushShown,
+  ...strokeOptions
+}: MaskCanvasProps): ReactNode {
   const { t } = useTranslation();
   const [viewport, setViewport] = useState<Size>(photo);
   const layout = { viewport, photo };
@@ -49,13 +56,11 @@ export function MaskCanvas({ photo, raster, isErasing, ...strokeOptions }: MaskC
           role="img"
           aria-label={t("mask.canvas")}
           style={styles.viewport}
-          onLayout={({
-            nativeEvent: {
-              layout: { width, height },
-            },
-          }) => setViewport({ width, height })}
+          // The touch must not also count as a click on what it opens, such as the scrim of the consent sheet.
+          onTouchEnd={(event) => event.preventDefault()}
+          onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
         >
-          <Animated.View testID="mask-content" style={[styles.content, zoomStyle]}>
+          <Animated.View style={[styles.content, zoomStyle]}>
             <DraftPhotoImage photo={photo} contentFit="contain" />
             {/* One opacity for both layers, so that a stroke over the mask does not darken it. */}
             <View needsOffscreenAlphaCompositing style={styles.overlay}>
@@ -73,7 +78,7 @@ export function MaskCanvas({ photo, raster, isErasing, ...strokeOptions }: MaskC
           </Animated.View>
         </View>
       </GestureDetector>
-      <BrushRing brushSize={strokeOptions.brushSize} />
+      <BrushRing brushSize={strokeOptions.brushSize} isVisible={isBrushShown} />
       {settledScale > 1 && (
         <View style={styles.fitButton}>
           <IconButton icon="contract-outline" label={t("mask.fit")} isOnPhoto onPress={resetZoom} />

@@ -37,6 +37,7 @@ export function MaskEditor({ photo }: { photo: DraftPhoto }): ReactNode {
   const exit = useMaskExit(raster, savedRaster);
   const [mode, setMode] = useState<EditorMode>(isPaint && !selection.unavailableReason ? "select" : "brush");
   const [brushSize, setBrushSize] = useState(DEFAULT_BRUSH_SIZE);
+  const [isSliding, setIsSliding] = useState(false);
 
   function selectAtPoint(point: Point): void {
     const pixel = findPixel(photo, point);
@@ -55,11 +56,17 @@ export function MaskEditor({ photo }: { photo: DraftPhoto }): ReactNode {
           raster={raster}
           brushSize={brushSize}
           isEnabled={!isLoading && !exit.isSaving}
+          isBrushShown={isSliding}
           isErasing={mode === "eraser"}
           onStroke={(stroke) => dispatch({ kind: mode === "eraser" ? "eraser" : "brush", stroke })}
           onTap={mode === "select" ? selectAtPoint : undefined}
         />
-        <CanvasHint raster={raster} mode={mode} isLoading={isLoading} isSelecting={selection.isSelecting} />
+        <CanvasHint
+          raster={raster}
+          mode={mode === "select" && selection.unavailableReason ? "brush" : mode}
+          isLoading={isLoading}
+          isSelecting={selection.isSelecting}
+        />
       </View>
       <ScreenFooter>
         {isError && (
@@ -72,7 +79,7 @@ export function MaskEditor({ photo }: { photo: DraftPhoto }): ReactNode {
         {mode === "select" && <SelectionNotice selection={selection} />}
         <ModePicker selectedMode={mode} onChange={setMode} />
         <View style={styles.toolbar}>
-          <BrushSizeSlider brushSize={brushSize} onChange={setBrushSize} />
+          <BrushSizeSlider brushSize={brushSize} onChange={setBrushSize} onSlidingChange={setIsSliding} />
           <HistoryButtons history={history} dispatch={dispatch} />
         </View>
         <Button

@@ -33,6 +33,7 @@ export function ModePicker({ selectedMode, onChange }: ModePickerProps): ReactNo
           <PressableScale
             key={mode}
             role="radio"
+            aria-label={t(`mask.modes.${mode}`)}
             aria-checked={isSelected}
             style={[styles.segment, isSelected && styles.selected]}
             onPress={() => {

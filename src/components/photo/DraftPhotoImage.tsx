@@ -17,7 +17,8 @@ export function DraftPhotoImage({ photo, contentFit }: DraftPhotoImageProps): Re
   return (
     <Image
       source={useDraftPhotoSource(photo)}
-      alt={t("photo.yourPhoto")}
+      accessible
+      accessibilityLabel={t("photo.yourPhoto")}
       contentFit={contentFit}
       cachePolicy="memory"
       // The mask editor zooms in, and a copy reduced to the view's size would be blurred there.

@@ -7,15 +7,15 @@ import { useDraftPhotoSource } from "@/hooks/useDraftPhotoSource";
 import type { DraftPhoto } from "@/types/draft";
 
 const BLUR_RADIUS = 40;
-const PHOTO_OPACITY = 0.45;
+const PHOTO_OPACITY = 0.4;
 
-/** Fills the space around an uncropped photo with a dim, blurred copy of it. */
+/** Fills the space around an uncropped photo with a pale, blurred copy of it. */
 export function PhotoBackdrop({ photo }: { photo: DraftPhoto }): ReactNode {
   return (
     <View aria-hidden style={styles.backdrop}>
       <Image
         source={useDraftPhotoSource(photo)}
-        alt=""
+        accessibilityLabel=""
         blurRadius={BLUR_RADIUS}
         cachePolicy="memory"
         style={styles.photo}
@@ -25,6 +25,6 @@ export function PhotoBackdrop({ photo }: { photo: DraftPhoto }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: "absolute", inset: 0, backgroundColor: colors.viewerBackground, overflow: "hidden" },
+  backdrop: { position: "absolute", inset: 0, backgroundColor: colors.surfaceVariant, overflow: "hidden" },
   photo: { position: "absolute", inset: -BLUR_RADIUS, opacity: PHOTO_OPACITY },
 });

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from "axios";
 
-import type { SourcePhoto } from "@/types/api";
+import type { SourcePhotoListResponse, SourcePhotoResponse } from "@/types/api";
 
-export async function listRecentPhotos(http: AxiosInstance): Promise<SourcePhoto[]> {
-  return (await http.get<{ items: SourcePhoto[] }>("/photos")).data.items;
+export async function listRecentPhotos(http: AxiosInstance): Promise<SourcePhotoResponse[]> {
+  return (await http.get<SourcePhotoListResponse>("/photos")).data.items;
 }

@@ -1,58 +1,39 @@
 import { decode, encode } from "fast-png";
 
 import type { Size } from "@/types/draft";
-import type { MaskRaster, MaskRow } from "@/types/mask";
+import type { MaskRaster } from "@/types/mask";
 
-import { countRowPixels } from "./rows";
+import { createEmptyRaster, writeTiles } from "./raster";
+import {
+  countTiles,
+  createEmptyTiles,
+  getBitsFrom,
+  getFirstTileIndex,
+  setTileBits,
+  TILE_SIZE,
+} from "./tiles";
 
-const FULL_BYTE = 0xff;
+const BYTES_PER_WORD = TILE_SIZE / 8;
 
-function getBytesPerRow(width: number): number {
-  return Math.ceil(width / 8);
-}
-
-/** Sets bits `start` to `end` (excluded), counted from the most significant bit of `bits[0]`. */
-function setBits(bits: Uint8Array, start: number, end: number): void {
-  const firstByte = start >> 3;
-  const lastByte = (end - 1) >> 3;
-  const firstByteBits = FULL_BYTE >> (start & 7);
-  const lastByteBits = FULL_BYTE << (7 - ((end - 1) & 7));
-  if (firstByte === lastByte) {
-    bits[firstByte]! |= firstByteBits & lastByteBits;
-    return;
-  }
-  bits[firstByte]! |= firstByteBits;
-  bits.fill(FULL_BYTE, firstByte + 1, lastByte);
-  bits[lastByte]! |= lastByteBits;
+/** A PNG row is padded to a whole byte and a tile row to a whole word, so rows are copied through `rowBytes`. */
+function createRowBuffer(width: number): { bytesPerRow: number; rowBytes: Uint8Array; rowWords: DataView } {
+  const rowBytes = new Uint8Array(BYTES_PER_WORD * countTiles(width));
+  return { bytesPerRow: Math.ceil(width / 8), rowBytes, rowWords: new DataView(rowBytes.buffer) };
 }
 
 /** Returns a 1-bit grayscale PNG: white for marked pixels, black elsewhere. */
-export function encodeMaskPng({ width, height, rows }: MaskRaster): Uint8Array<ArrayBuffer> {
-  const bytesPerRow = getBytesPerRow(width);
+export function encodeMaskPng({ width, height, tiles }: MaskRaster): Uint8Array<ArrayBuffer> {
+  const { bytesPerRow, rowBytes, rowWords } = createRowBuffer(width);
+  const columnCount = countTiles(width);
   const data = new Uint8Array(bytesPerRow * height);
-  rows.forEach((row, y) => {
-    const bitOffset = 8 * bytesPerRow * y;
-    for (let index = 0; index < row.length; index += 2) {
-      setBits(data, bitOffset + row[index]!, bitOffset + row[index + 1]!);
+  for (let y = 0; y < height; y += 1) {
+    const firstTileIndex = getFirstTileIndex(width, y);
+    for (let column = 0; column < columnCount; column += 1) {
+      rowWords.setUint32(BYTES_PER_WORD * column, tiles[firstTileIndex + column]![y % TILE_SIZE]!);
     }
-  });
-  return new Uint8Array(encode({ width, height, data, depth: 1, channels: 1 }));
-}
-
-function readRow(bytes: ArrayLike<number>, width: number): MaskRow {
-  const row: number[] = [];
-  let previousBit = 0;
-  for (let byteIndex = 0; byteIndex < bytes.length; byteIndex += 1) {
-    const byte = bytes[byteIndex]!;
-    if (byte === previousBit * FULL_BYTE) continue;
-    for (let x = 8 * byteIndex; x < Math.min(width, 8 * byteIndex + 8); x += 1) {
-      const bit = (byte >> (7 - (x & 7))) & 1;
-      if (bit !== previousBit) row.push(x);
-      previousBit = bit;
-    }
+    data.set(rowBytes.subarray(0, bytesPerRow), y * bytesPerRow);
   }
-  if (previousBit === 1) row.push(width);
-  return row;
+  return new Uint8Array(encode({ width, height, data, depth: 1, channels: 1 }));
 }
 
 /** Reads a 1-bit grayscale PNG, the only mask format that the app and the server write. */
@@ -68,9 +49,21 @@ export function decodeMaskPng(content: Uint8Array, photoSize: Size): MaskRaster 
       `mask size ${width}x${height} does not match photo size ${photoSize.width}x${photoSize.height}`,
     );
   }
-  const bytesPerRow = getBytesPerRow(width);
-  const rows = Array.from({ length: height }, (_, y) =>
-    readRow(data.subarray(y * bytesPerRow, (y + 1) * bytesPerRow), width),
-  );
-  return { width, height, rows, markedPixelCount: rows.reduce((sum, row) => sum + countRowPixels(row), 0) };
+  const { bytesPerRow, rowBytes, rowWords } = createRowBuffer(width);
+  const columnCount = countTiles(width);
+  const tiles = createEmptyTiles(photoSize);
+  for (let y = 0; y < height; y += 1) {
+    rowBytes.set(data.subarray(y * bytesPerRow, (y + 1) * bytesPerRow));
+    const firstTileIndex = getFirstTileIndex(width, y);
+    for (let column = 0; column < columnCount; column += 1) {
+      const paddingBits = getBitsFrom(width - column * TILE_SIZE);
+      setTileBits(
+        tiles,
+        firstTileIndex + column,
+        y,
+        rowWords.getUint32(BYTES_PER_WORD * column) & ~paddingBits,
+      );
+    }
+  }
+  return writeTiles(createEmptyRaster(photoSize), tiles, true);
 }

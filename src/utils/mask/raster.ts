@@ -1,26 +1,38 @@
 import type { Size } from "@/types/draft";
-import type { MaskOperation, MaskRaster, MaskRow, Point } from "@/types/mask";
+import type { MaskOperation, MaskRaster, MaskTile, Point } from "@/types/mask";
 
 import { rasterizeStroke } from "./rasterizeStroke";
-import { countRowPixels, EMPTY_ROW, isColumnMarked, writeSpans } from "./rows";
+import { countBits, createEmptyTiles, EMPTY_TILE, getFirstTileIndex, TILE_SIZE } from "./tiles";
 
 const MIN_COVERAGE = 0.005;
 
 export function createEmptyRaster({ width, height }: Size): MaskRaster {
-  return { width, height, rows: new Array<MaskRow>(height).fill(EMPTY_ROW), markedPixelCount: 0 };
+  return { width, height, tiles: createEmptyTiles({ width, height }), markedPixelCount: 0 };
 }
 
-function writeRows(raster: MaskRaster, spanRows: readonly MaskRow[], isMarked: boolean): MaskRaster {
-  let { markedPixelCount } = raster;
-  const rows = raster.rows.map((row, y) => {
-    const spans = spanRows[y]!;
-    if (spans.length === 0) return row;
-    const writtenRow = writeSpans(row, spans, isMarked);
-    const pixelCountChange = countRowPixels(writtenRow) - countRowPixels(row);
-    markedPixelCount += pixelCountChange;
-    return pixelCountChange === 0 ? row : writtenRow;
+/** Returns `raster` with the pixels that are set in `sourceTiles` changed to `isMarked`. */
+export function writeTiles(
+  raster: MaskRaster,
+  sourceTiles: readonly MaskTile[],
+  isMarked: boolean,
+): MaskRaster {
+  let changedPixelCount = 0;
+  const tiles = raster.tiles.map((tile, tileIndex) => {
+    const sourceTile = sourceTiles[tileIndex]!;
+    if (sourceTile === EMPTY_TILE) return tile;
+    let writtenTile = tile;
+    for (let row = 0; row < TILE_SIZE; row += 1) {
+      const changedBits = sourceTile[row]! & (isMarked ? ~tile[row]! : tile[row]!);
+      if (changedBits === 0) continue;
+      if (writtenTile === tile) writtenTile = tile.slice();
+      writtenTile[row]! ^= changedBits;
+      changedPixelCount += countBits(changedBits);
+    }
+    return writtenTile;
   });
-  return markedPixelCount === raster.markedPixelCount ? raster : { ...raster, rows, markedPixelCount };
+  if (changedPixelCount === 0) return raster;
+  const markedPixelCount = raster.markedPixelCount + (isMarked ? changedPixelCount : -changedPixelCount);
+  return { ...raster, tiles, markedPixelCount };
 }
 
 /** Returns `raster` itself when `operation` changes no pixel. */
@@ -28,16 +40,18 @@ export function applyOperation(raster: MaskRaster, operation: MaskOperation): Ma
   switch (operation.kind) {
     case "brush":
     case "eraser":
-      return writeRows(raster, rasterizeStroke(operation.stroke, raster), operation.kind === "brush");
+      return writeTiles(raster, rasterizeStroke(operation.stroke, raster), operation.kind === "brush");
     case "bitmap":
-      return writeRows(raster, operation.bitmap.rows, true);
+      return writeTiles(raster, operation.bitmap.tiles, true);
     case "clear":
-      return writeRows(raster, raster.rows, false);
+      return raster.markedPixelCount === 0 ? raster : createEmptyRaster(raster);
   }
 }
 
-export function isPixelMarked({ rows }: MaskRaster, { x, y }: Point): boolean {
-  return isColumnMarked(rows[y] ?? EMPTY_ROW, x);
+export function isPixelMarked({ width, height, tiles }: MaskRaster, { x, y }: Point): boolean {
+  if (x < 0 || x >= width || y < 0 || y >= height) return false;
+  const word = tiles[getFirstTileIndex(width, y) + Math.floor(x / TILE_SIZE)]![y % TILE_SIZE]!;
+  return (word & (0x80000000 >>> (x % TILE_SIZE))) !== 0;
 }
 
 export function hasMinimumCoverage({ width, height, markedPixelCount }: MaskRaster): boolean {

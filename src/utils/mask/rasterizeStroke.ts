@@ -1,45 +1,7 @@
 import type { Size } from "@/types/draft";
-import type { MaskRow, Point, Stroke } from "@/types/mask";
+import type { MaskTile, Point, Stroke } from "@/types/mask";
 
-import { EMPTY_ROW, writeSpans } from "./rows";
-
-/** Collects spans by row. Consecutive spans of a stroke nearly always overlap, so they merge without allocating. */
-class SpanBuffer {
-  private readonly rows: MaskRow[];
-  private readonly openStarts: Int32Array;
-  private readonly openEnds: Int32Array;
-
-  constructor(readonly size: Size) {
-    this.rows = new Array<MaskRow>(size.height).fill(EMPTY_ROW);
-    this.openStarts = new Int32Array(size.height);
-    this.openEnds = new Int32Array(size.height);
-  }
-
-  /** Marks the pixels of row `y` whose centers lie between `left` and `right`. */
-  addSpan(y: number, left: number, right: number): void {
-    const start = Math.max(0, Math.round(left));
-    const end = Math.min(this.size.width, Math.round(right));
-    if (!(start < end)) return;
-    const { openStarts, openEnds } = this;
-    if (start > openEnds[y]! || end < openStarts[y]!) {
-      this.rows[y] = this.getRow(y);
-      openStarts[y] = start;
-      openEnds[y] = end;
-      return;
-    }
-    if (start < openStarts[y]!) openStarts[y] = start;
-    if (end > openEnds[y]!) openEnds[y] = end;
-  }
-
-  getRows(): MaskRow[] {
-    return this.rows.map((_, y) => this.getRow(y));
-  }
-
-  private getRow(y: number): MaskRow {
-    const end = this.openEnds[y]!;
-    return end === 0 ? EMPTY_ROW : writeSpans(this.rows[y]!, [this.openStarts[y]!, end], true);
-  }
-}
+import { SpanBuffer } from "./SpanBuffer";
 
 /** Returns the first row and the row after the last whose centers lie between `top` and `bottom`. */
 function getRowRange({ height }: Size, top: number, bottom: number): [number, number] {
@@ -80,12 +42,12 @@ function addSegment(buffer: SpanBuffer, from: Point, to: Point, radius: number):
   }
 }
 
-/** Returns, for each row of `size`, the pixels whose centers are within `radius` of the polyline. */
-export function rasterizeStroke({ points, radius }: Stroke, size: Size): MaskRow[] {
+/** Returns tiles that hold the pixels whose centers are within `radius` of the polyline. */
+export function rasterizeStroke({ points, radius }: Stroke, size: Size): MaskTile[] {
   const buffer = new SpanBuffer(size);
   points.forEach((point, index) => {
     addSegment(buffer, points[index - 1] ?? point, point, radius);
     addDisc(buffer, point, radius);
   });
-  return buffer.getRows();
+  return buffer.getTiles();
 }

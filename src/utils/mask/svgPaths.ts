@@ -1,31 +1,46 @@
-import type { MaskRaster, MaskRow, Point } from "@/types/mask";
+import type { MaskRaster, MaskTile, Point } from "@/types/mask";
 
-const rowPaths = new WeakMap<MaskRow, string>();
+import { countTiles, EMPTY_TILE, getBitsFrom, TILE_SIZE } from "./tiles";
 
-/** Draws a row's spans as rectangles, then moves down one row. Being relative, the result can be cached by row. */
-function createRowPath(row: MaskRow): string {
-  let path = "";
-  let penX = 0;
-  for (let index = 0; index < row.length; index += 2) {
-    const start = row[index]!;
-    path += `m${start - penX} 0H${row[index + 1]}v1H${start}z`;
-    penX = start;
+// Apart from EMPTY_TILE, a tile only ever appears at one position, so its path can hold absolute coordinates.
+const tilePaths = new WeakMap<MaskTile, string>([[EMPTY_TILE, ""]]);
+
+/** Draws one rectangle for each run of set bits, extended down over identical rows. */
+function createTilePath(tile: MaskTile, left: number, top: number): string {
+  const rectangles: string[] = [];
+  let firstRow = 0;
+  for (let nextRow = 1; nextRow <= TILE_SIZE; nextRow += 1) {
+    let bits = tile[firstRow]!;
+    if (tile[nextRow] === bits) continue;
+    while (bits !== 0) {
+      const start = Math.clz32(bits);
+      const end = Math.clz32(~bits & getBitsFrom(start));
+      rectangles.push(
+        `M${left + start} ${top + firstRow}h${end - start}v${nextRow - firstRow}h${start - end}z`,
+      );
+      bits &= getBitsFrom(end);
+    }
+    firstRow = nextRow;
   }
-  return `${path}m${-penX} 1`;
+  return rectangles.join("");
 }
 
-function getRowPath(row: MaskRow): string {
-  let path = rowPaths.get(row);
-  if (path === undefined) {
-    path = createRowPath(row);
-    rowPaths.set(row, path);
-  }
-  return path;
-}
-
-/** Returns SVG path data that fills exactly the marked pixels. */
-export function createRasterPath({ rows }: MaskRaster): string {
-  return `M0 0${rows.map(getRowPath).join("")}`;
+/** Returns SVG path data that fills exactly the marked pixels. Only tiles that are new are traced. */
+export function createRasterPath({ width, tiles }: MaskRaster): string {
+  const columnCount = countTiles(width);
+  const paths = tiles.map((tile, index) => {
+    let path = tilePaths.get(tile);
+    if (path === undefined) {
+      path = createTilePath(
+        tile,
+        TILE_SIZE * (index % columnCount),
+        TILE_SIZE * Math.floor(index / columnCount),
+      );
+      tilePaths.set(tile, path);
+    }
+    return path;
+  });
+  return paths.join("");
 }
 
 /** Returns SVG path data for a stroke in progress. The first point is repeated so that a tap draws a dot. */
