@@ -67,6 +67,6 @@ def _validate_dimensions(size: tuple[int, int]) -> None:
 def _read_transpose(image: Image.Image) -> Image.Transpose | None:
     try:
         orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
-    except (*DECODE_ERRORS, struct.error):
+    except (*DECODE_ERRORS, IndexError, struct.error):
         return None
     return ORIENTATION_TRANSPOSES.get(orientation)

@@ -8,19 +8,25 @@ from PIL import ExifTags, Image, ImageCms, ImageOps
 from remaison.imaging.encoding import MAX_UPLOAD_BYTES, encode_jpeg
 from remaison.imaging.errors import ImageTooLargeError, PhotoTooSmallError, UnsupportedImageError
 from remaison.imaging.photos import normalize_photo
+from tests.support.images import encode_image
 
 RED = (200, 30, 30)
 SRGB_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
 
 
-def save_image(image, image_format="JPEG", **parameters):
-    buffer = io.BytesIO()
-    image.save(buffer, image_format, **parameters)
-    return buffer.getvalue()
+def create_jpeg(size=(800, 600), image_format="JPEG", **parameters):
+    return encode_image(Image.new("RGB", size, RED), image_format, **parameters)
 
 
-def create_jpeg(size=(800, 600), **parameters):
-    return save_image(Image.new("RGB", size, RED), **parameters)
+def create_cmyk_profile():
+    """Build an ICC v2 printer profile whose lookup table prints pure cyan as mid-gray."""
+    ramp = bytes(range(256))
+    lightness_by_inks = {0b0000: 255, 0b1000: 128}
+    grid = b"".join(bytes([lightness_by_inks.get(inks, 0), 128, 128]) for inks in range(2**4))
+    identity_matrix = struct.pack(">9i", *(np.eye(3, dtype=int) * 2**16).flat)
+    table = b"mft1" + bytes([0, 0, 0, 0, 4, 3, 2, 0]) + identity_matrix + ramp * 4 + grid + ramp * 3
+    header = struct.pack(">I4xI12s12x4s88x", 144 + len(table), 0x02100000, b"prtrCMYKLab ", b"acsp")
+    return header + struct.pack(">I4sII", 1, b"A2B0", 144, len(table)) + table
 
 
 def set_header_size(content, width, height):
@@ -34,7 +40,7 @@ def test_exif_orientation_is_applied_once(orientation):
     image.paste(RED, (0, 0, 400, 200))
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = orientation
-    content = save_image(image, exif=exif)
+    content = encode_image(image, "JPEG", exif=exif)
 
     photo = normalize_photo(content)
 
@@ -43,8 +49,14 @@ def test_exif_orientation_is_applied_once(orientation):
     assert normalize_photo(encode_jpeg(photo)).size == expected.size
 
 
-def test_malformed_exif_is_ignored():
-    assert normalize_photo(create_jpeg(exif=b"Exif\x00\x00garbage", dpi=(72, 72))).size == (800, 600)
+@pytest.mark.parametrize(
+    "exif",
+    [b"garbage", b"MM\0*" + struct.pack(">IHHHIII", 8, 1, ExifTags.Base.Orientation, 4, 2, 5000, 0)],
+    ids=["not tiff", "orientation offset beyond the end"],
+)
+@pytest.mark.filterwarnings("ignore::UserWarning")
+def test_malformed_exif_is_ignored(exif):
+    assert normalize_photo(create_jpeg(exif=b"Exif\0\0" + exif, dpi=(72, 72))).size == (800, 600)
 
 
 def test_encoded_photo_has_no_metadata():
@@ -65,16 +77,22 @@ def test_colors_are_converted_through_the_profile():
     assert photo.getpixel((0, 0)) == pytest.approx((30, 200, 30), abs=3)
 
 
+def test_cmyk_is_converted_through_the_profile():
+    content = encode_image(Image.new("CMYK", (800, 600), (255, 0, 0, 0)), "JPEG", icc_profile=create_cmyk_profile())
+
+    assert normalize_photo(content).getpixel((0, 0)) == pytest.approx((119, 119, 119), abs=3)
+
+
 @pytest.mark.parametrize("profile", [None, b"not a profile", SRGB_PROFILE], ids=["missing", "unreadable", "srgb"])
 @pytest.mark.parametrize("mode", ["RGB", "CMYK"])
 def test_colors_are_kept_without_a_differing_profile(mode, profile):
-    content = save_image(Image.new("RGB", (800, 600), RED).convert(mode), icc_profile=profile)
+    content = encode_image(Image.new("RGB", (800, 600), RED).convert(mode), "JPEG", icc_profile=profile)
 
     assert normalize_photo(content).getpixel((0, 0)) == pytest.approx(RED, abs=3)
 
 
 def test_grayscale_photo_becomes_rgb():
-    assert normalize_photo(save_image(Image.new("L", (800, 600), 90))).getpixel((0, 0)) == (90, 90, 90)
+    assert normalize_photo(encode_image(Image.new("L", (800, 600), 90), "JPEG")).getpixel((0, 0)) == (90, 90, 90)
 
 
 def test_multi_picture_file_gives_its_first_frame():
