@@ -1,15 +1,14 @@
 """A stand-in for the model server that tints the photo."""
 
 import colorsys
+import random
 import time
-import zlib
 from collections.abc import Callable
 
-from PIL import Image, ImageColor, ImageDraw, ImageFont
-from pydantic import BaseModel, ConfigDict, Field
-from pydantic.alias_generators import to_camel
+from PIL import Image, ImageChops, ImageColor, ImageDraw, ImageFont
+from pydantic import Field
 
-from remaison.designs.options import DesignOptions
+from remaison.designs.options import DesignOptions, Palette
 from remaison.generation.image_model import (
     ContentRefusedError,
     EditRequest,
@@ -17,8 +16,19 @@ from remaison.generation.image_model import (
     ImageModelTimeoutError,
 )
 from remaison.imaging.compositing import composite_masked
+from remaison.schemas import Schema
 
-TINT_OPACITY = 0.3
+TINT_OPACITY = 0.08
+PALETTE_HUES = {
+    Palette.WARM_NEUTRAL: 0.09,
+    Palette.COOL_GRAY: 0.62,
+    Palette.EARTH: 0.07,
+    Palette.SAGE: 0.33,
+    Palette.OCEAN: 0.56,
+    Palette.TERRACOTTA: 0.03,
+    Palette.MONOCHROME: 0.67,
+    Palette.JEWEL: 0.8,
+}
 CAPTION = "Preview tint: no model server is configured"
 MODEL_ERRORS = {
     "model_error": ImageModelError,
@@ -27,9 +37,7 @@ MODEL_ERRORS = {
 }
 
 
-class TintBehavior(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True)
-
+class TintBehavior(Schema):
     delay_seconds: float = Field(default=3, ge=0)
     error_code: str | None = None
 
@@ -49,7 +57,8 @@ class TintImageModel:
             raise MODEL_ERRORS[behavior.error_code](f"simulated error_code={behavior.error_code}")
 
         tint = Image.new("RGB", request.photo.size, _choose_tint(request.options))
-        tinted_photo = Image.blend(request.photo, tint, TINT_OPACITY)
+        # Soft light keeps the contrast, and the blend reaches the black and white that it leaves alone.
+        tinted_photo = Image.blend(ImageChops.soft_light(request.photo, tint), tint, TINT_OPACITY)
         if request.mask is not None:
             return composite_masked(request.photo, tinted_photo, request.mask)
         _draw_caption(tinted_photo)
@@ -59,8 +68,10 @@ class TintImageModel:
 def _choose_tint(options: DesignOptions) -> tuple[int, ...]:
     if options.color_hex is not None:
         return ImageColor.getrgb(options.color_hex)
-    hue = zlib.crc32(options.model_dump_json().encode()) / 2**32
-    return tuple(round(channel * 255) for channel in colorsys.hsv_to_rgb(hue, 0.55, 0.8))
+    generator = random.Random(options.model_dump_json())
+    hue = PALETTE_HUES[options.palette] + generator.uniform(-0.02, 0.02) if options.palette else generator.random()
+    color = colorsys.hls_to_rgb(hue, generator.uniform(0.45, 0.55), generator.uniform(0.3, 0.45))
+    return tuple(round(channel * 255) for channel in color)
 
 
 def _draw_caption(image: Image.Image) -> None:
