@@ -5,8 +5,10 @@ import unicodedata
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, StringConstraints
+from pydantic import BeforeValidator, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
+
+from remaison.schemas import Schema
 
 
 class Tool(StrEnum):
@@ -117,10 +119,10 @@ ColorHex = Annotated[str, StringConstraints(pattern=r"^#[0-9A-F]{6}$"), BeforeVa
 ReplacementText = Annotated[str, StringConstraints(min_length=3, max_length=200), BeforeValidator(normalize_text)]
 
 
-class DesignOptions(BaseModel):
+class DesignOptions(Schema):
     """The options of every tool. A tool takes its own options and no others."""
 
-    model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True, extra="forbid", frozen=True)
+    model_config = ConfigDict(extra="forbid", frozen=True)
 
     room_type: RoomType | None = None
     style: InteriorStyle | ExteriorStyle | GardenStyle | None = None

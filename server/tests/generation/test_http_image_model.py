@@ -5,7 +5,7 @@ import socket
 import numpy as np
 import pytest
 from fastapi.responses import JSONResponse, Response, StreamingResponse
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 from PIL import Image
 
@@ -197,7 +197,6 @@ def test_oversized_image_is_a_model_error(model_server):
         edit_photo(model_server.url)
 
 
-@settings(derandomize=True, deadline=None)
 @given(st.tuples(st.integers(512, 1536), st.integers(512, 1536)))
 def test_model_size_fits_the_pixel_count_in_multiples_of_32_at_the_same_aspect_ratio(size):
     width, height = compute_model_size(size, 1024 * 1024)

@@ -1,7 +1,7 @@
 import itertools
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from remaison.designs.options import TOOL_FIELDS, TOOL_STYLES, DesignOptions, Finish, Palette, RoomType, Tool
@@ -76,7 +76,6 @@ def test_replacement_text_cannot_form_model_server_syntax(text):
     assert not set("<>()[]{}|") & set(build_replace_instruction(text))
 
 
-@settings(derandomize=True, deadline=None)
 @given(st.text(st.one_of(st.characters(), st.sampled_from('<>"\n\ufe64\uff02\u226e'))))
 def test_sanitized_text_has_no_tag_quote_or_line_break(text):
     assert not set('<>"\n') & set(sanitize_replacement_text(text))

@@ -20,7 +20,7 @@ def create_spans(length):
     return st.lists(st.integers(0, length), min_size=2, max_size=2, unique=True).map(sorted)
 
 
-@settings(derandomize=True, deadline=None, max_examples=50)
+@settings(max_examples=50)
 @given(create_spans(1536), create_spans(600))
 def test_context_box_contains_the_mask_and_lies_inside_the_photo(columns, rows):
     mask = np.zeros((600, 1536), bool)
@@ -40,7 +40,7 @@ def test_context_box_pads_a_large_mask_by_30_percent_on_each_side():
     assert compute_context_box(mask) == (350, 180, 1150, 820)
 
 
-@settings(derandomize=True, deadline=None, max_examples=50)
+@settings(max_examples=50)
 @given(arrays(bool, (9, 13)), arrays(np.uint8, (9, 13, 3)), arrays(np.uint8, (9, 13, 3)))
 def test_no_pixel_outside_the_mask_changes(mask, photo, edited):
     assert np.array_equal(blend_arrays(photo, edited, mask)[~mask], photo[~mask])
