@@ -70,7 +70,7 @@ def _choose_tint(options: DesignOptions) -> tuple[int, ...]:
         return ImageColor.getrgb(options.color_hex)
     generator = random.Random(options.model_dump_json())
     hue = PALETTE_HUES[options.palette] + generator.uniform(-0.02, 0.02) if options.palette else generator.random()
-    color = colorsys.hls_to_rgb(hue, generator.uniform(0.45, 0.55), generator.uniform(0.3, 0.45))
+    color = colorsys.hls_to_rgb(hue, generator.uniform(0.45, 0.55), generator.uniform(0.18, 0.28))
     return tuple(round(channel * 255) for channel in color)
 
 
