@@ -1,6 +1,7 @@
 """Conversion between RGB images and the bytes of stored files."""
 
 import io
+import tempfile
 
 from PIL import Image
 
@@ -30,9 +31,11 @@ def decode_image(content: bytes) -> Image.Image:
 
 
 def encode_jpeg(image: Image.Image, quality: int = JPEG_QUALITY) -> bytes:
-    buffer = io.BytesIO()
-    image.save(buffer, "JPEG", quality=quality)
-    return buffer.getvalue()
+    # Pillow releases the GIL while it encodes to a real file, but not to a BytesIO.
+    with tempfile.TemporaryFile() as file:
+        image.save(file, "JPEG", quality=quality)
+        file.seek(0)
+        return file.read()
 
 
 def encode_png(image: Image.Image) -> bytes:
