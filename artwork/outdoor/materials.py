@@ -68,5 +68,5 @@ def create_lit_interior(color: str, strength: float) -> Material:
     graph = ShaderGraph()
     graph.material.cycles.emission_sampling = "NONE"
     pools = graph.add_noise(0.55, 0, graph.add_node("NewGeometry").outputs["Position"])
-    emission = graph.add_range(pools, (0.3, 0.7), (0.25 * strength, strength))
-    return graph.build_principled({"Base Color": color, "Emission Color": "#FFB866", "Emission Strength": emission})
+    emission = graph.add_range(pools, (0.3, 0.7), (0.1 * strength, 1.2 * strength))
+    return graph.build_principled({"Base Color": color, "Emission Color": "#FFB468", "Emission Strength": emission})

@@ -1,5 +1,6 @@
 """The pictures of the Exterior and Garden tools."""
 
+from collections.abc import Callable
 from dataclasses import replace
 
 from artwork.outdoor.scenes import (
@@ -16,29 +17,40 @@ from artwork.rendering.grading import Grade
 from artwork.rendering.picture import Picture
 
 DAY = Grade(key=0.22, white_balance=0, contrast=1.3, saturation=0.88)
-BRIGHT = replace(DAY, key=0.32)
+BRIGHT = replace(DAY, key=0.3)
+SUNLIT = replace(BRIGHT, contrast=1.45)
 SHADED = replace(DAY, key=0.17)
-EVENING = replace(DAY, key=0.2, saturation=0.92)
+
+TWILIGHT = replace(DAY, key=0.13, saturation=0.92)
+
+SAMPLE_COUNTS = {"examples": 10, "showcase": 20, "styles": 10}
+# Foliage compresses poorly and hides JPEG artifacts.
+JPEG_QUALITY = 80
+
+
+def _create_picture(name: str, build_scene: Callable[[], None], grade: Grade) -> Picture:
+    return Picture(name, build_scene, grade, SAMPLE_COUNTS[name.split("/")[0]], jpeg_quality=JPEG_QUALITY)
+
 
 PICTURES = [
-    Picture("examples/exterior-1", gabled_house.build_before, DAY, 10),
-    Picture("examples/exterior-2", plain_houses.build_brick_ranch, DAY, 10),
-    Picture("examples/exterior-3", plain_houses.build_stucco_house, DAY, 10),
-    Picture("examples/garden-1", fenced_yard.build_before, SHADED, 10),
-    Picture("examples/garden-2", bare_yards.build_dirt_yard, BRIGHT, 10),
-    Picture("examples/garden-3", bare_yards.build_walled_courtyard, DAY, 10),
-    Picture("showcase/exterior", gabled_house.build_after, EVENING, 24),
-    Picture("showcase/garden", fenced_yard.build_after, SHADED, 24),
-    Picture("styles/exterior-modern", contemporary_houses.build_modern, EVENING, 10),
-    Picture("styles/exterior-farmhouse", traditional_houses.build_farmhouse, BRIGHT, 10),
-    Picture("styles/exterior-mediterranean", contemporary_houses.build_mediterranean, BRIGHT, 10),
-    Picture("styles/exterior-scandinavian", contemporary_houses.build_scandinavian, DAY, 10),
-    Picture("styles/exterior-craftsman", traditional_houses.build_craftsman, DAY, 10),
-    Picture("styles/exterior-colonial", traditional_houses.build_colonial, DAY, 10),
-    Picture("styles/garden-cottage", temperate_gardens.build_cottage, DAY, 10),
-    Picture("styles/garden-modern", temperate_gardens.build_modern, SHADED, 10),
-    Picture("styles/garden-mediterranean", warm_climate_gardens.build_mediterranean, BRIGHT, 10),
-    Picture("styles/garden-zen", temperate_gardens.build_zen, DAY, 10),
-    Picture("styles/garden-tropical", warm_climate_gardens.build_tropical, DAY, 10),
-    Picture("styles/garden-desert", warm_climate_gardens.build_desert, BRIGHT, 10),
+    _create_picture("examples/exterior-1", gabled_house.build_before, DAY),
+    _create_picture("examples/exterior-2", plain_houses.build_brick_ranch, DAY),
+    _create_picture("examples/exterior-3", plain_houses.build_stucco_house, DAY),
+    _create_picture("examples/garden-1", fenced_yard.build_before, SHADED),
+    _create_picture("examples/garden-2", bare_yards.build_dirt_yard, BRIGHT),
+    _create_picture("examples/garden-3", bare_yards.build_walled_courtyard, DAY),
+    _create_picture("showcase/exterior", gabled_house.build_after, DAY),
+    _create_picture("showcase/garden", fenced_yard.build_after, SHADED),
+    _create_picture("styles/exterior-modern", contemporary_houses.build_modern, TWILIGHT),
+    _create_picture("styles/exterior-farmhouse", traditional_houses.build_farmhouse, BRIGHT),
+    _create_picture("styles/exterior-mediterranean", contemporary_houses.build_mediterranean, SUNLIT),
+    _create_picture("styles/exterior-scandinavian", contemporary_houses.build_scandinavian, DAY),
+    _create_picture("styles/exterior-craftsman", traditional_houses.build_craftsman, DAY),
+    _create_picture("styles/exterior-colonial", traditional_houses.build_colonial, DAY),
+    _create_picture("styles/garden-cottage", temperate_gardens.build_cottage, DAY),
+    _create_picture("styles/garden-modern", temperate_gardens.build_modern, TWILIGHT),
+    _create_picture("styles/garden-mediterranean", warm_climate_gardens.build_mediterranean, SUNLIT),
+    _create_picture("styles/garden-zen", temperate_gardens.build_zen, DAY),
+    _create_picture("styles/garden-tropical", warm_climate_gardens.build_tropical, DAY),
+    _create_picture("styles/garden-desert", warm_climate_gardens.build_desert, SUNLIT),
 ]

@@ -28,9 +28,9 @@ class Sky:
 CLEAR = Sky("#5B9BE0", "#D3E4F2", "#FFFFFF", 0.42, 1.25, "#D5E3FA", 1.05, "#FFF0D8", 5.5, 40)
 HAZY = Sky("#8DB0D8", "#E1E7EC", "#F7F7F7", 0.55, 1.35, "#E8EEF8", 1.25, "#FFF4E4", 2.8, 42, 5)
 OVERCAST = Sky("#A7B4C4", "#DDE1E5", "#F6F6F6", 0.56, 1.45, "#F0F3F8", 1.45, "#FFF8EE", 1.5, 48, 20)
-GOLDEN = Sky("#6BA0DA", "#FFE9CC", "#FFEBD6", 0.43, 1.15, "#DAE2F7", 1.0, "#FFD6A0", 6.5, 22)
-SUNSET = Sky("#6485C4", "#FFD2A6", "#FFCDB4", 0.47, 0.85, "#CFD6F5", 0.72, "#FFBC7D", 3.6, 13, 2)
-DUSK = Sky("#2E55A3", "#E3B9AE", "#C9A9BC", 0.4, 0.5, "#B3C3F2", 0.55, "#FFC9A8", 0.5, 10, 25)
+GOLDEN = Sky("#69A6E0", "#F6EAD6", "#FFF0DC", 0.38, 1.4, "#DAE2F7", 1.0, "#FFD9A8", 6.5, 22)
+SUNSET = Sky("#5F93D0", "#FFE2BC", "#FFDCC0", 0.42, 1.15, "#D0DAF5", 0.75, "#FFC88E", 5, 17, 1)
+DUSK = Sky("#2A5CA8", "#B8C0D4", "#DDB8B0", 0.36, 0.62, "#B3C3F2", 0.55, "#FFC9A8", 0.5, 10, 25)
 
 
 def _add_range(tree: NodeTree, value: NodeSocket, start: float, end: float) -> NodeSocket:

@@ -58,7 +58,7 @@ def add_block(
     """`footprint` is (left, front, right, back). The left and right walls both get the `sides` openings."""
     left, near, right, far = footprint
     width, depth = right - left, far - near
-    interior = create_lit_interior("#C9B8A0", 1.0) if facade.joinery.is_lit else create_paint("#8E877C")
+    interior = create_lit_interior("#C9B8A0", 1.3) if facade.joinery.is_lit else create_paint("#8E877C")
     with use_frame(((left + right) / 2, (near + far) / 2, 0)):
         for (yaw, length, distance), openings in zip(list_sides(width, depth), (front, sides, (), sides), strict=True):
             rise = roof.compute_rise(length / 2) if yaw in GABLE_YAWS[roof.shape] else 0

@@ -69,7 +69,7 @@ def add_lantern(center: Point, watts: float = 0, height: float = 0.34) -> None:
     bars += [((i * width / 2, j * width / 2, 0), (0.016, 0.016, height)) for i in (-1, 1) for j in (-1, 1)]
     with use_frame(center):
         add_boxes(bars, create_paint("#1C1C1C"))
-        bulb = add_cylinder((0, 0, -height / 2), width * 0.24, height * 0.62, create_emitter("#FFC27A", 7))
+        bulb = add_cylinder((0, 0, -height / 2), width * 0.24, height * 0.62, create_emitter("#FFAE58", 4))
         bulb.visible_shadow = False
         if watts:
             add_point_light((0, -0.02, height * 0.2), watts, "#FFB870", 0.02)

@@ -61,7 +61,7 @@ def _add_sash(width: float, height: float, joinery: Joinery) -> None:
     add_boxes(bars, joinery.frame)
     # Real panes are never coplanar, so each one reflects a slightly different view.
     with use_frame((0, 0.06, 0), yaw=random.uniform(-0.8, 0.8), pitch=random.uniform(-0.5, 0.5)):
-        glazing = create_glazing(0.1 if joinery.is_lit else 0.22)
+        glazing = create_glazing(0.17 if joinery.is_lit else 0.22)
         add_sheet(build_outline(-width / 2, -height / 2, width / 2, height / 2), glazing)
 
 

@@ -47,9 +47,9 @@ def add_string_lights(start: Point, end: Point, sag: float = 0.28) -> None:
     points = np.linspace(start, end, len(fractions))
     points[:, 2] -= 4 * sag * fractions * (1 - fractions)
     add_tube(points.tolist(), 0.006, create_paint("#1C1C1C"))
-    bulb = create_emitter("#FFC680", 24)
+    bulb = create_emitter("#FFAE50", 9)
     for x, y, z in points[1:-1].tolist():
-        add_sphere((x, y, z - 0.05), 0.028, bulb)
+        add_sphere((x, y, z - 0.05), 0.024, bulb)
 
 
 def add_stone_lantern(position: Point2D, material: Material) -> None:

@@ -13,11 +13,12 @@ from artwork.outdoor.plants.sampling import (
     sample_arcs,
     sample_colors,
     sample_directions,
+    sample_noise,
     sample_uniform,
 )
 
-TROPICAL_GREENS = ("#2C6429", "#4F8E30", "#8AB63C")
-CACTUS_GREENS = ("#668654", "#8CA468")
+TROPICAL_GREENS = ("#35592C", "#587F34", "#8FA844")
+CACTUS_GREENS = ("#6C7E5C", "#87996C")
 
 
 def _add_fronds(builder: PlantBuilder, base: Array, count: int, length: float, lowest_elevation: float) -> None:
@@ -82,12 +83,13 @@ def _add_cactus_column(builder: PlantBuilder, spine: Array, radius: float, palet
     angles = np.linspace(0, np.pi / 2, 7)[1:]
     points = np.concatenate([spine, spine[-1] + UP * radius * np.sin(angles)[:, None]])
     radii = radius * np.concatenate([np.ones(len(spine)), np.cos(angles)])
-    builder.add_stems(points[None], radii, interpolate_colors(palette, np.linspace(0, 1, len(points))), 32, rib=0.17)
+    radii *= 1 + 0.05 * sample_noise(points, 4)
+    builder.add_stems(points[None], radii, interpolate_colors(palette, np.linspace(0, 1, len(points))), 40, rib=0.2)
 
 
 def create_saguaro(height: float) -> Mesh:
     builder = PlantBuilder()
-    _add_cactus_column(builder, np.linspace(0 * UP, height * UP, 8), height * 0.06, CACTUS_GREENS)
+    _add_cactus_column(builder, np.linspace(0 * UP, height * UP, 24), height * 0.055, CACTUS_GREENS)
     angles = np.linspace(0, np.pi / 2, 8)
     for reach, start, end in ((0.2, 0.36, 0.76), (-0.19, 0.47, 0.84)):
         elbow = np.column_stack([reach * np.sin(angles), 0 * angles, start + 0.15 * (1 - np.cos(angles))])

@@ -37,14 +37,14 @@ class Turf:
     stripe_contrast: float = 0
 
 
-LUSH = Turf(("#476F2A", "#668C34", "#93A84A"), ("#34481F", "#506A2A"), 0.05, 0.13, stripe_contrast=0.13)
+LUSH = Turf(("#496C30", "#6C8C3C", "#A0AC58"), ("#34481F", "#506A2A"), 0.05, 0.17, stripe_contrast=0.17)
 MEADOW = Turf(("#4F7330", "#84994A", "#C9C080"), ("#3C4C24", "#5C6A30"), 0.2, 0.2)
 TIRED = Turf(("#55733A", "#7F9048", "#B3A874"), ("#5E5A38", "#8A7C56"), 0.06, 0.22, 1.9)
 WORN = Turf(("#4E7034", "#7C8F46", "#B0A26C"), ("#62533C", "#8F7C5C"), 0.075, 0.24, 0.9)
 SPARSE = Turf(("#5F7A3A", "#8E9650", "#B8A874"), ("#7A634A", "#A58C6C"), 0.08, 0.2, -0.7)
 
 
-def _test_containment(points: Array, outline: Sequence[Point2D]) -> NDArray[np.bool_]:
+def _compute_inside_mask(points: Array, outline: Sequence[Point2D]) -> NDArray[np.bool_]:
     x, y = points[:, 0], points[:, 1]
     inside = np.zeros(len(points), bool)
     for (x0, y0), (x1, y1) in zip(outline, [*outline[1:], outline[0]], strict=True):
@@ -68,7 +68,7 @@ def add_lawn(turf: Turf, excluded_outlines: Sequence[Sequence[Point2D]] = ()) ->
     dryness = 0.7 * sample_noise(roots, 0.9) + 0.55 * sample_noise(roots, 3.5) + 0.4 * sample_noise(roots, 14)
     is_kept = dryness + sample_uniform(-0.7, 0.7, BLADE_COUNT) < turf.bare_threshold
     for outline in excluded_outlines:
-        is_kept &= ~_test_containment(roots, outline)
+        is_kept &= ~_compute_inside_mask(roots, outline)
     roots, distances, dryness = roots[is_kept], distances[is_kept], dryness[is_kept]
 
     count = len(roots)

@@ -45,11 +45,10 @@ class Spike:
 
 FEATHER_GRASS = Grass(0.85, ("#587A34", "#9BAE58", "#EBDCA6"), 1500, 0.005)
 FOUNTAIN_GRASS = Grass(1.25, ("#46682E", "#7A9A48", "#C9C589"), 1100, 0.009, 75)
-FOREST_GRASS = Grass(0.6, ("#55802C", "#A9C247"), 650, 0.013, 130)
 DRY_GRASS = Grass(0.7, ("#8C8A50", "#E2C990"), 800, 0.006, 55)
 WEED = Grass(0.3, ("#4C6A2E", "#8C9C4C"), 45, 0.012)
-LAVENDER = Spike(0.62, 420, 62, ("#6A55AE", "#A590DC"), 0.2, 0.008, 14, ("#5F7A58", "#9AAC8A"), 0.05)
-SALVIA = Spike(0.72, 110, 32, ("#4C2F9A", "#8660CC"), 0.42, 0.011, 48)
+LAVENDER = Spike(0.62, 420, 62, ("#7462A8", "#AE9CD6"), 0.2, 0.008, 14, ("#5F7A58", "#9AAC8A"), 0.05)
+SALVIA = Spike(0.72, 110, 32, ("#50388E", "#8868BE"), 0.42, 0.011, 48)
 FOXGLOVE = Spike(1.5, 7, 13, ("#D067A6", "#F3B7D3", "#FFF1EC"), 0.45, 0.042, 90, leaf_length=0.2)
 DELPHINIUM = Spike(1.6, 8, 12, ("#3F55C8", "#8FA2EE"), 0.42, 0.045, 130, leaf_length=0.15)
 
@@ -99,6 +98,6 @@ def create_spikes(spike: Spike) -> Mesh:
 
 def create_allium() -> Mesh:
     builder = PlantBuilder()
-    blossom = Blossom(("#8A4FB5", "#C088DA"), 0.055, 5, 160)
+    blossom = Blossom(("#8A4FB5", "#C088DA"), 0.05, 5, 500)
     add_flower_heads(builder, _add_stalks(builder, blossom.count, 1.05, 17, ("#6C8F48",))[:, -1], blossom)
     return builder.build_mesh()

@@ -8,8 +8,7 @@ import numpy as np
 from bpy.types import Mesh
 
 from artwork.geometry.transforms import Point2D, add_object, use_frame
-
-GOLDEN_ANGLE = 2.39996
+from artwork.outdoor.plants.sampling import GOLDEN_ANGLE
 
 
 def add_plants(mesh: Mesh, positions: Iterable[Point2D], scale: float = 1, z: float = 0) -> None:

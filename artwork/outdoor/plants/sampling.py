@@ -11,6 +11,7 @@ from artwork.materials.colors import parse_color
 Array = NDArray[np.float64]
 Palette = Sequence[str]
 UP = np.array([0.0, 0.0, 1.0])
+GOLDEN_ANGLE = 2.39996
 
 
 def create_generator() -> np.random.Generator:
@@ -52,7 +53,7 @@ def sample_arcs(bases: ArrayLike, elevations: Array, bend: float, lengths: Array
     """Return (arc, point, xyz) curves on random azimuths that start at `elevations` and sag by about `bend` degrees."""
     count = len(elevations)
     # The golden angle spreads even a few arcs evenly around the stem.
-    azimuths = (np.arange(count) * 2.39996 + sample_uniform(0, 0.5, count) + random.uniform(0, 6))[:, None]
+    azimuths = (np.arange(count) * GOLDEN_ANGLE + sample_uniform(0, 0.5, count) + random.uniform(0, 6))[:, None]
     sag = bend * sample_uniform(0.6, 1.3, count, 1) * np.linspace(0, 1, point_count) ** 1.5
     angles = np.radians(elevations[:, None] - sag)
     steps = np.stack([np.cos(angles) * np.cos(azimuths), np.cos(angles) * np.sin(azimuths), np.sin(angles)], axis=-1)

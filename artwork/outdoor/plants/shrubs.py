@@ -47,17 +47,19 @@ class Shrub:
 
 BOXWOOD = Shrub(0.4, 0.72, 0.03, 11_000, irregularity=0.025)
 HEDGE = Shrub(0.62, 1.1, 0.05, 15_000, irregularity=0.022, squareness=6)
-LAUREL = Shrub(1.1, 2.1, 0.095, 10_000, irregularity=0.15)
+LAUREL = Shrub(1.1, 2.1, 0.068, 19_000, ("#2E4828", "#4A6A32", "#738C42"), 0.16)
 JUNIPER = Shrub(0.75, 1.05, 0.05, 12_000, ("#3B4F32", "#5C7040", "#85874B"), 0.13)
 CYPRESS = Shrub(0.55, 6, 0.075, 26_000, ("#2A4426", "#46622F", "#66803A"), 0.05, taper=0.55)
 MOSS = Shrub(0.6, 0.3, 0.028, 12_000, ("#46662A", "#86A03A"), 0.07)
-HOSTA = Shrub(0.36, 0.36, 0.17, 230, ("#4C7A48", "#8FB064"))
-WHITE_HYDRANGEA = Shrub(0.6, 1.05, 0.11, 2200, blossom=Blossom(("#D9E5B5", "#FFFDF2", "#FFFFFA"), 0.088, 55, 130))
+CRANESBILL = Shrub(0.38, 0.38, 0.045, 2600, blossom=Blossom(("#E9B4D4", "#FFF4FA"), 0.016, 150, 12))
+WHITE_HYDRANGEA = Shrub(0.6, 1.05, 0.11, 2200, blossom=Blossom(("#D9E5B5", "#FFFDF2", "#FFFFFA"), 0.085, 55, 260))
 BLUE_HYDRANGEA = Shrub(0.6, 1.0, 0.11, 2200, blossom=Blossom(("#7F95DD", "#B3A5E3", "#D6AEDB"), 0.085, 55, 130))
-ROSE = Shrub(0.55, 1.1, 0.055, 5000, irregularity=0.17, blossom=Blossom(("#DB5F8A", "#F4A3B9", "#FDD9DD"), 0.042, 170))
+ROSE = Shrub(
+    0.55, 1.1, 0.055, 5000, irregularity=0.17, blossom=Blossom(("#DB5F8A", "#F4A3B9", "#FDD9DD"), 0.038, 150, 60)
+)
 GERANIUM = Shrub(0.3, 0.42, 0.06, 1200, blossom=Blossom(("#C8202A", "#F0483C"), 0.04, 55))
 DAISY = Shrub(0.36, 0.5, 0.05, 1500, irregularity=0.2, blossom=Blossom(("#F0B323", "#FBDC55"), 0.022, 190, 12))
-PINK_CLIMBER = Blossom(("#E2779B", "#F8BCCB", "#FFE6E8"), 0.045, 45)
+PINK_CLIMBER = Blossom(("#E2779B", "#F8BCCB", "#FFE6E8"), 0.04, 30, 60)
 BOUGAINVILLEA = Blossom(("#B81A6C", "#E5439A"), 0.07, 70, 26)
 
 

@@ -35,9 +35,9 @@ class Species:
     """Height of a twig's leaf spray relative to its width: low for tiers, above 1 for a weeping tree."""
 
 
-OAK = Species(11, 4.6, 2.2, 0.3, ("#3C5A2C", "#5C7A36", "#869A48"), 0.155, 70_000)
-LINDEN = Species(12, 3.5, 1.8, 0.24, ("#4B6C30", "#6F8E3C", "#9DAF55"), 0.14, 65_000, spray_height=0.8)
-AUTUMN_MAPLE = Species(10, 4, 2, 0.24, ("#A8431F", "#D9822B", "#E8B93F"), 0.17)
+OAK = Species(11, 4.6, 2.2, 0.3, ("#3C5A2C", "#5C7A36", "#869A48"), 0.125, 100_000)
+LINDEN = Species(12, 3.5, 1.8, 0.24, ("#4B6C30", "#6F8E3C", "#9DAF55"), 0.115, 95_000, spray_height=0.8)
+AUTUMN_MAPLE = Species(10, 4, 2, 0.24, ("#8F4A28", "#C2843A", "#D6B552"), 0.17)
 BIRCH = Species(
     9,
     2.0,
@@ -50,10 +50,10 @@ BIRCH = Species(
     spray_height=1.5,
 )
 SERVICEBERRY = Species(4.4, 1.7, 0.5, 0.075, ("#557A30", "#86A341", "#B3BD55"), 0.062, 17_000, twig_count=300)
-CHERRY = Species(4.8, 2.3, 1.2, 0.1, ("#E09CB2", "#F6CFDA", "#FFF0F2"), 0.06, 36_000, 0.85, twig_count=340)
+CHERRY = Species(4.8, 2.3, 1.2, 0.1, ("#D9AEBE", "#F0D8E2", "#FAF2F6"), 0.05, 26_000, 0.85, twig_count=340)
 OLIVE = Species(3.9, 1.8, 0.9, 0.17, ("#5A6E48", "#8A9B72", "#B7C1A0"), 0.09, 24_000, 0.26, spray_height=1)
 RED_MAPLE = Species(
-    3.2, 1.9, 0.6, 0.08, ("#7C1A1C", "#B92F22", "#E2602E"), 0.065, 24_000, twig_count=190, spray_height=0.25
+    3.2, 1.9, 0.6, 0.08, ("#6A2024", "#A23428", "#CC6238"), 0.065, 24_000, twig_count=190, spray_height=0.25
 )
 
 

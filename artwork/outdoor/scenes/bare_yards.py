@@ -13,7 +13,7 @@ from artwork.outdoor.landscape.structures import add_shed
 from artwork.outdoor.landscape.surfaces import add_fence, add_paving, add_pebbles
 from artwork.outdoor.materials import create_weathered
 from artwork.outdoor.plants import lawn, perennials, shrubs, trees
-from artwork.outdoor.plants.planting import add_drift, add_plants, add_row
+from artwork.outdoor.plants.planting import add_plants, add_row
 from artwork.outdoor.sky import CLEAR, HAZY, set_sky
 from artwork.rendering.camera import add_camera
 
@@ -43,16 +43,19 @@ def build_dirt_yard() -> None:
     add_fence([(1.6, 13), (5.2, 13), (5.2, -2)], 1.8, boards, boards.material)
     lawn.add_lawn(lawn.SPARSE, [patio])
     add_pebbles((-7, 1, 5, 10), 0.012, 26_000, ("#6E5A44", "#B5A488"))
-    add_drift(perennials.create_grass(perennials.WEED), (0, 4), (5, 3), 40, 0.65)
+    weed = perennials.create_grass(perennials.WEED)
+    add_row(weed, (-3, 4), (4, 6), 16, 0.55, 1)
+    add_row(weed, (1.7, 12.8), (5, 12.8), 14, 1.1, 0.12)
+    add_row(weed, (-7, 9.8), (-3.4, 9.8), 12, 0.9, 0.12)
 
 
 def build_walled_courtyard() -> None:
     add_camera((0.9, 0, 1.55), (-0.3, 9, 1.5), 29)
     set_sky(HAZY, -50, cloud_seed=5)
-    add_woodland(26, [(9.5, 17), (-13, 24)])
+    add_woodland(26, [(12.5, 21), (-14, 26)])
     brick = finishes.create_brick("#6C4636", "#96624A", "#AE8464", mortar_color="#9C9484", stain=0.5)
     add_neighbor((-5.2, 19), 0, finishes.create_brick("#A08C64", "#BCA880"), "side_gable")
-    add_neighbor((2.6, 20), 0, finishes.create_stucco("#D8D4C8", 0.2), "side_gable")
+    add_neighbor((2.45, 20), 0, finishes.create_stucco("#D8D4C8", 0.2), "side_gable")
     add_pier((0, 9.6), (7.2, 0.24, 2), brick, "#7E7A70")
     for x in (-3.5, 3.5):
         add_pier((x, 4.7), (0.24, 9.4, 1.85), brick, "#7E7A70")

@@ -26,7 +26,7 @@ def build_modern() -> None:
     add_camera((-6, -15, 1.4), (-0.2, 0, 3), 44)
     set_sky(replace(DUSK, ambient_color="#C9D3F2", sun_strength=0.9), -40)
     add_woodland(16, [(13, 13), (-7, 18)])
-    black, white = create_paint("#1B1C1E"), finishes.create_stucco("#F0EEE8", 0.03)
+    black, white = create_paint("#1B1C1E"), finishes.create_stucco("#F0EEE8", 0.08)
     joinery = Joinery(black, black, black, 0.02, (1, 1), is_lit=True)
     cedar = finishes.create_boards("#B57C48")
     roof = Roof("flat", cedar, black, overhang=0.5)
@@ -41,7 +41,7 @@ def build_modern() -> None:
     with use_frame((0, 0, 3.2)):
         glazing = [Opening(-0.5, 0.6, 4.6, 1.9, sash_count=3)]
         add_block((-5, -0.9, 2, 6), 3.1, Facade(white, joinery), replace(roof, overhang=0.04), glazing)
-    add_chimney((3.4, 2.5), 6.9, finishes.create_stonework("#55565A", "#7C7C7C"))
+    add_chimney((2.5, 3.4), 6.9, finishes.create_stonework("#55565A", "#7C7C7C"))
     stone = create_weathered("#C6C2B8", "#D4D0C6", stain=0.1)
     terrace = add_paving(build_outline(-5, -2, 6, 0.6), finishes.create_slabs(stone, (1.2, 1.2)), 0.08)
     lawn.add_lawn(lawn.LUSH, [terrace, add_pool((-4.2, -10.5, 3, -2.2), "#1B5668", stone)])
@@ -51,7 +51,9 @@ def build_modern() -> None:
 
 def build_scandinavian() -> None:
     add_camera((6.5, -14.5, 1.4), (0.6, 0, 3.3), 50)
-    set_sky(HAZY, -20, cloud_seed=2)
+    set_sky(
+        replace(HAZY, zenith_color="#78A6DC", cloud_cover=0.45, sun_strength=4, sun_elevation=26), -20, cloud_seed=2
+    )
     add_woodland(18, [(-8, 9), (-5.5, 3), (5.5, 9), (-12, 14), (2, 16), (6.2, 1.5), (-3, 15)], (trees.BIRCH,))
     pine = create_wood("#DDB884", "z")
     cladding = finishes.create_boards("#2B2C2E", 0.16)
@@ -62,7 +64,7 @@ def build_scandinavian() -> None:
     add_box((1.3, 3, 6.2), (0.22, 0.22, 2), create_paint("#222325"), 0.08)
     add_steps(0, 0, 6, 1.6, 2, create_wood("#CDB592"))
     lawn.add_lawn(lawn.MEADOW, [build_outline(-3, -2, 3, 9)])
-    granite = create_weathered("#8E8D8A", stain=0.4, grain=0.4)
+    granite = create_weathered("#6E6D68", stain=0.4, grain=0.4)
     add_rock((0.6, -5.5), (0.9, 0.6, 0.4), granite)
     add_rock((4.8, -3), (0.7, 0.6, 0.45), granite)
     add_drift(perennials.create_spikes(perennials.SALVIA), (5.2, -5.4), (0.9, 1.2), 6, 0.9)

@@ -1,5 +1,7 @@
 """The Garden card: one fenced back yard before and after landscaping."""
 
+from dataclasses import replace
+
 from bpy.types import Material
 
 from artwork.geometry.curves import build_arc
@@ -24,8 +26,9 @@ FENCE_PATH = ((-4.4, -1), (-4.4, 10.5), (4.4, 10.5), (4.4, -1))
 
 
 def _add_setting(boards: Tiling, post_material: Material) -> None:
-    add_camera((-0.5, -0.6, 1.6), (0.2, 10, 1.45), 33)
-    add_woodland(17, [(-8.5, 19), (1.5, 27), (13, 21), (-2, 33), (-15, 27)])
+    lens = add_camera((-0.5, -0.6, 1.6), (0.2, 10, 1.45), 33).data.dof
+    lens.use_dof, lens.focus_distance, lens.aperture_fstop = True, 7.5, 2
+    add_woodland(17, [(-8.5, 19), (1.5, 27), (17, 22), (-2, 33), (-15, 27)])
     add_neighbor((8.2, 25), -8, finishes.create_brick("#8F5C44", "#B07C5C"), "front_gable")
     add_fence(FENCE_PATH, 1.85, boards, post_material)
 
@@ -49,11 +52,11 @@ def build_before() -> None:
 
 
 def _add_lounge() -> None:
-    add_pergola((-1.15, 7.3, 2.65, 10.1), 2.5, "#B98A58")
-    add_outdoor_sofa((0.75, 9.3, 0.1), 0, 3, ("#B9663F", "#D9B36A", "#7C8A68", "#B9663F"))
+    add_pergola((-1.15, 7.3, 2.65, 10.1), 2.5, "#9C7450")
+    add_outdoor_sofa((0.75, 9.3, 0.1), 0, 3, ("#A45E3C", "#C9B48E", "#66745A", "#A45E3C"))
     add_outdoor_sofa((-0.75, 7.95, 0.1), 70, 1, ("#7C8A68",))
-    add_outdoor_sofa((2.15, 7.95, 0.1), -70, 1, ("#D9B36A",))
-    add_cylinder((0.7, 8, 0.1), 0.48, 0.32, create_mineral("#BDB5A6"), 0.03)
+    add_outdoor_sofa((2.15, 7.95, 0.1), -70, 1, ("#B8924E",))
+    add_cylinder((0.7, 8, 0.1), 0.48, 0.32, create_mineral("#8F897E", 0.5), 0.02)
     add_lantern((0.55, 7.95, 0.57), 3, 0.28)
     add_potted_plant((0.92, 8.05, 0.42), 0.07, "#B9663F", exotics.create_fern(0.3))
     add_lantern((2.3, 6.95, 0.34), 4, 0.46)
@@ -68,8 +71,12 @@ def _add_lounge() -> None:
 def _add_borders() -> None:
     hydrangea, rose = shrubs.create_shrub(shrubs.WHITE_HYDRANGEA), shrubs.create_shrub(shrubs.ROSE)
     lavender, salvia = perennials.create_spikes(perennials.LAVENDER), perennials.create_spikes(perennials.SALVIA)
-    add_plants(trees.create_tree(trees.SERVICEBERRY), [(-3.2, 8.9), (3.75, 9.4)], 0.95)
-    add_plants(shrubs.create_shrub(shrubs.LAUREL), [(-2.2, 10), (-3.9, 7.4), (4, 7.6)], 0.7)
+    add_plants(
+        trees.create_tree(replace(trees.SERVICEBERRY, trunk_height=1.9, crown_radius=1.35)),
+        [(-3.1, 8.9), (-5.6, 1.2)],
+        0.95,
+    )
+    add_plants(shrubs.create_shrub(shrubs.LAUREL), [(-2.2, 10), (-3.9, 8.2), (3.7, 9.2)], 0.55)
     add_plants(hydrangea, [(-2.1, 7.6), (-2.9, 6.7), (-3.1, 5.5), (3.3, 6.3), (3.5, 5.1), (-1.8, 8.9)])
     add_plants(rose, [(-2.5, 4.3), (2.9, 4.2)], 0.85)
     add_plants(shrubs.create_shrub(shrubs.BOXWOOD), [(-1.35, 6.6), (2.7, 6.3), (1.75, 3.5), (-1.9, 5.3)], 0.75)
@@ -80,19 +87,21 @@ def _add_borders() -> None:
     )
     add_plants(perennials.create_allium(), [(-2.3, 4.7), (-2.1, 3.7), (2.5, 4.6), (2.4, 3.6), (-2.4, 6.2)])
     add_plants(perennials.create_spikes(perennials.FOXGLOVE), [(-3.5, 6), (-3.2, 4.6), (3.9, 5.8), (-2.7, 7.8)], 1.1)
-    add_plants(shrubs.create_shrub(shrubs.HOSTA), [(-1.7, 5.9), (2.25, 6.1), (1.4, 2.9)], 0.9)
+    add_plants(
+        shrubs.create_shrub(shrubs.CRANESBILL), [(-1.65, 5.9), (2.05, 6.1), (1.8, 5.3), (1.45, 3.2), (-1.5, 4.3)], 0.85
+    )
 
 
 def build_after() -> None:
     _add_setting(finishes.create_boards("#39423E", 0.14, tint=0.15), create_paint("#333B38"))
-    set_sky(GOLDEN, -58, cloud_seed=1)
-    limestone = create_weathered("#C4BBA6", "#DBD3C2", stain=0.15, grain=0.12)
+    set_sky(replace(GOLDEN, sun_elevation=29, sun_strength=7), -60, cloud_seed=1)
+    limestone = create_weathered("#A69E8A", "#BEB5A0", stain=0.35, grain=0.2)
     terrace = add_paving(build_outline(-1.4, 6.75, 2.9, 10.4), finishes.create_slabs(limestone, (0.9, 0.6)), 0.085)
     excluded = [terrace]
     for index, x in enumerate((-0.3, -0.15, 0.05, 0.28, 0.48, 0.6)):
         y = 2.7 + index * 0.71
-        with use_frame((x, y, 0.02)):
-            add_box((0, 0, 0), (0.95, 0.48, 0.05), create_mineral("#D0C8B6"), 0.008)
+        with use_frame((x, y, 0.01), yaw=(-1) ** index * 1.5):
+            add_box((0, 0, 0), (0.95, 0.48, 0.05), create_mineral("#A9A290", 0.7, 3, relief=0.008, tint=0.15), 0.012)
         excluded.append(build_outline(x - 0.47, y - 0.25, x + 0.47, y + 0.23))
     for side in (-1, 1):
         edge = [(0.2 + side * x * 0.62, y) for x, y in build_arc(2.9, -75, 55, (0, 4.7))]

@@ -78,12 +78,13 @@ def _add_planting() -> None:
     add_drift(salvia, (5.2, -1.9), (1.6, 0.4), 8, 0.85)
     add_row(lavender, (-0.4, -9.8), (-0.45, -2.8), 11, 0.9)
     add_row(feather_grass, (-1.15, -9.2), (-1.3, -3), 9, 0.9)
-    add_row(lavender, (2.3, -9.2), (2.3, -2), 11, 0.75)
+    add_row(lavender, (2.25, -9.3), (2.25, -2), 11, 0.75)
     add_row(feather_grass, (2.9, -7), (3.3, -1.9), 8, 0.85)
-    add_plants(trees.create_tree(trees.SERVICEBERRY), [(-8.3, 1)], 1.1)
+    add_plants(trees.create_tree(trees.SERVICEBERRY), [(-8.3, 1), (-10.2, -5.2)], 1.15)
+    add_row(shrubs.create_shrub(shrubs.CRANESBILL), (-1.1, -10.1), (-0.3, -10.5), 3, 0.8)
     add_plants(trees.create_tree(trees.CHERRY), [(8.4, 1.2)], 1)
     add_row(shrubs.create_shrub(shrubs.MOSS), (-1.9, -8.6), (-2.2, -3.4), 8, 0.7)
-    add_row(shrubs.create_shrub(shrubs.HOSTA), (3.8, -2.5), (8, -2.3), 9)
+    add_row(shrubs.create_shrub(shrubs.CRANESBILL), (3.8, -2.5), (8, -2.3), 9)
     add_drift(feather_grass, (7.6, -1), (0.9, 0.8), 6, 1.2)
     for side in (-1, 1):
         add_potted_plant((DOOR_X + side * 0.85, 1.0, 0.3), 0.2, "#2A2A2A", boxwood, 0.6)
@@ -95,12 +96,12 @@ def build_after() -> None:
     black, cedar = create_paint("#1E2022"), create_wood("#B47A45", "z")
     stone = finishes.create_stonework("#A2968A", "#C9BDA8", "#DDD4C2")
     joinery = Joinery(black, black, cedar, 0.035, (2, 3), is_lit=True)
-    boards = finishes.create_boards("#B8804C")
+    boards = finishes.create_boards("#AC7E52")
     main = Facade(finishes.create_battens("#EEEAE0"), joinery, create_paint("#EEEAE0"), stone, 0.6, boards)
     _add_house(
-        main, Facade(stone, joinery, gable=boards), finishes.create_battens("#33373C", 0.4, 0.42), black, cedar, stone
+        main, Facade(stone, joinery, gable=boards), finishes.create_battens("#3E4042", 0.4, 0.42), black, cedar, stone
     )
-    limestone = create_weathered("#C9C2B2", "#DAD4C6", stain=0.12, grain=0.1)
+    limestone = create_weathered("#A9A394", "#C0BAAA", stain=0.3, grain=0.18)
     add_steps(DOOR_X, 1.5, 2.3, 1.7, 2, limestone)
     for index in range(13):
         add_box((DOOR_X, -1.1 - index, 0.03), (1.7, 0.78, 0.06), limestone, 0.008)

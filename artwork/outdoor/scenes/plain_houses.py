@@ -19,12 +19,12 @@ from artwork.rendering.camera import add_camera
 
 
 def build_brick_ranch() -> None:
-    add_camera((-3.6, -15.5, 1.6), (0.3, 0, 2.5), 35)
+    add_camera((-3.6, -15.5, 1.6), (0.4, 0, 2.7), 36)
     set_sky(CLEAR, -42, cloud_seed=3)
     add_woodland(14, [(-9, 13), (4, 15), (12, 12), (-2, 19), (19, 14), (-15, 9)])
     white = create_weathered("#DDDAD0", grain=0.04, stain=0.12)
     brick = finishes.create_brick("#74402E", "#9A583C", "#B07450")
-    panels = finishes.create_slabs(white, (0.8, 0.53), "#8C8A82", 0.02)
+    panels = finishes.create_slabs(white, (9, 0.53), "#8C8A82", 0.02)
     joinery = Joinery(white, white, create_paint("#6B4A34"), 0.05, (1, 2), create_paint("#55604E"), panels)
     facade = Facade(brick, joinery)
     roof = Roof("hip", finishes.create_shingles("#5A5856", "#7C7872"), white, 27, 0.5)
@@ -56,7 +56,7 @@ def build_stucco_house() -> None:
     add_camera((5.2, -14.5, 1.6), (0.3, 0, 3.5), 35)
     set_sky(HAZY, -25, cloud_seed=6)
     add_woodland(15, [(-10, 16), (8, 13), (3, 22), (-19, 20)], (trees.LINDEN, trees.OAK))
-    add_neighbor((-12.5, 5), 0, finishes.create_brick("#86563F", "#A87858"), "front_gable")
+    add_neighbor((-13.5, 5), 0, finishes.create_brick("#86563F", "#A87858"), "front_gable")
     white, brown = create_weathered("#D8D6CE", grain=0.04), create_paint("#4E3A2E")
     brick = finishes.create_brick("#6E4434", "#93604A")
     joinery = Joinery(brown, create_weathered("#9C988E"), create_paint("#6E3630"), 0.05, (1, 1))

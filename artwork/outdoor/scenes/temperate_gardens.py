@@ -48,7 +48,10 @@ def build_cottage() -> None:
     ]
     add_tube(arch, 0.035, white)
     shrubs.add_climber(arch[2:-1], 0.27, replace(shrubs.PINK_CLIMBER, radius=0.055, count=60))
-    add_railing((-4.5, 6.1, 0), 9, 1.0, white, 0.07)
+    for x in (-4.5, 0.9):
+        add_railing((x, 6.1, 0), 3.6, 1.1, white, 0.07)
+    add_outdoor_sofa((0, 11, 0), 0, 2)
+    add_row(shrubs.create_shrub(shrubs.WHITE_HYDRANGEA), (-3, 12.2), (3, 12.2), 6, 1.3)
     plantings = (
         (perennials.create_spikes(perennials.LAVENDER), [(-0.8, 3.2), (0.85, 4.3), (-0.8, 5.1)]),
         (shrubs.create_shrub(shrubs.DAISY), [(0.8, 3.3), (-0.85, 4.2), (0.85, 5.3)]),
@@ -93,14 +96,14 @@ def build_modern() -> None:
 def _compute_raked_point(u: float, v: float) -> Point:
     x, y = (u - 0.5) * 8, 2 + v * 7
     distance = min(hypot(x - island_x, y - island_y) - radius for island_x, island_y, radius in ZEN_ISLANDS)
-    return x, y, 0.03 + 0.024 * sin((distance if distance < 0.95 else y) * 33)
+    return x, y, 0.035 + 0.03 * sin((distance if distance < 0.95 else y) * 33)
 
 
 def build_zen() -> None:
     add_camera((0, 0, 1.9), (0, 7, 0.85), 47)
     set_sky(replace(HAZY, sun_strength=4, sun_elevation=27, sun_angle=2, ambient_strength=0.95), -82)
     lawn.add_ground(MULCH)
-    add_surface(_compute_raked_point, (320, 320), create_aggregate("#BDBAB2", "#EAE7DF", scale=90))
+    add_surface(_compute_raked_point, (320, 320), create_aggregate("#8F8B80", "#D2CDC0", scale=70))
     granite, moss = create_weathered("#6C6C68", stain=0.5, grain=0.4), shrubs.create_shrub(shrubs.MOSS)
     for x, y, radius in ZEN_ISLANDS:
         add_drift(moss, (x, y), (radius * 0.55, radius * 0.55), 6, 0.7)

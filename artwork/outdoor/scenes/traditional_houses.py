@@ -47,11 +47,11 @@ def build_farmhouse() -> None:
     lawn.add_lawn(lawn.LUSH, [add_bed([(-0.9, -2), (1.4, -14), (3.6, -14), (0.9, -2)], PALE_GRAVEL)])
     for side in (-1, 1):
         add_row(shrubs.create_shrub(shrubs.BLUE_HYDRANGEA), (side * 1.7, -2.8), (side * 5.4, -2.8), 5, 0.85)
-    add_drift(shrubs.create_shrub(shrubs.DAISY), (4.7, -8.5), (1.2, 1.5), 12)
+    add_row(perennials.create_grass(perennials.FEATHER_GRASS), (3.4, -9.5), (1.8, -4), 6, 0.8)
 
 
 def build_craftsman() -> None:
-    add_camera((-3.5, -16.5, 1.5), (0, -1, 2.9), 47)
+    add_camera((-3.5, -16.5, 1.5), (0, -1, 3.2), 49)
     set_sky(replace(GOLDEN, sun_elevation=19), -28, cloud_seed=3)
     add_woodland(15, [(-6.5, 10), (8, 9), (1, 16), (14, 14)], (trees.AUTUMN_MAPLE,))
     cream, oak = create_paint("#EADFC4"), create_wood("#96582C", "z")
@@ -89,7 +89,7 @@ def build_craftsman() -> None:
 
 
 def build_colonial() -> None:
-    add_camera((0, -20, 1.6), (0, 0, 4.1), 54)
+    add_camera((0, -20, 1.6), (0, 0, 4.3), 51)
     set_sky(replace(CLEAR, sun_elevation=33), 42, cloud_seed=9)
     add_woodland(16, [(-9.5, 10), (9.5, 10)])
     white, black = create_paint("#F2F0EA"), create_paint("#1C2024")

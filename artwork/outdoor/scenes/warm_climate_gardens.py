@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from artwork.geometry.transforms import add_object
 from artwork.outdoor.buildings import finishes
 from artwork.outdoor.buildings.details import add_pier
 from artwork.outdoor.buildings.tiling import build_outline
@@ -13,6 +14,8 @@ from artwork.outdoor.plants import exotics, lawn, perennials, shrubs, trees
 from artwork.outdoor.plants.planting import add_plants, add_row
 from artwork.outdoor.sky import CLEAR, GOLDEN, set_sky
 from artwork.rendering.camera import add_camera
+
+PALO_VERDE = replace(trees.OLIVE, height=4.8, crown_radius=2.5, trunk_radius=0.1, leaf_colors=("#6F8244", "#B5B45A"))
 
 
 def build_mediterranean() -> None:
@@ -45,7 +48,7 @@ def build_tropical() -> None:
     set_sky(replace(CLEAR, sun_elevation=55, cloud_cover=0.35), -35)
     lawn.add_ground(MULCH)
     add_paving(build_outline(-3, 0, 3, 8.4), finishes.create_boards("#96643C", is_vertical=False))
-    add_pool((-1.3, 3.2, 1.6, 7.6), "#16B0B8", create_weathered("#DDD2BA"))
+    add_pool((-1.3, 3.2, 1.6, 7.6), "#1C6F7A", create_weathered("#DDD2BA"))
     add_plants(exotics.create_palm(3.9), [(-2.2, 10), (2.9, 11), (0.4, 15), (-5, 14), (5.6, 15)])
     banana = exotics.create_banana(3)
     add_plants(banana, [(-2.7, 6.6), (2.9, 7.4), (-0.8, 10.5), (1.4, 10.6), (-3.8, 9.5), (4.2, 10)])
@@ -60,19 +63,17 @@ def build_tropical() -> None:
 
 def build_desert() -> None:
     add_camera((0, 0, 1.25), (0, 8, 1.5), 44)
-    set_sky(replace(GOLDEN, zenith_color="#5C94D2", horizon_color="#FFDDB8", cloud_cover=0.33), -66)
+    set_sky(replace(GOLDEN, zenith_color="#3F8AD6", cloud_cover=0.33), -66)
     sand = ("#B89468", "#E6CCA4")
     lawn.add_ground(sand, 70)
     add_pebbles((-4, 2, 4, 10), 0.016, 30_000, sand)
-    add_pier((-2.6, 10.5), (6.4, 0.4, 2.1), finishes.create_stucco("#D0805A"), "#D0805A")
+    add_pier((-2.6, 10.5), (6.4, 0.4, 2.1), finishes.create_stucco("#C4805C", 0.25), "#C4805C")
     add_pier((3.5, 11.5), (7, 0.4, 1.3), finishes.create_stucco("#E2B48A"), "#E2B48A")
-    haze = create_weathered("#B094A0", stain=0.1)
-    add_rock((30, 150), (55, 20, 15), haze)
-    add_rock((75, 170), (50, 20, 22), haze)
-    add_plants(exotics.create_saguaro(3.6), [(0.95, 8.2)])
-    add_plants(exotics.create_saguaro(2.4), [(-2.3, 9.4)])
+    add_plants(trees.create_tree(PALO_VERDE), [(-3.2, 13), (5, 16), (-5.8, 5.8)])
+    add_object(exotics.create_saguaro(3.5), (0.95, 8.2, 0))
+    add_plants(shrubs.create_shrub(shrubs.DAISY), [(0.1, 7.4), (-1.7, 7.2), (2.9, 7.9)], 0.9)
     agave = exotics.create_rosette(0.85, 0.19, 38, ("#6C9490", "#9CBCB0"))
-    add_plants(agave, [(-0.95, 4.6), (2.3, 7.2)])
+    add_plants(agave, [(-0.8, 4.3), (2.3, 7.2), (-2.2, 8.8)])
     add_plants(exotics.create_rosette(0.75, 0.03, 240, ("#6A8450", "#A8B478"), 0), [(-1, 8.3), (-2.6, 7)], z=0.2)
     add_plants(exotics.create_barrel_cactus(), [(0.55, 4.1), (1.15, 4.5), (0.7, 4.9), (-0.3, 6.6), (1.45, 3.8)], 0.9)
     sandstone = create_weathered("#B07E58", stain=0.4, grain=0.3)
