@@ -29,7 +29,7 @@ export function PictureScreen({
             cachePolicy="memory"
             transition={durations.base}
             style={StyleSheet.absoluteFill}
-            alt=""
+            accessibilityLabel=""
           />
           <LinearGradient colors={gradients.toBackground} style={styles.bottomFade} />
         </View>

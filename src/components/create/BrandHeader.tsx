@@ -13,7 +13,7 @@ export function BrandHeader(): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <Image source={mark} style={styles.mark} alt="" />
+      <Image source={mark} style={styles.mark} accessibilityLabel="" />
       <AppText variant="heading" style={styles.name}>
         {t("common.appName")}
       </AppText>

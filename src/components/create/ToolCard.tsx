@@ -20,8 +20,8 @@ export function ToolCard({ tool, onPress }: { tool: Tool; onPress: () => void })
   return (
     <PressableScale aria-label={`${name} – ${caption}`} onPress={onPress} style={styles.card}>
       <View>
-        <Image source={after} style={styles.after} alt="" />
-        <Image source={before} style={styles.before} alt="" />
+        <Image source={after} style={styles.after} accessibilityLabel="" />
+        <Image source={before} style={styles.before} accessibilityLabel="" />
       </View>
       <View style={styles.text}>
         <View style={styles.nameRow}>

@@ -35,7 +35,7 @@ export function StylePicker({ tool, value, onChange }: PickerProps): ReactNode {
       onSelect={() => onChange(style)}
       style={!isGrid && { width: stripTileWidth }}
     >
-      <Image source={styleImages[style]} alt="" style={styles.thumbnail} />
+      <Image source={styleImages[style]} accessibilityLabel="" style={styles.thumbnail} />
     </ChoiceTile>
   ));
 

@@ -30,7 +30,7 @@ export function ShowcaseFan(): ReactNode {
         ];
         return (
           <View key={tool} style={[styles.card, { transform }]}>
-            <Image source={SHOWCASES[tool].after} alt="" style={styles.picture} />
+            <Image source={SHOWCASES[tool].after} accessibilityLabel="" style={styles.picture} />
           </View>
         );
       })}

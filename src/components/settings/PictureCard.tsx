@@ -15,7 +15,7 @@ export function PictureCard({ children }: PropsWithChildren): ReactNode {
         source={SHOWCASES.furnish.after}
         contentPosition={{ top: "62%", left: "50%" }}
         style={styles.picture}
-        alt=""
+        accessibilityLabel=""
       />
       <View style={styles.content}>{children}</View>
     </View>
