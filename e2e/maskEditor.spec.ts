@@ -1,0 +1,168 @@
+import type { Point } from "@/types/mask";
+import { isPixelMarked } from "@/utils/mask/raster";
+
+import { expect, test } from "./support/fixtures";
+import {
+  chooseMode,
+  decodeJpeg,
+  decodeRgbPng,
+  downloadFile,
+  downloadMask,
+  dragFingers,
+  generatePaintDesign,
+  pinchOpen,
+  tapPhoto,
+} from "./support/maskSteps";
+import { acceptConsent } from "./support/optionsSteps";
+import {
+  brushArea,
+  chooseExample,
+  chooseLibraryFile,
+  createJpeg,
+  getButton,
+  getMaskCanvas,
+  getPhotoPosition,
+  openTool,
+} from "./support/photoSteps";
+
+function listGridPoints(width: number, height: number, step: number): Point[] {
+  const points = [];
+  for (let y = 0; y < height; y += step) {
+    for (let x = 0; x < width; x += step) points.push({ x, y });
+  }
+  return points;
+}
+
+test("acceptance 5: Continue needs a brushed area, and the result changes only that area", async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await signIn("active");
+  await openTool(page, "Paint");
+  await chooseExample(page);
+  await getButton(page, "Continue").click({ force: true });
+  await expect(getButton(page, "Continue")).toBeDisabled();
+
+  await chooseMode(page, "Brush");
+  await brushArea(page);
+  await expect(getButton(page, "Continue")).toBeEnabled();
+  const design = await generatePaintDesign(page, api);
+
+  const mask = await downloadMask(api, design);
+  const photo = await decodeJpeg(page, await downloadFile(api, design.sourcePhotoKey));
+  const result = decodeRgbPng(await downloadFile(api, design.resultKey));
+  const changedPixels = listGridPoints(design.width, design.height, 1).filter((point) => {
+    const resultPixel = result.getPixel(point);
+    return photo.getPixel(point).some((value, channel) => value !== resultPixel[channel]);
+  });
+  expect(changedPixels.filter((point) => !isPixelMarked(mask, point)).length).toBe(0);
+  expect(changedPixels.length).toBeGreaterThan(mask.markedPixelCount / 2);
+});
+
+for (const size of [
+  { width: 771, height: 1203 },
+  { width: 1500, height: 601 },
+]) {
+  test(`the uploaded mask of a ${size.width}x${size.height} photo is what was drawn while zoomed`, async ({
+    page,
+    api,
+    signIn,
+  }) => {
+    await signIn("active");
+    await openTool(page, "Paint");
+    await chooseLibraryFile(page, await createJpeg(page, size));
+    await chooseMode(page, "Brush");
+    const center = await getPhotoPosition(page, { x: 0.5, y: 0.5 });
+    const offset = (x: number, y: number) => ({ x: center.x + x, y: center.y + y });
+    await pinchOpen(page, offset(-40, -20));
+    await dragFingers(page, [offset(-30, 0), offset(20, 30)], [offset(30, 0), offset(80, 30)]);
+    await dragFingers(page, [offset(-120, -80), offset(100, 70)]);
+    await dragFingers(page, [offset(-100, 60), offset(-20, 60)]);
+    await chooseMode(page, "Eraser");
+    await dragFingers(page, [offset(0, -90), offset(0, 40)]);
+    await expect(getMaskCanvas(page).locator("path").last()).toHaveAttribute("stroke-width", "0");
+    const box = (await getMaskCanvas(page).boundingBox())!;
+    const topLeft = await getPhotoPosition(page, { x: 0, y: 0 });
+    const displayScale = ((await getPhotoPosition(page, { x: 1, y: 0 })).x - topLeft.x) / size.width;
+    const screenshot = decodeRgbPng(await page.screenshot());
+
+    const mask = await downloadMask(api, await generatePaintDesign(page, api, { isConsentAsked: true }));
+
+    const isMarkedAt = ({ x, y }: Point) =>
+      isPixelMarked(mask, {
+        x: Math.floor((x + 0.5 - topLeft.x) / displayScale),
+        y: Math.floor((y + 0.5 - topLeft.y) / displayScale),
+      });
+    const isMaskColorAt = (position: Point) => {
+      const [red, green, blue] = screenshot.getPixel(position);
+      return red! - green! > 60 && blue! > green!;
+    };
+    const positions = listGridPoints(box.width, box.height, 1).map(({ x, y }) => ({
+      x: Math.floor(box.x) + x,
+      y: Math.floor(box.y) + y,
+    }));
+    const intersection = positions.filter((position) => isMarkedAt(position) && isMaskColorAt(position));
+    const union = positions.filter((position) => isMarkedAt(position) || isMaskColorAt(position));
+    expect(mask).toMatchObject(size);
+    expect(intersection.length / union.length).toBeGreaterThan(0.97);
+    expect([offset(-120, -80), offset(100, 70), offset(0, 0), offset(-120, 0)].map(isMarkedAt)).toEqual([
+      true,
+      true,
+      false,
+      false,
+    ]);
+  });
+}
+
+test("a stroke shows under the finger before it is lifted", async ({ page }) => {
+  await openTool(page, "Replace");
+  await chooseExample(page);
+  const start = await getPhotoPosition(page, { x: 0.3, y: 0.5 });
+
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(start.x + 100, start.y, { steps: 4 });
+
+  const activePath = getMaskCanvas(page).locator("path").last();
+  await expect.poll(async () => (await activePath.boundingBox())?.width).toBeGreaterThanOrEqual(99);
+});
+
+test("two-finger zoom marks nothing", async ({ page }) => {
+  await openTool(page, "Replace");
+  await chooseExample(page);
+
+  await pinchOpen(page, await getPhotoPosition(page, { x: 0.5, y: 0.5 }));
+
+  await expect(getButton(page, "Undo")).toBeDisabled();
+});
+
+test("Select marks the tapped wall of a library photo, without the picture on it or the floor", async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await signIn("active");
+  await openTool(page, "Paint");
+  await chooseLibraryFile(page);
+
+  await tapPhoto(page, { x: 0.2, y: 0.3 });
+  await acceptConsent(page);
+  const mask = await downloadMask(api, await generatePaintDesign(page, api));
+
+  const [farWall, picture, floor] = [
+    { x: 950, y: 100 },
+    { x: 720, y: 250 },
+    { x: 500, y: 700 },
+  ].map((pixel) => isPixelMarked(mask, pixel));
+  expect({ farWall, picture, floor }).toEqual({ farWall: true, picture: false, floor: false });
+});
+
+test("a visitor selects a wall of a Paint example", async ({ page }) => {
+  await openTool(page, "Paint");
+  await chooseExample(page);
+
+  await tapPhoto(page, { x: 0.62, y: 0.25 });
+
+  await expect(getButton(page, "Continue")).toBeEnabled();
+});
