@@ -22,7 +22,14 @@ export function LinkRow({ links }: { links: Action[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: spacing.xs },
+  // The row reaches into the gutters, so that four links fit on the narrowest phone.
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.xs,
+    marginHorizontal: -spacing.lg,
+  },
   link: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -51,8 +51,8 @@ export function PictureScreen({
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   picture: { flexGrow: 1, backgroundColor: colors.surfaceVariant },
-  bottomFade: { position: "absolute", left: 0, right: 0, bottom: -1, height: FADE_HEIGHT, maxHeight: "70%" },
+  bottomFade: { position: "absolute", left: 0, right: 0, bottom: -1, height: FADE_HEIGHT, maxHeight: "45%" },
   statusBarFade: { position: "absolute", left: 0, right: 0, top: 0, pointerEvents: "none" },
   close: { position: "absolute", right: spacing.gutter },
-  content: { gap: spacing.lg, marginTop: -spacing.md, paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
 });

@@ -10,7 +10,6 @@ import { AppText } from "@/components/ui/AppText";
 import { spacing } from "@/config/theme";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
 
-
 export function AboutGroup(): ReactNode {
   const { t } = useTranslation();
   const { openTerms, openPrivacy } = useExternalLinks();

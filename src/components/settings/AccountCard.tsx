@@ -12,7 +12,6 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { borderWidths, colors, radii, sizes, spacing } from "@/config/theme";
 import { useAccount } from "@/hooks/useAccount";
 
-
 const SKELETON_HEIGHT = 120;
 
 export function AccountCard(): ReactNode {

@@ -9,7 +9,6 @@ import { Notice } from "@/components/ui/Notice";
 import { useAccountActions } from "@/hooks/useAccountActions";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
 
-
 export function AccountGroup(): ReactNode {
   const { t } = useTranslation();
   const { openManagement } = useExternalLinks();

@@ -6,7 +6,6 @@ import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
 import { getErrorMessage } from "@/services/api/errorMessage";
 
-
 interface ConfirmedRowProps extends PropsWithChildren, Omit<ComponentProps<typeof SettingsRow>, "onPress"> {
   confirmation: { title: string; message: string; confirmLabel: string };
   onConfirm: () => Promise<void>;

@@ -11,7 +11,6 @@ import { useServices } from "@/hooks/useServices";
 import { getPasskeyErrorMessage } from "@/services/passkeys/passkeyCeremonies";
 import { formatLongDate } from "@/utils/formatLongDate";
 
-
 export function PasskeyGroup(): ReactNode {
   const { t } = useTranslation();
   const { isSupported } = useServices().passkeys;

@@ -8,7 +8,6 @@ import { createMockBilling, STORE_PURCHASE } from "@test/mockBilling";
 import { renderApp } from "@test/renderApp";
 import { createTestServices } from "@test/testServices";
 
-
 const PASSKEY = { id: "passkey-1", name: "iPhone", createdAt: "2027-01-05T12:00:00Z", lastUsedAt: null };
 
 async function openSettings(user: "visitor" | "free" | "pro" = "pro") {

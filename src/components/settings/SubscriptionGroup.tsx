@@ -9,7 +9,6 @@ import { useAccessLevel } from "@/hooks/useAccount";
 import { useBillingActions } from "@/hooks/useBillingActions";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
 
-
 export function SubscriptionGroup(): ReactNode {
   const { t } = useTranslation();
   const { openManagement } = useExternalLinks();

@@ -8,7 +8,6 @@ import { PictureCard } from "./PictureCard";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 
-
 export function VisitorCard(): ReactNode {
   const { t } = useTranslation();
   return (

@@ -11,7 +11,7 @@ export const settings = {
     renews: "Renews on {{date}}",
     firstCharge: "First charge on {{date}}",
     ends: "Ends on {{date}} and won't renew",
-    past_due: { title: "Payment problem", detail: "PRO is paused until it's resolved." },
+    past_due: { title: "Payment problem", detail: "PRO is paused for now." },
     canceled: { title: "PRO was canceled", detail: "Your designs are still yours." },
     expired: { title: "PRO has expired", detail: "It ended on {{date}}" },
   },

@@ -1,7 +1,7 @@
 export const signIn = {
   email: {
     title: "Sign in to Remaison",
-    message: "New or returning, we'll e-mail you a code.",
+    message: "New here? This also signs you up.",
     label: "E-mail",
     placeholder: "you@example.com",
     invalid: "Enter an e-mail address like you@example.com",
@@ -11,7 +11,7 @@ export const signIn = {
     title: "Check your inbox",
     message: "Enter the 6-digit code we sent to",
     label: "6-digit code",
-    hint: "It's valid for 10 minutes. Not there? Look in spam.",
+    hint: "Valid for 10 minutes. It may land in spam.",
     verifying: "Checking your code…",
     tooManyAttempts: "Too many attempts. Send a new code to continue.",
     resend: "Send a new code",
