@@ -11,10 +11,17 @@ from remaison.errors import UnauthorizedError
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-def authenticate_request(services: ServicesDependency, credentials: BearerCredentials) -> AccessClaims:
+async def read_token_claims(services: ServicesDependency, credentials: BearerCredentials) -> AccessClaims:
     if credentials is None:
         raise UnauthorizedError("Authorization header has no Bearer token")
-    claims = decode_access_token(services.settings, credentials.credentials)
+    return decode_access_token(services.settings, credentials.credentials)
+
+
+# The token is valid, but its session may have ended. Routes take CurrentUser unless they check that themselves.
+TokenClaims = Annotated[AccessClaims, Depends(read_token_claims)]
+
+
+def authenticate_request(services: ServicesDependency, claims: TokenClaims) -> AccessClaims:
     verify_session(services, claims)
     return claims
 

@@ -2,11 +2,12 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
+from fastapi.concurrency import run_in_threadpool
 
 from remaison import errors
-from remaison.auth.dependencies import CurrentUser
+from remaison.auth.dependencies import CurrentUser, TokenClaims
 from remaison.dependencies import ServicesDependency
-from remaison.designs import creation, deletion, queries, reports, transitions
+from remaison.designs import creation, deletion, polling, queries, reports, transitions
 from remaison.designs.schemas import (
     ActiveDesignResponse,
     DesignPageResponse,
@@ -40,8 +41,9 @@ def get_active_design(services: ServicesDependency, user: CurrentUser) -> Active
 
 
 @router.get("/{design_id}", responses=NOT_FOUND_RESPONSE)
-def get_design(design_id: UUID, services: ServicesDependency, user: CurrentUser) -> DesignResponse:
-    return DesignResponse.model_validate(queries.read_design(services, user.user_id, design_id))
+async def get_design(design_id: UUID, services: ServicesDependency, claims: TokenClaims) -> DesignResponse:
+    # A sync route would enter the thread pool a second time to serialize the response.
+    return await run_in_threadpool(polling.poll_design, services, claims, design_id)
 
 
 @router.get("")

@@ -8,9 +8,9 @@ from sqlalchemy.exc import IntegrityError
 
 from remaison.designs.queries import get_user_design
 from remaison.errors import NotFoundError
-from remaison.files.service import read_file, store_files
+from remaison.files.service import read_file
 from remaison.photos.models import PhotoOrigin, SourcePhoto
-from remaison.photos.service import build_photo
+from remaison.photos.service import build_photo, save_photo
 from remaison.services import Services
 
 
@@ -33,8 +33,7 @@ def get_or_create_design_photo(services: Services, user_id: UUID, design_id: UUI
         photo.thumbnail_key: read_file(services, design.thumbnail_key),
     }
     try:
-        with store_files(services, user_id, contents_by_key) as session:
-            session.add(photo)
+        save_photo(services, photo, contents_by_key)
     except IntegrityError:
         # A concurrent request made the copy first, or deleted the design.
         return get_or_create_design_photo(services, user_id, design_id)

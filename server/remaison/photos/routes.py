@@ -1,6 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Depends, Form, UploadFile
 
 from remaison import errors
@@ -25,6 +26,9 @@ STORE_ERRORS = (
     errors.ServiceUnavailableError,
 )
 
+# Bounds the memory and the cores that uploads take from the process's other requests.
+DECODE_LIMITER = CapacityLimiter(2)
+
 router = APIRouter(tags=["photos"], responses=describe_errors(errors.UnauthorizedError))
 
 
@@ -40,14 +44,17 @@ def enforce_upload_limit(services: ServicesDependency, user: CurrentUser) -> Non
         *STORE_ERRORS, errors.FileTooLargeError, errors.UnsupportedPhotoError, errors.UndersizedPhotoError
     ),
 )
-def upload_photo(
+async def upload_photo(
     file: UploadFile,
     origin: Annotated[Literal["library", "camera"], Form()],
     services: ServicesDependency,
     user: CurrentUser,
 ) -> SourcePhotoResponse:
     """Stores a JPEG of at most 10 MB as upright sRGB without metadata, at most 1536 px long."""
-    photo = service.create_uploaded_photo(services, user.user_id, file.file.read(), PhotoOrigin(origin))
+    photo, contents_by_key = await to_thread.run_sync(
+        service.prepare_upload, user.user_id, file.file, PhotoOrigin(origin), limiter=DECODE_LIMITER
+    )
+    await to_thread.run_sync(service.save_photo, services, photo, contents_by_key)
     return SourcePhotoResponse.model_validate(photo)
 
 

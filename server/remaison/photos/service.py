@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from typing import BinaryIO
 from uuid import UUID, uuid4
 
 from PIL import Image
@@ -39,13 +40,16 @@ def build_photo(user_id: UUID, origin: PhotoOrigin, size: tuple[int, int], suffi
     )
 
 
-def create_uploaded_photo(services: Services, user_id: UUID, content: bytes, origin: PhotoOrigin) -> SourcePhoto:
-    image = normalize_photo(content)
+def prepare_upload(user_id: UUID, file: BinaryIO, origin: PhotoOrigin) -> tuple[SourcePhoto, dict[str, bytes]]:
+    """Normalize an upload into an unsaved photo and the contents of its files."""
+    image = normalize_photo(file.read())
     photo = build_photo(user_id, origin, image.size, ".jpg")
-    contents_by_key = {photo.storage_key: encode_jpeg(image), photo.thumbnail_key: encode_thumbnail(image)}
-    with store_files(services, user_id, contents_by_key) as session:
+    return photo, {photo.storage_key: encode_jpeg(image), photo.thumbnail_key: encode_thumbnail(image)}
+
+
+def save_photo(services: Services, photo: SourcePhoto, contents_by_key: dict[str, bytes]) -> None:
+    with store_files(services, photo.user_id, contents_by_key) as session:
         session.add(photo)
-    return photo
 
 
 def get_or_create_example_photo(services: Services, user_id: UUID, example_key: ExampleKey) -> SourcePhoto:

@@ -1,37 +1,17 @@
-import email
-import email.policy
 import ssl
-from contextlib import contextmanager
 from dataclasses import replace
 
 import pytest
 import trustme
-from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
 from dev.stack import find_free_port
 from remaison.auth.mailer import SmtpMailer, SmtpSettings
 from remaison.errors import ServiceUnavailableError
+from tests.stubs.smtp_server import run_smtp_server
 from tests.support.api_user import read_error
 
 RECIPIENT = "home@example.com"
-
-
-class Inbox:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):
-        self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.default))
-        return "250 OK"
-
-
-@contextmanager
-def run_smtp_server(**options):
-    controller = Controller(Inbox(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=30, **options)
-    controller.start()
-    yield controller
-    controller.stop()
 
 
 def create_mailer(port, **options):

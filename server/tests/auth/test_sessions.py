@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -85,6 +85,14 @@ def test_logout_revokes_both_tokens_at_once(client, user):
     assert read_error(refresh(client, user.tokens)) == (401, "unauthorized")
 
 
+def test_design_cannot_be_polled_after_logout(user):
+    design = user.create_design()
+
+    user.log_out()
+
+    assert read_error(user.get(f"/designs/{design['id']}")) == (401, "unauthorized")
+
+
 def test_logout_keeps_the_session_of_another_device(client, user):
     other_device = ApiUser(client, email=user.email)
 
@@ -97,10 +105,11 @@ def test_repeated_logout_succeeds(user):
     assert [user.log_out().status_code for _ in range(2)] == [204, 204]
 
 
-def test_expired_access_token_is_refused(client, monkeypatch):
-    monkeypatch.setattr(access_tokens, "ACCESS_TOKEN_LIFETIME", timedelta(seconds=-1))
+def test_access_token_that_was_accepted_is_refused_after_15_minutes(user, monkeypatch):
+    assert user.get("/account").status_code == 200
+    monkeypatch.setattr(access_tokens, "get_current_time", lambda: datetime.now(UTC) + timedelta(minutes=15))
 
-    assert read_error(ApiUser(client).get("/account")) == (401, "unauthorized")
+    assert read_error(user.get("/account")) == (401, "unauthorized")
 
 
 def test_access_token_signed_with_another_key_is_refused(client, user, settings):
