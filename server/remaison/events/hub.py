@@ -2,12 +2,10 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager, suppress
+from contextlib import asynccontextmanager, contextmanager
 from uuid import UUID
 
 import structlog
-from pydantic import ValidationError
-from redis import RedisError
 from redis.asyncio import Redis
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
@@ -39,9 +37,9 @@ class EventHub:
         try:
             yield
         finally:
-            task.cancel()
-            with suppress(asyncio.CancelledError):
-                await task
+            # On Python 3.11, asyncio.wait_for, which the Redis client uses, can swallow a cancellation.
+            while task.cancel():
+                await asyncio.wait([task], timeout=0.1)
 
     async def wait_until_subscribed(self) -> None:
         try:
@@ -65,7 +63,7 @@ class EventHub:
         while True:
             try:
                 await self._receive_events()
-            except (RedisError, OSError, ValidationError) as error:
+            except Exception as error:
                 logger.warning("event_subscription_lost", error=str(error))
             self._is_subscribed.clear()
             for user_queues in self._queues_by_user_id.values():
