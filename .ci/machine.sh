@@ -64,7 +64,7 @@ start_postgresql() {
 SELECT 'CREATE ROLE remaison_ci' WHERE NOT EXISTS (SELECT FROM pg_roles WHERE rolname = 'remaison_ci') \gexec
 ALTER ROLE remaison_ci LOGIN CREATEDB PASSWORD '$password';
 SQL
-  export DATABASE_URL="postgresql://remaison_ci:$password@127.0.0.1:5432/remaison"
+  export DATABASE_URL="postgresql://remaison_ci:$password@127.0.0.1:5432/remaison_ci"
 }
 
 start_redis() {

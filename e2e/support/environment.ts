@@ -5,10 +5,11 @@ export const APP_PORT = Number(process.env.E2E_APP_PORT ?? 8181);
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const APP_URL = `http://127.0.0.1:${APP_PORT}`;
 
-const NAMESPACE = `remaison_e2e_${API_PORT}`;
+const DEV_DATABASE_URL = new URL(process.env.DATABASE_URL ?? "postgresql://127.0.0.1:5432/remaison_dev");
+const NAMESPACE = `${DEV_DATABASE_URL.pathname.slice(1)}_e2e_${API_PORT}`;
 
 function getTestDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? "postgresql://127.0.0.1:5432");
+  const url = new URL(DEV_DATABASE_URL);
   url.pathname = NAMESPACE;
   return url.href;
 }
