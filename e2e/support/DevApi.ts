@@ -66,12 +66,25 @@ export class DevApi {
   }
 
   async generateDesign(options?: DesignOptions, exampleKey?: ExampleKey): Promise<DesignResponse> {
-    let design = await this.startDesign(options, exampleKey);
+    return this.waitForDesign(await this.startDesign(options, exampleKey));
+  }
+
+  async waitForDesign(startedDesign: DesignResponse): Promise<DesignResponse> {
+    let design = startedDesign;
     while (design.status === "queued" || design.status === "running") {
       await new Promise((resolve) => setTimeout(resolve, 100));
       design = await this.sendJson("GET", `/designs/${design.id}`);
     }
     return design;
+  }
+
+  async uploadMask(sourcePhotoId: string, buffer: Buffer): Promise<{ id: string }> {
+    const response = await this.request.post(`${API_URL}/masks`, {
+      headers: { Authorization: `Bearer ${this.accessToken}` },
+      multipart: { sourcePhotoId, file: { name: "mask.png", mimeType: "image/png", buffer } },
+      failOnStatusCode: true,
+    });
+    return response.json();
   }
 
   async listDesigns(): Promise<DesignResponse[]> {

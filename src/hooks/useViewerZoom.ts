@@ -8,42 +8,38 @@ import {
 import { type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { durations, spacing } from "@/config/theme";
-import type { Size } from "@/types/draft";
-import { limitZoom, NO_ZOOM, scaleZoom, type Zoom } from "@/utils/viewerZoom";
+import {
+  type CanvasLayout,
+  FITTED_ZOOM,
+  scaleZoom,
+  translateZoom,
+  type Zoom,
+} from "@/utils/mask/canvasGeometry";
 
 const DOUBLE_TAP_SCALE = 2.5;
 
-/** Pinch, drag and double tap for a picture of size `picture` that is centered in `viewport`. */
-export function useViewerZoom(
-  picture: Size,
-  viewport: Size,
-): { zoom: SharedValue<Zoom>; gesture: ComposedGesture } {
-  const zoom = useSharedValue(NO_ZOOM);
-
-  function computeZoom(factor: number, x: number, y: number): Zoom {
-    "worklet";
-    const scaled = scaleZoom(zoom.get(), factor, x - viewport.width / 2, y - viewport.height / 2);
-    return limitZoom(scaled, picture, viewport);
-  }
+/** Pinch, drag and double tap for a picture that is fitted to a viewport. */
+export function useViewerZoom(layout: CanvasLayout): { zoom: SharedValue<Zoom>; gesture: ComposedGesture } {
+  const zoom = useSharedValue(FITTED_ZOOM);
 
   const pinch = usePinchGesture({
-    testID: "viewer-pinch",
-    onUpdate: (event) => {
-      zoom.set(computeZoom(event.scaleChange, event.focalX, event.focalY));
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
+      zoom.set(scaleZoom(layout, zoom.get(), scaleChange, { x: focalX, y: focalY }));
     },
   });
   const pan = usePanGesture({
     averageTouches: true,
-    onUpdate: (event) => {
-      const { scale, x, y } = zoom.get();
-      zoom.set(limitZoom({ scale, x: x + event.changeX, y: y + event.changeY }, picture, viewport));
+    onUpdate: ({ changeX, changeY }) => {
+      zoom.set(translateZoom(layout, zoom.get(), { x: changeX, y: changeY }));
     },
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     maxDistance: spacing.xl,
-    onActivate: (event) => {
-      const target = zoom.get().scale > 1 ? NO_ZOOM : computeZoom(DOUBLE_TAP_SCALE, event.x, event.y);
+    onActivate: ({ x, y }) => {
+      const target =
+        zoom.get().scale > 1 ? FITTED_ZOOM : scaleZoom(layout, zoom.get(), DOUBLE_TAP_SCALE, { x, y });
+      // The animation writes into its target, so it gets a copy.
       zoom.set(withTiming({ ...target }, { duration: durations.base }));
     },
   });

@@ -80,7 +80,7 @@ export function GenerationLayout({
 const styles = StyleSheet.create({
   body: { flex: 1, overflow: "hidden" },
   layer: { position: "absolute", inset: 0 },
-  backdrop: { opacity: 0.55 },
+  backdrop: { opacity: 0.8 },
   content: {
     flexGrow: 1,
     alignItems: "center",

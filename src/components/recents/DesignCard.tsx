@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { DesignTitle } from "@/components/result/DesignTitle";
 import { AppText } from "@/components/ui/AppText";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { StoredImage } from "@/components/ui/StoredImage";
@@ -23,13 +24,12 @@ export function DesignCard({
   onDelete: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const title = getDesignTitle(design);
   const toolAndDate = getToolAndDate(design);
 
   return (
     <View style={styles.cell}>
       <PressableScale
-        aria-label={`${title}, ${toolAndDate}`}
+        aria-label={`${getDesignTitle(design)}, ${toolAndDate}`}
         accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
         onAccessibilityAction={onDelete}
         onPress={() => router.navigate(`/result/${design.id}`)}
@@ -42,9 +42,7 @@ export function DesignCard({
         {/* The key keeps a recycled cell from showing its last picture. */}
         <StoredImage key={design.id} storageKey={design.thumbnailKey} alt="" style={styles.thumbnail} />
         <LinearGradient colors={gradients.toDark} locations={[0, 0.6]} style={styles.caption}>
-          <AppText variant="bodyStrong" color="onPhoto" numberOfLines={2}>
-            {title}
-          </AppText>
+          <DesignTitle design={design} variant="bodyStrong" color="onPhoto" />
           <AppText variant="footnote" color="onPhoto">
             {toolAndDate}
           </AppText>

@@ -8,10 +8,10 @@ import { StoredImage } from "@/components/ui/StoredImage";
 import { radii, sizes, spacing } from "@/config/theme";
 import { useDeleteDesign } from "@/hooks/useDeleteDesign";
 import { getErrorMessage } from "@/services/api/errorMessage";
-import { getDesignTitle } from "@/utils/designLabels";
 import { getToolAndDate } from "@/utils/resultLabels";
 
 import type { DesignSheetProps } from "./designSheetProps";
+import { DesignTitle } from "./DesignTitle";
 
 export function DeleteDesignSheet({
   design,
@@ -46,9 +46,7 @@ export function DeleteDesignSheet({
       <View style={styles.design}>
         <StoredImage storageKey={design.thumbnailKey} alt="" style={styles.thumbnail} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {getDesignTitle(design)}
-          </AppText>
+          <DesignTitle design={design} variant="bodyStrong" />
           <AppText variant="caption" color="textSecondary">
             {getToolAndDate(design)}
           </AppText>

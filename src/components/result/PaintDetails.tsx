@@ -30,6 +30,9 @@ export function PaintDetails({
 
   return (
     <View style={styles.section}>
+      <AppText variant="bodyStrong" role="heading">
+        {t("result.paint.tryAnother")}
+      </AppText>
       <View role="radiogroup" aria-label={t("result.paint.tryAnother")}>
         <ChoiceStrip initialIndex={initialIndex}>
           {SWATCH_COLORS.map((swatchHex) => (
@@ -64,9 +67,10 @@ export function PaintDetails({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md },
+  section: { gap: spacing.sm },
   swatch: { minWidth: sizes.emblem + spacing.sm },
   card: {
+    marginTop: spacing.xs,
     flexDirection: "row",
     gap: spacing.md,
     padding: spacing.sm,

@@ -9,7 +9,7 @@ import { Chip } from "@/components/ui/Chip";
 import { IconButton } from "@/components/ui/IconButton";
 import { PhotoTag } from "@/components/ui/PhotoTag";
 import { StoredImage, type StoredImageProps } from "@/components/ui/StoredImage";
-import { colors, spacing } from "@/config/theme";
+import { colors, radii, spacing } from "@/config/theme";
 
 import { ZoomableView } from "./ZoomableView";
 
@@ -46,14 +46,14 @@ export function PictureViewer({ isOpen, aspectRatio, onClose, ...pictures }: Pic
         <ZoomableView aspectRatio={aspectRatio}>
           <StoredImage {...pictures[shownSide]} allowDownscaling={false} style={styles.picture} />
         </ZoomableView>
-        <View style={[styles.bar, styles.topBar, { top: insets.top + spacing.sm }]}>
+        <View style={[styles.bar, { top: insets.top + spacing.sm }]}>
           <PhotoTag label={t("result.zoomHint")} style={styles.hint} />
           <IconButton icon="close" label={t("common.close")} isOnPhoto onPress={onClose} />
         </View>
         <View
           role="radiogroup"
           aria-label={t("common.beforeAndAfter")}
-          style={[styles.bar, { bottom: insets.bottom + spacing.lg }]}
+          style={[styles.sides, { bottom: insets.bottom + spacing.lg }]}
         >
           {SIDES.map((side) => (
             <Chip
@@ -78,10 +78,18 @@ const styles = StyleSheet.create({
     right: spacing.gutter,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
+    justifyContent: "space-between",
     gap: spacing.sm,
     pointerEvents: "box-none",
   },
-  topBar: { justifyContent: "space-between" },
+  sides: {
+    position: "absolute",
+    alignSelf: "center",
+    flexDirection: "row",
+    gap: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
   hint: { flexShrink: 1 },
 });

@@ -7,29 +7,22 @@ import { Grid } from "@/components/ui/Grid";
 import { spacing } from "@/config/theme";
 import { useConnectionStatus } from "@/hooks/useConnectionStatus";
 import { useRegenerate } from "@/hooks/useRegenerate";
-import { startDraft } from "@/stores/draftStore";
 import type { DesignResponse } from "@/types/api";
-import { createDraftFromInputs } from "@/utils/designDrafts";
 
 import { ActionTile } from "./ActionTile";
 
-export function RefineActions({
-  design,
-  onKeepEditing,
-}: {
+interface RefineActionsProps {
   design: DesignResponse;
+  onEditOptions: () => void;
   onKeepEditing: () => void;
-}): ReactNode {
+}
+
+export function RefineActions({ design, onEditOptions, onKeepEditing }: RefineActionsProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useConnectionStatus() === "online";
   const { regenerate, isStarting, error } = useRegenerate(design.id, ({ id }) =>
     router.navigate(`/generating/${id}`),
   );
-
-  function editOptions(): void {
-    startDraft(createDraftFromInputs(design));
-    router.navigate("/create/options");
-  }
 
   return (
     <>
@@ -42,7 +35,7 @@ export function RefineActions({
           isLoading={isStarting}
           onPress={regenerate}
         />
-        <ActionTile label={t("result.editOptions")} icon="options-outline" onPress={editOptions} />
+        <ActionTile label={t("result.editOptions")} icon="options-outline" onPress={onEditOptions} />
         <ActionTile label={t("result.keepEditing")} icon="layers-outline" onPress={onKeepEditing} />
       </Grid>
     </>

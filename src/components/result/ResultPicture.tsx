@@ -10,12 +10,9 @@ import { colors, radii, shadows, spacing } from "@/config/theme";
 import { useStoredImage } from "@/hooks/useStoredImage";
 import type { DesignResponse } from "@/types/api";
 import { getOptionsSummary } from "@/utils/designLabels";
+import { getCardHeight } from "@/utils/getCardHeight";
 
 import { PictureViewer } from "./PictureViewer";
-
-// A panorama is cropped to this in the card, and shown whole in the viewer.
-const MAX_ASPECT_RATIO = 16 / 9;
-const MAX_HEIGHT_FRACTION = 0.58;
 
 interface ResultPictureProps {
   design: DesignResponse;
@@ -30,12 +27,9 @@ export function ResultPicture({ design, beforeKey, isBusy }: ResultPictureProps)
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [hasDisplayedResult, setHasDisplayedResult] = useState(false);
   const isResultMissing = useStoredImage(design.resultKey).status === "unavailable";
+  const isBeforeMissing = useStoredImage(beforeKey).status === "unavailable";
 
-  const aspectRatio = design.width / design.height;
-  const height = Math.min(
-    (window.width - 2 * spacing.gutter) / Math.min(aspectRatio, MAX_ASPECT_RATIO),
-    window.height * MAX_HEIGHT_FRACTION,
-  );
+  const height = getCardHeight(design, window);
   const before = { storageKey: beforeKey, alt: t("result.beforeAlt") };
   const after = {
     storageKey: design.resultKey,
@@ -45,15 +39,19 @@ export function ResultPicture({ design, beforeKey, isBusy }: ResultPictureProps)
 
   return (
     <View style={styles.card}>
-      <BeforeAfterSlider
-        before={<StoredImage {...before} style={styles.picture} />}
-        after={
-          <StoredImage {...after} onDisplay={() => setHasDisplayedResult(true)} style={styles.picture} />
-        }
-        beforeLabel={beforeKey === design.sourcePhotoKey ? undefined : t("result.baseline.originalTag")}
-        isReady={hasDisplayedResult || isResultMissing}
-        style={{ height }}
-      />
+      {isBeforeMissing ? (
+        <StoredImage {...after} style={[styles.lonePicture, { height }]} />
+      ) : (
+        <BeforeAfterSlider
+          before={<StoredImage {...before} style={styles.picture} />}
+          after={
+            <StoredImage {...after} onDisplay={() => setHasDisplayedResult(true)} style={styles.picture} />
+          }
+          beforeLabel={beforeKey === design.sourcePhotoKey ? undefined : t("result.baseline.originalTag")}
+          isReady={hasDisplayedResult || isResultMissing}
+          style={{ height }}
+        />
+      )}
       {isBusy && (
         <View style={styles.overlay}>
           <ScanningBand />
@@ -66,7 +64,7 @@ export function ResultPicture({ design, beforeKey, isBusy }: ResultPictureProps)
         isOpen={isViewerOpen}
         before={before}
         after={after}
-        aspectRatio={aspectRatio}
+        aspectRatio={design.width / design.height}
         onClose={() => setIsViewerOpen(false)}
       />
     </View>
@@ -76,6 +74,7 @@ export function ResultPicture({ design, beforeKey, isBusy }: ResultPictureProps)
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.surfaceVariant, boxShadow: shadows.card },
   picture: { flex: 1 },
+  lonePicture: { borderRadius: radii.card },
   overlay: {
     position: "absolute",
     inset: 0,

@@ -12,7 +12,9 @@ import { spacing } from "@/config/theme";
 import { useActiveSheet } from "@/hooks/useActiveSheet";
 import { useColorTrial } from "@/hooks/useColorTrial";
 import { useVersions } from "@/hooks/useVersions";
+import { startDraft } from "@/stores/draftStore";
 import type { DesignResponse } from "@/types/api";
+import { createDraftFromInputs } from "@/utils/designDrafts";
 import { getDesignHeading, getDesignSubheading } from "@/utils/resultLabels";
 
 import { BaselinePicker } from "./BaselinePicker";
@@ -43,6 +45,11 @@ export function ResultView({
   const [isOriginalShown, setIsOriginalShown] = useState(false);
   const beforeKey = isOriginalShown ? design.originalPhotoKey : design.sourcePhotoKey;
 
+  function editOptions(): void {
+    startDraft(createDraftFromInputs(design));
+    router.navigate("/create/options");
+  }
+
   return (
     <Screen>
       <ScreenHeader
@@ -62,8 +69,17 @@ export function ResultView({
         <BaselinePicker design={design} isOriginalShown={isOriginalShown} onChange={setIsOriginalShown} />
         <SaveAndShare key={design.id} design={design} onShare={() => sheets.openSheet("share")} />
         <PaintDetails design={design} colorTrial={colorTrial} />
-        <RefineActions design={design} onKeepEditing={() => sheets.openSheet("keepEditing")} />
-        <VersionStrip design={design} versions={versions} onSelect={showVersion} />
+        <RefineActions
+          design={design}
+          onEditOptions={editOptions}
+          onKeepEditing={() => sheets.openSheet("keepEditing")}
+        />
+        <VersionStrip
+          design={design}
+          versions={versions}
+          onSelect={showVersion}
+          onEditOptions={editOptions}
+        />
         <AppText variant="footnote" color="textSecondary" isCentered>
           {t("common.disclaimer")}
         </AppText>

@@ -49,6 +49,7 @@ export function ShareDesignSheet({
           {formats.map(({ label, previewKeys, getPicture }) => (
             <PressableScale
               key={label}
+              aria-label={label}
               disabled={isSharing}
               onPress={() => void share(getPicture)}
               style={styles.format}

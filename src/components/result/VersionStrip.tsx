@@ -6,23 +6,25 @@ import { StyleSheet, View } from "react-native";
 import { ChoiceStrip } from "@/components/options/ChoiceStrip";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { spacing } from "@/config/theme";
+import { sizes, spacing } from "@/config/theme";
 import type { DesignResponse } from "@/types/api";
 import { MIN_COMPARED_COUNT } from "@/utils/composition";
 
+import { NewVersionTile } from "./NewVersionTile";
 import { VersionTile } from "./VersionTile";
 
 interface VersionStripProps {
   design: DesignResponse;
   versions: DesignResponse[];
   onSelect: (version: DesignResponse) => void;
+  onEditOptions: () => void;
 }
 
-/** Switches between the designs of one photo. Renders nothing while there is only one. */
-export function VersionStrip({ design, versions, onSelect }: VersionStripProps): ReactNode {
+/** Switches between the designs of one photo. A first design comes with a tile that starts a second. */
+export function VersionStrip({ design, versions, onSelect, onEditOptions }: VersionStripProps): ReactNode {
   const { t } = useTranslation();
   const [initialIndex] = useState(versions.findIndex(({ id }) => id === design.id));
-  if (versions.length < MIN_COMPARED_COUNT) return null;
+  const canCompare = versions.length >= MIN_COMPARED_COUNT;
 
   return (
     <View style={styles.section}>
@@ -30,14 +32,16 @@ export function VersionStrip({ design, versions, onSelect }: VersionStripProps):
         <AppText variant="heading" role="heading">
           {t("result.versions.heading")}
         </AppText>
-        <Button
-          label={t("result.versions.compare")}
-          icon="grid-outline"
-          variant="plain"
-          isCompact
-          onPress={() => router.navigate(`/compare/${design.id}`)}
-          style={styles.compare}
-        />
+        {canCompare && (
+          <Button
+            label={t("result.versions.compare")}
+            icon="grid-outline"
+            variant="plain"
+            isCompact
+            onPress={() => router.navigate(`/compare/${design.id}`)}
+            style={styles.compare}
+          />
+        )}
       </View>
       <View role="radiogroup" aria-label={t("result.versions.label")}>
         <ChoiceStrip initialIndex={initialIndex}>
@@ -50,6 +54,7 @@ export function VersionStrip({ design, versions, onSelect }: VersionStripProps):
               onPress={() => onSelect(version)}
             />
           ))}
+          {!canCompare && <NewVersionTile onPress={onEditOptions} />}
         </ChoiceStrip>
       </View>
     </View>
@@ -58,6 +63,12 @@ export function VersionStrip({ design, versions, onSelect }: VersionStripProps):
 
 const styles = StyleSheet.create({
   section: { marginTop: -spacing.xs },
-  header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: spacing.sm },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
   compare: { flexShrink: 1, paddingHorizontal: 0 },
 });

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { PhotoTag } from "@/components/ui/PhotoTag";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { StoredImage } from "@/components/ui/StoredImage";
 import { borderWidths, colors, radii, spacing } from "@/config/theme";
 import type { DesignResponse } from "@/types/api";
-import { getDesignTitle } from "@/utils/designLabels";
 import { playSelectionHaptic } from "@/utils/haptics";
 
-const TILE_WIDTH = 112;
+import { DesignTitle } from "./DesignTitle";
+
+export const VERSION_TILE_WIDTH = 112;
 
 interface VersionTileProps {
   design: DesignResponse;
@@ -34,17 +34,20 @@ export function VersionTile({ design, role, isSelected, letter, onPress }: Versi
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <StoredImage storageKey={design.thumbnailKey} alt="" style={styles.thumbnail} />
-        {Boolean(letter) && <PhotoTag label={letter ?? ""} style={styles.letter} />}
+        {letter ? <PhotoTag label={letter} style={styles.letter} /> : null}
       </View>
-      <AppText variant="label" color={isSelected ? "primary" : "textPrimary"} numberOfLines={2} isCentered>
-        {getDesignTitle(design)}
-      </AppText>
+      <DesignTitle
+        design={design}
+        variant="label"
+        color={isSelected ? "primary" : "textPrimary"}
+        isCentered
+      />
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { width: TILE_WIDTH, gap: spacing.xxs },
+  tile: { width: VERSION_TILE_WIDTH, gap: spacing.xxs },
   ring: {
     padding: spacing.xxs,
     borderRadius: radii.tile,

@@ -13,7 +13,7 @@ export function ZoomableView({
   const window = useWindowDimensions();
   const width = Math.min(window.width, window.height * aspectRatio);
   const size = { width, height: width / aspectRatio };
-  const { zoom, gesture } = useViewerZoom(size, window);
+  const { zoom, gesture } = useViewerZoom({ viewport: window, photo: size });
 
   const zoomStyle = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();

@@ -15,6 +15,7 @@ export interface StoredImageProps extends ForwardedProps {
   storageKey: string | null;
   /** A thumbnail to show until the picture itself has loaded. */
   previewKey?: string | null;
+  /** Empty for a decorative picture. */
   alt: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +24,7 @@ export interface StoredImageProps extends ForwardedProps {
 export function StoredImage({
   storageKey,
   previewKey = null,
+  alt,
   style,
   ...imageProps
 }: StoredImageProps): ReactNode {
@@ -37,7 +39,15 @@ export function StoredImage({
   return (
     <View style={[styles.frame, style]}>
       {uri && (
-        <Image source={{ uri }} cachePolicy="memory" loading="eager" style={styles.fill} {...imageProps} />
+        <Image
+          source={{ uri }}
+          accessible={alt !== ""}
+          accessibilityLabel={alt}
+          cachePolicy="memory"
+          loading="eager"
+          style={styles.fill}
+          {...imageProps}
+        />
       )}
       {!uri && picture.status === "loading" && <Skeleton style={styles.fill} />}
       {!uri && picture.status === "unavailable" && (

@@ -1,6 +1,6 @@
 export const recents = {
   heading: "Recents",
-  hint: "Touch and hold a design to delete it.",
+  hint: "Tap a design to open it. Hold to delete.",
   today: "Today",
   yesterday: "Yesterday",
   offline: "Showing the designs saved on this phone.",

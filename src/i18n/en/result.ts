@@ -7,7 +7,7 @@ export const result = {
   save: "Save to photos",
   saved: "Saved",
   savedToast: "Saved to your photos",
-  saveDenied: "Remaison isn't allowed to add to your photos. You can still share this design.",
+  saveDenied: "Allow access to your photos to save. Sharing still works.",
   saveFailed: "We couldn't save this design to your photos. Try again, or share it instead.",
   pictureMissing: "This picture isn't on your phone yet. Try again when you're connected.",
   regenerate: "Regenerate",
@@ -17,7 +17,7 @@ export const result = {
   lapsed: "Your PRO has ended. Your designs are still yours to view and share.",
   renew: "Renew",
   offlineCached: "You can still view, save and share this design.",
-  offlineUncached: "The full picture will load when the connection is back.",
+  offlineUncached: "The full picture loads once you reconnect.",
   baseline: {
     label: "Compare with",
     previous: "Previous step",
@@ -42,6 +42,7 @@ export const result = {
   versions: {
     heading: "Versions",
     label: "Versions of this photo",
+    add: "Try another look",
     compare: "Compare versions",
     hint: "Choose two to four",
     limitReached: "Four at most. Unselect one to add another.",

@@ -1,0 +1,105 @@
+import { readFile } from "node:fs/promises";
+
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import type { DesignOptions, DesignResponse, ExampleKey } from "@/types/api";
+
+import type { DevApi } from "./DevApi";
+import { API_URL } from "./environment";
+import { getButton } from "./photoSteps";
+
+export const COASTAL_OPTIONS: DesignOptions = { roomType: "bedroom", style: "coastal", palette: "ocean" };
+
+export function getSlider(page: Page): Locator {
+  return page.getByRole("slider", { name: "Before and after" }).filter({ visible: true });
+}
+
+/** The cards of Recents, in order. */
+export function getDesignCards(page: Page): Locator {
+  return page.getByRole("button", { name: /, \w+ · Today$/ }).filter({ visible: true });
+}
+
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true });
+}
+
+/** Returns the names of the files in the browser's stand-in for the phone's cache directory. */
+export function listCachedFiles(page: Page): Promise<string[]> {
+  return page.evaluate(async () => (await (await caches.open("pictures-v1")).keys()).map(({ url }) => url));
+}
+
+export async function waitUntilCached(page: Page, ...storageKeys: (string | null)[]): Promise<void> {
+  for (const storageKey of storageKeys) {
+    await expect.poll(() => listCachedFiles(page)).toContainEqual(expect.stringContaining(storageKey!));
+  }
+}
+
+/** Loads the Result of `design` and waits for both of its pictures. */
+export async function openResult(page: Page, design: DesignResponse): Promise<void> {
+  await page.goto(`/result/${design.id}`);
+  await waitUntilCached(page, design.resultKey, design.sourcePhotoKey);
+  await expect(getSlider(page).locator("img")).toHaveCount(2);
+}
+
+/** Taps a button that saves or shares, and returns the file that the browser's stand-in received. */
+export async function exportPicture(page: Page, buttonName: string): Promise<Buffer> {
+  const download = page.waitForEvent("download");
+  await getButton(page, buttonName).click();
+  return readFile(await (await download).path());
+}
+
+export async function shareResult(page: Page, format = "Design only"): Promise<Buffer> {
+  await getButton(page, "Share").click();
+  return exportPicture(page, format);
+}
+
+export async function readServerFile(api: DevApi, storageKey: string | null): Promise<Buffer> {
+  return (await api.send("GET", `/files/${storageKey}`)).body();
+}
+
+/** Returns the picture's size, and its RGB color at each of `points`, given as fractions of that size. */
+export function samplePicture(
+  page: Page,
+  content: Buffer,
+  points: [number, number][],
+): Promise<{ width: number; height: number; colors: number[][] }> {
+  return page.evaluate(
+    async ({ base64, points }) => {
+      const bitmap = await createImageBitmap(await (await fetch(`data:image/jpeg;base64,${base64}`)).blob());
+      const { width, height } = bitmap;
+      const context = new OffscreenCanvas(width, height).getContext("2d")!;
+      context.drawImage(bitmap, 0, 0);
+      const colors = points.map(([x, y]) => [
+        ...context.getImageData(x * width, y * height, 1, 1).data.slice(0, 3),
+      ]);
+      return { width, height, colors };
+    },
+    { base64: content.toString("base64"), points },
+  );
+}
+
+/** Paints the main wall of a Paint example. */
+export async function startPaintDesign(
+  api: DevApi,
+  colorHex: string,
+  exampleKey: ExampleKey = "paint-1",
+): Promise<DesignResponse> {
+  const photo = await api.sendJson<{ id: string }>("POST", "/photos/from-example", { exampleKey });
+  const { surfaces } = JSON.parse(await readFile(`assets/selections/${exampleKey}.json`, "utf8"));
+  const mask = await api.uploadMask(photo.id, Buffer.from(surfaces[0], "base64"));
+  const options = { colorHex, finish: "matte" };
+  return api.sendJson("POST", "/designs", {
+    tool: "paint",
+    sourcePhotoId: photo.id,
+    maskId: mask.id,
+    options,
+  });
+}
+
+export async function blockFileDownloads(page: Page, storageKey: string | null): Promise<void> {
+  await page.route(`${API_URL}/files/${storageKey}`, (route) => route.abort());
+}
+
+export async function holdCard(card: Locator): Promise<void> {
+  await card.click({ delay: 900 });
+}
