@@ -13,10 +13,10 @@ from remaison.auth.schemas import TokensResponse
 from remaison.auth.sessions import start_session
 from remaison.auth.users import get_or_create_user
 from remaison.clock import get_current_time
-from remaison.errors import InvalidCodeError
+from remaison.errors import InvalidCodeError, ServiceUnavailableError
 from remaison.flags.service import Flag
 from remaison.hashing import compute_keyed_hash
-from remaison.rate_limits.service import RateLimit, enforce_rate_limit
+from remaison.rate_limits.service import RateLimit, enforce_rate_limit, refund_request
 from remaison.services import Services
 
 
@@ -25,6 +25,12 @@ def send_code(services: Services, email: str, client_address: str) -> None:
     enforce_rate_limit(services, RateLimit.CODE_PER_CLIENT, client_address)
     enforce_rate_limit(services, RateLimit.CODE_PER_EMAIL, email)
     code = f"{secrets.randbelow(1_000_000):06d}"
+    try:
+        services.mailer.send_sign_in_code(email, code)
+    except ServiceUnavailableError:
+        # An outage must not lock the address out. No code was stored, so the refund allows no further guesses.
+        refund_request(services, RateLimit.CODE_PER_EMAIL, email)
+        raise
     values = {
         "code_hash": _hash_code(services, email, code),
         "wrong_attempt_count": 0,
@@ -33,7 +39,6 @@ def send_code(services: Services, email: str, client_address: str) -> None:
     statement = insert(SignInCode).values(email=email, **values)
     with services.database.begin() as session:
         session.execute(statement.on_conflict_do_update(index_elements=["email"], set_=values))
-    services.mailer.send_sign_in_code(email, code)
 
 
 def sign_in_with_code(services: Services, email: str, code: str) -> TokensResponse:

@@ -5,7 +5,7 @@ from datetime import timedelta
 from enum import Enum
 from uuid import UUID
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -64,6 +64,13 @@ def enforce_rate_limit(services: Services, rate_limit: RateLimit, subject: str |
             f"request count exceeds {rate_limit.limit_flag}={flags[rate_limit.limit_flag]}",
             retry_after=math.ceil((window_start + window - now).total_seconds()),
         )
+
+
+def refund_request(services: Services, rate_limit: RateLimit, subject: str | UUID) -> None:
+    subject_hash = compute_keyed_hash(services.settings, str(subject))
+    statement = update(RateCounter).filter_by(subject_hash=subject_hash, limit_name=rate_limit.name)
+    with services.database.begin() as session:
+        session.execute(statement.values(count=RateCounter.count - 1))
 
 
 def delete_rate_counters(services: Services, session: Session, subjects: list[str | UUID]) -> None:

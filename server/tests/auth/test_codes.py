@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from remaison.auth.codes import purge_expired_codes
 from remaison.auth.models import SignInCode
+from remaison.errors import ServiceUnavailableError
 from remaison.flags.service import Flag
 from tests.support.api_user import read_error, read_json
 from tests.support.concurrency import run_concurrently
@@ -123,6 +124,17 @@ def test_purge_removes_the_address_of_an_expired_code(client, services):
     purge_expired_codes(services)
 
     assert "sign_in_codes" not in count_rows(services)
+
+
+def test_mail_outage_uses_up_neither_the_limit_nor_the_previous_code(client, services, monkeypatch):
+    def raise_outage(email, code):
+        raise ServiceUnavailableError("simulated outage")
+
+    code = request_code(client)
+    monkeypatch.setattr(services.mailer, "send_sign_in_code", raise_outage)
+
+    assert {post_code_request(client).status_code for _ in range(6)} == {503}
+    assert verify_code(client, code).status_code == 200
 
 
 def test_sixth_code_request_for_an_address_is_rate_limited(client):
