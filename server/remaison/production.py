@@ -8,7 +8,7 @@ from remaison.legal.settings import OperatorSettings
 from remaison.logs import configure_logging
 from remaison.passkeys.settings import PasskeySettings
 from remaison.services import Services, create_services
-from remaison.settings import Settings
+from remaison.settings import Settings, require_settings
 from remaison.subscriptions.stores.app_store import AppStore
 from remaison.subscriptions.stores.google_play import GooglePlay
 from remaison.subscriptions.stores.settings import AppStoreSettings, GooglePlaySettings
@@ -16,7 +16,15 @@ from remaison.subscriptions.stores.verifier import StoreVerifiers
 
 
 def create_production_services() -> Services:
-    """Raises a ValidationError that names each missing setting."""
+    require_settings(
+        Settings,
+        SmtpSettings,
+        ImageModelSettings,
+        AppStoreSettings,
+        GooglePlaySettings,
+        PasskeySettings,
+        OperatorSettings,
+    )
     configure_logging(JSONRenderer())
     return create_services(
         Settings(),

@@ -1,4 +1,6 @@
-from pydantic import Field, SecretStr
+import sys
+
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -28,3 +30,18 @@ class Settings(DatabaseSettings):
     api_port: int = 8000
     api_process_count: int = Field(default=1, ge=1)
     trusted_proxies: str = ""
+
+
+def require_settings(*settings_types: type[BaseSettings]) -> None:
+    """Exit with one line for each environment variable that is missing or invalid."""
+    problems = []
+    for settings_type in settings_types:
+        prefix = settings_type.model_config["env_prefix"]
+        try:
+            settings_type()
+        except ValidationError as error:
+            for problem in error.errors():
+                variable = prefix + "".join(map(str, problem["loc"][:1]))
+                problems.append(f"{variable.upper()}: {problem['msg']}")
+    if problems:
+        sys.exit("\n".join(problems))

@@ -136,4 +136,4 @@ def test_entry_refuses_to_start_without_a_store_address(production_environment, 
     )
 
     assert process.returncode == 1
-    assert variable.split("_", 2)[2] in process.stderr.upper()
+    assert process.stderr == f"{variable}: Field required\n"
