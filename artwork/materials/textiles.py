@@ -40,7 +40,8 @@ def create_fabric(color: str | Image.Image, yarn_scale: float = 170, repeat_size
 
 def create_velvet(color: str) -> Material:
     graph = ShaderGraph()
-    pile = graph.vary_brightness(color, graph.add_noise(9, 4, distortion=0.8), 0.5)
+    pile = graph.vary_brightness(color, graph.add_noise(11, 6, distortion=1.2), 0.75)
+    pile = graph.vary_brightness(pile, graph.add_noise(150, 1), 0.45)
     base_color = graph.vary_brightness(pile, graph.add_node("LayerWeight", {"Blend": 0.55}).outputs["Facing"], 0.55)
     inputs = {"Base Color": base_color, "Roughness": 0.8, "Specular IOR Level": 0.1, "Sheen Tint": color}
     return graph.build_principled({**inputs, "Sheen Weight": 1, "Sheen Roughness": 0.4}, color)

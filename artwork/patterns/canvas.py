@@ -29,7 +29,7 @@ def roughen_image(image: Image.Image, distortion: float, mottle: float) -> Image
         axis + distortion * (create_noise(image.size, 40) + 0.6 * create_noise(image.size, 3))
         for axis in (columns, rows)
     )
-    pixels = cv2.remap(np.asarray(image), x_map, y_map, cv2.INTER_LINEAR, borderMode=cv2.BORDER_WRAP)
+    pixels = cv2.remap(np.asarray(image), x_map, y_map, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REFLECT)
     gain = 1 + mottle * sum(create_noise(image.size, cell_size) for cell_size in (2, 7, 60)) / 2
     return Image.fromarray(np.clip(pixels * np.asarray(gain)[..., None], 0, 255).astype(np.uint8))
 

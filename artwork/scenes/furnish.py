@@ -124,8 +124,8 @@ def build_empty_cottage() -> None:
 
 
 PICTURES = [
-    Picture("examples/furnish-1", build_empty_apartment, Grade(key=0.42), sample_count=12),
-    Picture("examples/furnish-2", build_empty_loft, Grade(key=0.25), sample_count=12),
-    Picture("examples/furnish-3", build_empty_cottage, Grade(key=0.38), sample_count=12),
+    Picture("examples/furnish-1", build_empty_apartment, Grade(key=0.42), sample_count=10),
+    Picture("examples/furnish-2", build_empty_loft, Grade(key=0.25), sample_count=10),
+    Picture("examples/furnish-3", build_empty_cottage, Grade(key=0.38), sample_count=10),
     Picture("showcase/furnish", build_furnished_apartment, Grade(key=0.38), sample_count=24),
 ]

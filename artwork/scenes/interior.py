@@ -178,8 +178,8 @@ def build_dated_kitchen() -> None:
 
 
 PICTURES = [
-    Picture("examples/interior-1", build_dated_living_room, Grade(key=0.22, contrast=1.25)),
-    Picture("examples/interior-2", build_dated_bedroom, Grade(key=0.3, contrast=1.25)),
-    Picture("examples/interior-3", build_dated_kitchen, Grade(key=0.28, contrast=1.25)),
+    Picture("examples/interior-1", build_dated_living_room, Grade(key=0.22, contrast=1.25), sample_count=12),
+    Picture("examples/interior-2", build_dated_bedroom, Grade(key=0.3, contrast=1.25), sample_count=10),
+    Picture("examples/interior-3", build_dated_kitchen, Grade(key=0.28, contrast=1.25), sample_count=10),
     Picture("showcase/interior", build_redesigned_living_room, Grade(key=0.2, white_balance=0.1), sample_count=28),
 ]

@@ -125,6 +125,6 @@ def build_dining_room() -> None:
 
 PICTURES = [
     Picture("examples/paint-1", build_living_room, Grade(key=0.5), sample_count=20, has_selections=True),
-    Picture("examples/paint-2", build_bedroom, Grade(key=0.42), has_selections=True),
-    Picture("examples/paint-3", build_dining_room, Grade(key=0.42), has_selections=True),
+    Picture("examples/paint-2", build_bedroom, Grade(key=0.42), sample_count=10, has_selections=True),
+    Picture("examples/paint-3", build_dining_room, Grade(key=0.42), sample_count=10, has_selections=True),
 ]

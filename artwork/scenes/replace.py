@@ -112,8 +112,8 @@ def build_hallway() -> None:
 
 
 PICTURES = [
-    Picture("examples/replace-1", build_lounge_with_worn_sofa, LOUNGE_GRADE),
-    Picture("examples/replace-2", build_reading_corner, Grade(key=0.13)),
-    Picture("examples/replace-3", build_hallway, Grade(key=0.38)),
+    Picture("examples/replace-1", build_lounge_with_worn_sofa, LOUNGE_GRADE, sample_count=12),
+    Picture("examples/replace-2", build_reading_corner, Grade(key=0.13), sample_count=10),
+    Picture("examples/replace-3", build_hallway, Grade(key=0.38), sample_count=10),
     Picture("showcase/replace", build_lounge_with_new_sofa, LOUNGE_GRADE, sample_count=20),
 ]

@@ -179,10 +179,10 @@ def build_traditional() -> None:
 
 
 PICTURES = [
-    Picture("styles/interior-mid_century", build_mid_century, Grade(key=0.12)),
-    Picture("styles/interior-bohemian", build_bohemian, Grade(key=0.26, white_balance=0.1)),
-    Picture("styles/interior-farmhouse", build_farmhouse, Grade(key=0.36)),
-    Picture("styles/interior-art_deco", build_art_deco, Grade(key=0.075, white_balance=0)),
-    Picture("styles/interior-mediterranean", build_mediterranean, Grade(key=0.48, white_balance=0.45)),
-    Picture("styles/interior-traditional", build_traditional, Grade(key=0.25, white_balance=0.2)),
+    Picture("styles/interior-mid_century", build_mid_century, Grade(key=0.12), sample_count=10),
+    Picture("styles/interior-bohemian", build_bohemian, Grade(key=0.26, white_balance=0.1), sample_count=10),
+    Picture("styles/interior-farmhouse", build_farmhouse, Grade(key=0.36), sample_count=10),
+    Picture("styles/interior-art_deco", build_art_deco, Grade(key=0.075, white_balance=0), sample_count=10),
+    Picture("styles/interior-mediterranean", build_mediterranean, Grade(key=0.48, white_balance=0.45), sample_count=10),
+    Picture("styles/interior-traditional", build_traditional, Grade(key=0.25, white_balance=0.2), sample_count=10),
 ]

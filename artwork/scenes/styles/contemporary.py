@@ -149,10 +149,10 @@ def build_coastal() -> None:
 
 
 PICTURES = [
-    Picture("styles/interior-scandinavian", build_scandinavian, Grade(key=0.62)),
-    Picture("styles/interior-industrial", build_industrial, Grade(key=0.13)),
-    Picture("styles/interior-japandi", build_japandi, Grade(key=0.4, white_balance=0.1)),
-    Picture("styles/interior-modern", build_modern, Grade(key=0.11)),
-    Picture("styles/interior-minimalist", build_minimalist, Grade(key=0.58)),
-    Picture("styles/interior-coastal", build_coastal, Grade(key=0.55)),
+    Picture("styles/interior-scandinavian", build_scandinavian, Grade(key=0.62), sample_count=10),
+    Picture("styles/interior-industrial", build_industrial, Grade(key=0.13), sample_count=10),
+    Picture("styles/interior-japandi", build_japandi, Grade(key=0.4, white_balance=0.1), sample_count=10),
+    Picture("styles/interior-modern", build_modern, Grade(key=0.11), sample_count=10),
+    Picture("styles/interior-minimalist", build_minimalist, Grade(key=0.58), sample_count=10),
+    Picture("styles/interior-coastal", build_coastal, Grade(key=0.55), sample_count=10),
 ]
