@@ -128,6 +128,21 @@ test("a stroke shows under the finger before it is lifted", async ({ page }) => 
   await expect.poll(async () => (await activePath.boundingBox())?.width).toBeGreaterThanOrEqual(99);
 });
 
+test("the ring shows the brush size only while the slider is held", async ({ page }) => {
+  await openTool(page, "Replace");
+  await chooseExample(page);
+  const ring = page.getByTestId("brush-ring");
+
+  await page.getByRole("slider", { name: "Brush size" }).hover();
+  await page.mouse.down();
+  await page.mouse.move(390, 700);
+  await expect(ring).toHaveCSS("width", "80px");
+  await expect(ring).toHaveCSS("opacity", "1");
+  await page.mouse.up();
+
+  await expect(ring).toHaveCSS("opacity", "0");
+});
+
 test("two-finger zoom marks nothing", async ({ page }) => {
   await openTool(page, "Replace");
   await chooseExample(page);

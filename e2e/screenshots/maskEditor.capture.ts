@@ -33,12 +33,13 @@ test("Mask editor with the brush", async ({ page, capture }) => {
   await chooseExample(page);
   const slider = page.getByRole("slider", { name: "Brush size" });
   await slider.click({ position: { x: 10, y: 22 } });
-  await tapPhoto(page, { x: 0.5, y: 0.6 });
+  await brushArea(page, { x: 0.3, y: 0.6 }, { x: 0.32, y: 0.6 });
   await expect(page.getByText("Mark a little more")).toBeVisible();
   await capture("mask-too-little");
 
   await slider.hover();
   await page.mouse.down();
+  await slider.hover({ position: { x: 90, y: 22 } });
   await capture("mask-brush-size");
   await page.mouse.up();
 

@@ -1,16 +1,21 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle, withDelay, withTiming } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { borderWidths, colors, durations, radii } from "@/config/theme";
 
-/** Shows the brush at its true size, and stays for a moment after `isVisible` turns false. */
+/** Shows the brush at its true size. It fades out slowly, so that a tap on the slider shows it too. */
 export function BrushRing({ brushSize, isVisible }: { brushSize: number; isVisible: boolean }): ReactNode {
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: isVisible ? 1 : withDelay(durations.slow, withTiming(0, { duration: durations.base })),
+    opacity: withTiming(isVisible ? 1 : 0, { duration: isVisible ? durations.fast : durations.pulse }),
   }));
 
-  return <Animated.View style={[styles.ring, { width: brushSize, height: brushSize }, fadeStyle]} />;
+  return (
+    <Animated.View
+      testID="brush-ring"
+      style={[styles.ring, { width: brushSize, height: brushSize }, fadeStyle]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

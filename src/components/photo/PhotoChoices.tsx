@@ -55,7 +55,11 @@ export function ExamplePhotos({ tool, onChoose }: ChoiceProps & { tool: Tool }):
             label={t("photo.source.example", { number: index + 1 })}
             onPress={() => onChoose({ kind: "example", exampleKey, ...EXAMPLE_SIZE })}
           >
-            <Image source={EXAMPLE_IMAGES[exampleKey]} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+            <Image
+              source={EXAMPLE_IMAGES[exampleKey]}
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
           </Thumbnail>
         ))}
       </Grid>

@@ -97,6 +97,18 @@ describe("preparation", () => {
     expect(saveImage).toHaveBeenCalledWith({ width: 800, height: 600 });
   });
 
+  test("the picker's full-size copy is deleted", async () => {
+    const { services } = await renderApp("/create/source");
+    const importFile = jest.spyOn(services.files, "importFile");
+    const original = createOriginalPhoto(4032, 3024);
+
+    await pickPhoto(original);
+
+    await screen.findByText("Use this photo?");
+    const [fileName] = importFile.mock.calls.find(([, uri]) => uri === original.uri)!;
+    expect(await services.files.findFile(fileName)).toBeNull();
+  });
+
   test("both native image objects are released", async () => {
     await renderApp("/create/source");
 

@@ -20,8 +20,12 @@ export function ToolShowcase({ tool }: { tool: Tool }): ReactNode {
   return (
     <View style={styles.container}>
       <BeforeAfterDrift
-        before={<Image source={before} accessibilityLabel={t("common.before")} style={StyleSheet.absoluteFill} />}
-        after={<Image source={after} accessibilityLabel={t("common.after")} style={StyleSheet.absoluteFill} />}
+        before={
+          <Image source={before} accessibilityLabel={t("common.before")} style={StyleSheet.absoluteFill} />
+        }
+        after={
+          <Image source={after} accessibilityLabel={t("common.after")} style={StyleSheet.absoluteFill} />
+        }
         style={StyleSheet.absoluteFill}
       />
       {isIllustration && <PhotoTag label={t("common.illustration")} style={styles.tag} />}

@@ -1,7 +1,7 @@
 export const mask = {
-  paintTitle: "Mark what to paint",
-  replaceTitle: "Mark what to replace",
-  zoomHint: "Two fingers zoom and move",
+  paintTitle: "Mark the area",
+  replaceTitle: "Mark the piece",
+  zoomHint: "Pinch to zoom and move",
   canvas: "Marking area",
   modes: { label: "Marking tool", select: "Select", brush: "Brush", eraser: "Eraser" },
   brushSize: "Brush size",

@@ -3,27 +3,27 @@ export const photo = {
   source: {
     tools: {
       interior: {
-        heading: "Add a photo of your room",
+        heading: "Show us your room",
         tip: "Stand in a corner in daylight, with the floor and two walls in view.",
       },
       exterior: {
-        heading: "Add a photo of your home",
+        heading: "Show us your home",
         tip: "Step back until the whole front and the roofline fit in the frame.",
       },
       garden: {
-        heading: "Add a photo of your yard",
+        heading: "Show us your yard",
         tip: "Shoot from the door or patio, with the ground and the fence in view.",
       },
       furnish: {
-        heading: "Add a photo of a bare room",
+        heading: "Show us a bare room",
         tip: "Show plenty of floor, so the furniture has somewhere to go.",
       },
       paint: {
-        heading: "Add a photo of your wall",
+        heading: "Show us your wall",
         tip: "Daylight with the lamps and flash off gives the truest color.",
       },
       replace: {
-        heading: "Add a photo of the piece",
+        heading: "Show us the piece",
         tip: "Keep the whole piece in view, with a little space around it.",
       },
     },
@@ -50,8 +50,7 @@ export const photo = {
     },
     panorama: {
       title: "This panorama is too narrow",
-      message:
-        "At the size we work with, its short side is under 512 pixels. Crop it or choose a regular photo.",
+      message: "Scaled down, it is under 512 pixels on its short side. Crop it and try again.",
     },
     tooLarge: {
       title: "Photo too large",

@@ -24,13 +24,22 @@ async function encodeJpeg(uri: string): Promise<ImageResult> {
   return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }).finally(() => image.release());
 }
 
+/** The picker and the camera leave a full-size copy, with its metadata, in the app's cache directory. */
+async function deleteOriginal(files: FileStore, uri: string): Promise<void> {
+  const fileName = createDraftFileName("jpg");
+  await files.importFile(fileName, uri);
+  await files.deleteFile(fileName);
+}
+
 /** Stores a downscaled JPEG copy of `original`. Rejects if it cannot be decoded: the original is never used as is. */
 export async function preparePhoto(
   files: FileStore,
   original: OriginalPhoto,
   origin: PhotoFile["origin"],
 ): Promise<PhotoResult> {
-  const { uri, width, height } = await encodeJpeg(original.uri);
+  const { uri, width, height } = await encodeJpeg(original.uri).finally(() =>
+    deleteOriginal(files, original.uri),
+  );
   const fileName = createDraftFileName("jpg");
   const { sizeBytes } = await files.importFile(fileName, uri);
   const problem = findPhotoProblem({ width, height, sizeBytes }, original);
