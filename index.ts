@@ -5,7 +5,6 @@ import { registerApp } from "@/registerApp";
 import { deviceAdapters } from "@/services/deviceAdapters";
 import { devicePasskeys } from "@/services/passkeys/devicePasskeys";
 
-
 registerApp({
   ...deviceAdapters,
   apiUrl: getApiUrl(),

@@ -2,7 +2,6 @@ import type { PasskeyService } from "@/services/passkeys/passkeyService";
 import { requireOptionalNativeModule } from "expo";
 import { Platform } from "react-native";
 
-
 async function rejectAsUnavailable(): Promise<never> {
   throw new Error("passkeys need a development build that includes react-native-passkeys");
 }

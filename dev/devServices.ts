@@ -1,4 +1,3 @@
-
 import type { PlatformServices } from "@/services/appServices";
 import { deviceAdapters } from "@/services/deviceAdapters";
 import { Platform } from "react-native";

@@ -3,7 +3,6 @@ import { USER_ID } from "./factories";
 import type { BillingService } from "@/services/billing/billingService";
 import type { PlanOffer, StorePurchase } from "@/types/billing";
 
-
 export const YEARLY_OFFER: PlanOffer = {
   plan: "yearly",
   displayPrice: "$40.00",

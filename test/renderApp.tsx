@@ -1,7 +1,6 @@
 import { renderRouter, screen, waitFor } from "expo-router/testing-library";
 import type { PropsWithChildren } from "react";
 
-
 import { createAccount, createSubscription } from "./factories";
 import { storeSession } from "./storeSession";
 import { createTestServices } from "./testServices";

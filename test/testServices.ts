@@ -1,6 +1,5 @@
 import MockAdapter from "axios-mock-adapter";
 
-
 import { createFakeWebSockets } from "./FakeWebSocket";
 import { createMemoryFileStore } from "./memoryFileStore";
 import { createMockBilling } from "./mockBilling";

@@ -1,4 +1,3 @@
-
 import type { BillingService } from "@/services/billing/billingService";
 import { showToast } from "@/stores/toastStore";
 import type { Plan } from "@/types/api";

@@ -1,7 +1,6 @@
 import type { Plan } from "@/types/api";
 import { create } from "zustand";
 
-
 export const FAKE_BILLING_MODES = ["succeed", "cancel", "fail", "pending", "expire", "unavailable"] as const;
 
 export type FakeBillingMode = (typeof FAKE_BILLING_MODES)[number];

@@ -4,7 +4,6 @@ import type { DevApi } from "./DevApi";
 
 import type { FakeBillingMode } from "@dev/billing/fakeBillingStore";
 
-
 export async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByRole("textbox", { name: "E-mail" }).fill(email);
   await page.getByRole("button", { name: "Send code" }).click();

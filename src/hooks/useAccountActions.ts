@@ -8,7 +8,6 @@ import { endSession, signOut } from "@/services/session/session";
 import { clearDraft } from "@/stores/draftStore";
 import { showToast } from "@/stores/toastStore";
 
-
 type AccountActions = Record<"signOut" | "deleteAllDesigns" | "deleteAccount", () => Promise<void>>;
 
 export function useAccountActions(): AccountActions {

@@ -10,7 +10,6 @@ import { useSessionStore } from "@/stores/sessionStore";
 import type { Plan } from "@/types/api";
 import type { BillingOutcome } from "@/types/billing";
 
-
 type BillingAction = "purchase" | "restore";
 
 export interface BillingActions {

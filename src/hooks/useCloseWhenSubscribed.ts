@@ -9,7 +9,6 @@ import type { BillingOutcome } from "@/types/billing";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { navigateBack } from "@/utils/navigation";
 
-
 /** Returns to the screen that opened the Paywall once PRO is active, however it became so. */
 export function useCloseWhenSubscribed(outcome: BillingOutcome | null): void {
   const { data: account, isSuccess, isFetchedAfterMount } = useAccount();

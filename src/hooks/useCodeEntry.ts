@@ -9,7 +9,6 @@ import { verifySignInCode } from "@/services/api/auth";
 import { startSession } from "@/services/session/session";
 import { CODE_LENGTH, normalizeCode } from "@/utils/signInInput";
 
-
 interface CodeEntry {
   code: string;
   changeText: (text: string) => void;

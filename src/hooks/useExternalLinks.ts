@@ -5,7 +5,6 @@ import { useServices } from "./useServices";
 
 import { showToast } from "@/stores/toastStore";
 
-
 interface ExternalLinks {
   openTerms: () => void;
   openPrivacy: () => void;

@@ -10,7 +10,6 @@ import { useSessionStore } from "@/stores/sessionStore";
 import { showToast } from "@/stores/toastStore";
 import type { PasskeyResponse } from "@/types/api";
 
-
 const PASSKEYS_QUERY_KEY = ["passkeys"];
 
 export function usePasskeys(): UseQueryResult<PasskeyResponse[]> {

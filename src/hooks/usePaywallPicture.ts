@@ -7,7 +7,6 @@ import { SHOWCASES } from "@/config/showcases";
 import { useDesignIndexStore } from "@/stores/designIndexStore";
 import { useDraftStore } from "@/stores/draftStore";
 
-
 /** The draft's photo, else the last design, else a showcase picture. */
 export function usePaywallPicture(): ImageProps["source"] {
   const draftPhoto = useDraftStore((draft) => draft.photo);

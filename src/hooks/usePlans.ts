@@ -4,7 +4,6 @@ import { useServices } from "./useServices";
 
 import type { PlanOffer } from "@/types/billing";
 
-
 export function usePlans(): UseQueryResult<PlanOffer[]> {
   const { billing } = useServices();
   return useQuery({

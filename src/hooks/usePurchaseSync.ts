@@ -8,7 +8,6 @@ import { syncStorePurchase } from "@/services/billing/purchases";
 import { useSessionStore } from "@/stores/sessionStore";
 import type { BillingOutcome } from "@/types/billing";
 
-
 export const PURCHASE_SYNC_QUERY_KEY = ["purchaseSync"];
 
 const CONFIRMATION_RETRY_MS = 20_000;

@@ -5,7 +5,6 @@ import { useDesignIndexStore } from "@/stores/designIndexStore";
 import { useDraftStore } from "@/stores/draftStore";
 import { usePreferencesStore } from "@/stores/preferencesStore";
 
-
 /** Loads what the first screen needs from the phone's storage. */
 export async function restoreAppState(services: AppServices): Promise<void> {
   await useDraftStore.persist.rehydrate();

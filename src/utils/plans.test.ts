@@ -2,7 +2,6 @@ import { addPeriod, computeSavingsPercent } from "./plans";
 
 import { WEEKLY_OFFER, YEARLY_OFFER } from "@test/mockBilling";
 
-
 test.each([
   [{ count: 3, unit: "day" }, new Date(2027, 1, 3)],
   [{ count: 2, unit: "week" }, new Date(2027, 1, 14)],

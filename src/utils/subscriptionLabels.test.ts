@@ -2,7 +2,6 @@ import { getSubscriptionLabels } from "./subscriptionLabels";
 
 import { createSubscription } from "@test/factories";
 
-
 test.each([
   [{}, "PRO · Yearly", /^Renews on/],
   [{ willRenew: false }, "PRO · Yearly", /won't renew/],

@@ -4,7 +4,6 @@ import { formatLongDate } from "./formatLongDate";
 
 import type { SubscriptionResponse } from "@/types/api";
 
-
 interface SubscriptionLabels {
   title: string;
   detail: string;

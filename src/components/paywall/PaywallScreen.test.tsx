@@ -7,7 +7,6 @@ import { createMockBilling, STORE_PURCHASE, WEEKLY_OFFER, YEARLY_OFFER } from "@
 import { renderApp } from "@test/renderApp";
 import { createTestServices } from "@test/testServices";
 
-
 const DAY_MS = 86_400_000;
 
 let billing = createMockBilling();

@@ -12,7 +12,6 @@ import type { Plan } from "@/types/api";
 import type { PlanOffer } from "@/types/billing";
 import { computeSavingsPercent } from "@/utils/plans";
 
-
 interface PlanListProps {
   plans: UseQueryResult<PlanOffer[]>;
   selectedPlan: Plan | undefined;

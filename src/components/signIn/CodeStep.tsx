@@ -13,7 +13,6 @@ import { useCodeEntry } from "@/hooks/useCodeEntry";
 import { useCountdown } from "@/hooks/useCountdown";
 import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
 
-
 const RESEND_DELAY_MS = 30_000;
 
 interface CodeStepProps {

@@ -18,7 +18,6 @@ import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
 import { emailFormSchema } from "@/utils/signInInput";
 
-
 interface EmailStepProps {
   initialEmail: string;
   onSendCode: (email: string) => Promise<void>;

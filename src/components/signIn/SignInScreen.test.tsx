@@ -6,7 +6,6 @@ import { createMockPasskeys, CREDENTIAL } from "@test/mockPasskeys";
 import { renderApp } from "@test/renderApp";
 import { createTestServices } from "@test/testServices";
 
-
 async function openSignIn(url = "/sign-in", isPasskeySupported = true) {
   const passkeys = { ...createMockPasskeys(), isSupported: isPasskeySupported };
   const context = createTestServices({ passkeys });

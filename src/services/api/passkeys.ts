@@ -4,7 +4,6 @@ import type { PasskeyCreationOptions, PasskeyRequestOptions } from "../passkeys/
 
 import type { PasskeyResponse, TokensResponse } from "@/types/api";
 
-
 export async function getPasskeyCreationOptions(http: AxiosInstance): Promise<PasskeyCreationOptions> {
   return (await http.post("/auth/passkey/registration/options")).data;
 }

@@ -4,7 +4,6 @@ import { createSubscription, USER_ID } from "@test/factories";
 import { createMockBilling, STORE_PURCHASE } from "@test/mockBilling";
 import { createTestServices } from "@test/testServices";
 
-
 function createContext(status: number, body: object) {
   const billing = createMockBilling();
   const { services, api } = createTestServices({ billing });

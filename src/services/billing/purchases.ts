@@ -6,7 +6,6 @@ import type { Plan } from "@/types/api";
 import type { BillingOutcome, StorePurchase } from "@/types/billing";
 import { isPurchaseRunning } from "@/utils/plans";
 
-
 const OUTCOMES_BY_ERROR_CODE: Partial<Record<ApiErrorCode, BillingOutcome>> = {
   subscription_in_use: "inUse",
   purchase_pending: "awaitingPayment",

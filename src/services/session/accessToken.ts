@@ -1,7 +1,6 @@
 import { t } from "i18next";
 import { jwtDecode } from "jwt-decode";
 
-
 import { hasErrorCode } from "../api/apiError";
 import { exchangeRefreshToken } from "../api/auth";
 import type { AppServices } from "../appServices";

@@ -10,9 +10,6 @@ import { createTokens, USER_ID } from "@test/factories";
 import { storeSession } from "@test/storeSession";
 import { createTestServices } from "@test/testServices";
 
-
-
-
 async function createUserData(services: AppServices) {
   startDraft({ tool: "garden" });
   services.queryClient.setQueryData(["designs"], ["design-1"], { updatedAt: 0 });

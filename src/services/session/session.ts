@@ -1,4 +1,3 @@
-
 import { revokeRefreshToken } from "../api/auth";
 import type { AppServices } from "../appServices";
 

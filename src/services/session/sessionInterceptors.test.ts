@@ -1,6 +1,5 @@
 import { CanceledError } from "axios";
 
-
 import { parseApiError } from "../api/apiError";
 
 import { signOut } from "./session";

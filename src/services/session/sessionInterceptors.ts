@@ -7,7 +7,6 @@ import {
   isAxiosError,
 } from "axios";
 
-
 import type { AppServices } from "../appServices";
 
 import { getFreshAccessToken, refreshTokens } from "./accessToken";

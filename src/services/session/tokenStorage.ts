@@ -6,7 +6,6 @@ import type { SecureStorage } from "../secureStorage";
 
 import type { TokensResponse } from "@/types/api";
 
-
 const TOKENS_KEY = "session-v1";
 export const HAS_LAUNCHED_KEY = "has-launched";
 

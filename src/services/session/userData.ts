@@ -10,8 +10,6 @@ import { useDraftStore } from "@/stores/draftStore";
 import { usePreferencesStore } from "@/stores/preferencesStore";
 import { useUploadStore } from "@/stores/uploadStore";
 
-
-
 const OWNER_KEY = "data-owner";
 
 function resetStore<State>(store: StoreApi<State>): void {
