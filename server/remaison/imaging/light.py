@@ -10,17 +10,18 @@ import numpy as np
 from remaison.imaging.arrays import ByteArray, FloatArray
 
 SHOULDER_KNEE = 0.6
+CLIPPED_LIGHT = 1.8
 LUMINANCE_WEIGHTS = np.array([0.2126, 0.7152, 0.0722], np.float32)
 
 
 def decode_srgb(code_values: FloatArray) -> FloatArray:
-    """Applies the sRGB transfer function alone to code_values in 0..255."""
+    """Apply the sRGB transfer function alone to code_values in 0..255."""
     values = code_values / 255
     return np.where(values <= 0.04045, values / 12.92, ((values + 0.055) / 1.055) ** 2.4)
 
 
 def encode_light(light: FloatArray) -> FloatArray:
-    """Returns unrounded code values in 0..255 for non-negative scene-linear light."""
+    """Return unrounded code values in 0..255 for non-negative scene-linear light."""
     headroom = 1 - SHOULDER_KNEE
     shoulder = 1 - headroom * np.exp(-(light - SHOULDER_KNEE) / headroom)
     values = np.where(light <= SHOULDER_KNEE, light, shoulder)
@@ -40,7 +41,7 @@ LIGHT_TABLE = _build_light_table()
 
 
 def decode_light(pixels: ByteArray) -> FloatArray:
-    """Returns the scene-linear light of 8-bit pixels; every value is positive."""
+    """Return the scene-linear light of 8-bit pixels; every value is positive."""
     return cv2.LUT(pixels, LIGHT_TABLE)
 
 
@@ -49,7 +50,7 @@ def compute_luminance(light: FloatArray) -> FloatArray:
 
 
 def convert_to_log_color(light: FloatArray) -> FloatArray:
-    """Returns (level, warmth, greenness) on the last axis.
+    """Return (level, warmth, greenness) on the last axis.
 
     Level is log luminance. Warmth is log(R / B), the axis along which lamps and daylight differ.
     Greenness is log(G / sqrt(R B)). Shading changes only the level.

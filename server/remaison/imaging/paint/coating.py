@@ -25,7 +25,7 @@ class Paint:
 
 
 def compute_painted_light(shading: FloatArray, paint: Paint, lighting: Lighting) -> FloatArray:
-    """Returns scene-linear light with one more axis than shading."""
+    """Return scene-linear light with one more axis than shading."""
     shading = shading[..., None]
     feedback = compute_local_feedback(lighting.feedback, shading)
     old_gain = compute_bounce_gain(lighting.old_albedo, feedback)
@@ -35,7 +35,7 @@ def compute_painted_light(shading: FloatArray, paint: Paint, lighting: Lighting)
 
 
 def compute_color_correction(surface: Surface, paint: Paint, lighting: Lighting) -> ByteArray:
-    """Returns what shading alone does not explain: the local color of the light, and the sheen.
+    """Return what shading alone does not explain: the local color of the light, and the sheen.
 
     The result is a difference of code values, offset by CORRECTION_ZERO.
     """
@@ -47,7 +47,7 @@ def compute_color_correction(surface: Surface, paint: Paint, lighting: Lighting)
 
 
 def _estimate_tint(surface: Surface, lighting: Lighting) -> FloatArray:
-    """Returns the color of each cell's light relative to the illuminant.
+    """Return the color of each cell's light relative to the illuminant.
 
     On a saturated or dark surface, changes of hue come mostly from the old paint's own bounce and
     from noise, so they are suppressed.

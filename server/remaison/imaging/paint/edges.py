@@ -7,42 +7,43 @@ from remaison.imaging.arrays import BoolArray, ByteArray, FloatArray, IndexArray
 
 # Below this distance between surface and object, in code values, color cannot tell them apart.
 MIN_CONTRAST = 14.0
+LONG_SIDE_PER_EDGE_PIXEL = 400
+CHANNEL_SUM = np.ones((3, 1), np.float32)
+
+
+def choose_edge_width(photo: ByteArray) -> int:
+    """Return how many pixels inside a mask can show an object. Selection overlaps objects more on a large photo."""
+    return max(2, round(max(photo.shape) / LONG_SIDE_PER_EDGE_PIXEL))
 
 
 def blend_edge(
     photo: ByteArray,
-    old_surface: ByteArray,
-    new_surface: ByteArray,
+    painted: ByteArray,
     mask: BoolArray,
     edge_indices: IndexArray,
+    old_colors: ByteArray,
     edge_width: int,
 ) -> ByteArray:
-    """Returns the new colors of the pixels at the flat edge_indices.
+    """Return the new colors of the pixels at the flat `edge_indices`.
 
-    Solves pixel = alpha * old_surface + (1 - alpha) * object for alpha, then replaces only the
-    surface's share. A leaf's outline thus keeps its green and loses the old wall's color.
+    Solves pixel = alpha * old color + (1 - alpha) * object color for alpha, then replaces only the surface's share.
+    A leaf's outline thus keeps its green and loses the old wall's color.
     """
 
     def gather(image: ByteArray) -> FloatArray:
         return image.reshape(mask.size, -1).take(edge_indices, axis=0).astype(np.float32)
 
-    pixels, old_colors = gather(photo), gather(old_surface)
     unmarked = (~mask).view(np.uint8)
-    window = (2 * edge_width + 5, 2 * edge_width + 5)
+    window = (2 * edge_width + 3, 2 * edge_width + 3)
     object_sums = cv2.boxFilter(cv2.copyTo(photo, unmarked), cv2.CV_16U, window, normalize=False)
-    object_counts = cv2.boxFilter(unmarked, -1, window, normalize=False)
-    object_colors = gather(object_sums) / gather(object_counts)
-
+    object_colors = gather(object_sums) / gather(cv2.boxFilter(unmarked, -1, window, normalize=False))
     # Where color gives no evidence, the mask's smoothed outline removes its stair steps.
-    unmarked_share = gather(cv2.boxFilter(unmarked, -1, (3, 3), normalize=False)) / 9
-    outline_alpha = 1 - unmarked_share
+    outline_alpha = 1 - gather(cv2.boxFilter(unmarked, -1, (3, 3), normalize=False)) / 9
 
-    contrast = old_colors - object_colors
-    projection = ((pixels - object_colors) * contrast).sum(axis=1, keepdims=True)
-    squared_contrast = (contrast * contrast).sum(axis=1, keepdims=True)
-    alpha = (projection + MIN_CONTRAST**2 * outline_alpha) / (squared_contrast + MIN_CONTRAST**2)
-    alpha = np.clip(alpha, 0, 1)
+    pixels, contrast = gather(photo), old_colors - object_colors
+    projection = ((pixels - object_colors) * contrast) @ CHANNEL_SUM
+    squared_contrast = (contrast * contrast) @ CHANNEL_SUM
+    alpha = np.clip((projection + MIN_CONTRAST**2 * outline_alpha) / (squared_contrast + MIN_CONTRAST**2), 0, 1)
 
-    residual = pixels - (object_colors + alpha * contrast)
-    blended = alpha * gather(new_surface) + (1 - alpha) * (object_colors + residual)
-    return np.asarray(np.clip(np.rint(blended), 0, 255).astype(np.uint8))
+    blended = alpha * gather(painted) + (1 - alpha) * (pixels - alpha * contrast)
+    return np.asarray(np.clip(np.rint(blended), 0, 255), np.uint8)

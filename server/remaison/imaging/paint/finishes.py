@@ -33,7 +33,7 @@ MAX_HIGHLIGHT_SHADING = 1.5
 
 
 def compute_specular_light(surface: Surface, sheen: Sheen) -> FloatArray:
-    """Returns the reflected light of each cell, as a multiple of the illuminant."""
+    """Return the reflected light of each cell, as a multiple of the illuminant."""
     weights = surface.cells.astype(np.float32)
     _, _, width, height = cv2.boundingRect(surface.cells.view(np.uint8))
     shading = np.minimum(surface.shading, MAX_HIGHLIGHT_SHADING)

@@ -12,7 +12,7 @@ from math import log
 import numpy as np
 
 from remaison.imaging.arrays import BoolArray, FloatArray, dilate_mask
-from remaison.imaging.light import convert_from_log_color, convert_to_log_color
+from remaison.imaging.light import CLIPPED_LIGHT, convert_from_log_color, convert_to_log_color
 from remaison.imaging.paint.interreflection import compute_bounce_gain, list_feedback_hypotheses
 from remaison.imaging.paint.surface import Surface
 
@@ -45,26 +45,26 @@ SURFACE_ALBEDOS = (
 )
 # Auto exposure and white balance bring the light source near middle brightness and neutral.
 LIGHT_SOURCES = (
-    ColorCluster(0.6, (log(0.45), 0.05, 0.0), (0.5, 0.15, 0.03)),  # daylight
-    ColorCluster(0.4, (log(0.40), 0.40, 0.0), (0.5, 0.35, 0.05)),  # lamps, partly corrected
+    ColorCluster(0.6, (log(0.45), 0.05, 0.0), (0.65, 0.15, 0.03)),  # daylight
+    ColorCluster(0.4, (log(0.40), 0.40, 0.0), (0.65, 0.35, 0.05)),  # lamps, partly corrected
 )
 MAX_ALBEDO = 0.9
 MAX_ALBEDO_DEVIATION = 0.05
 
 GRID_AXES = (
-    np.linspace(log(0.04), log(3.0), 37, dtype=np.float32),
-    np.linspace(-0.8, 1.4, 23, dtype=np.float32),
-    np.linspace(-0.24, 0.24, 13, dtype=np.float32),
+    np.linspace(log(0.06), log(3.0), 31, dtype=np.float32),
+    np.linspace(-0.6, 1.4, 19, dtype=np.float32),
+    np.linspace(-0.16, 0.16, 9, dtype=np.float32),
 )
-NEIGHBOR_DISTANCE_CELLS = 8
-NEIGHBOR_SAMPLE_COUNT = 200
+NEIGHBOR_DISTANCE_CELLS = 6
+CEILING_DISTANCE_CELLS = 8
+NEIGHBOR_SAMPLE_COUNT = 120
 # Neighboring cells belong to a few objects, so together they weigh as this many observations.
-INDEPENDENT_NEIGHBOR_COUNT = 6
-CLIPPED_LIGHT = 1.8
+INDEPENDENT_NEIGHBOR_COUNT = 10
 
 
 def estimate_lighting(photo_light: FloatArray, surface: Surface, others: BoolArray) -> Lighting:
-    """Estimates the lighting of surface; others marks the cells that show other objects."""
+    """Estimate the lighting of surface; others marks the cells that show other objects."""
     grid = np.stack(np.meshgrid(*GRID_AXES, indexing="ij"), axis=-1)
     illuminants = convert_from_log_color(grid)
     albedos = surface.typical_light / illuminants
@@ -89,9 +89,11 @@ def estimate_lighting(photo_light: FloatArray, surface: Surface, others: BoolArr
 
 
 def _sample_neighbors(photo_light: FloatArray, surface: Surface, others: BoolArray) -> FloatArray:
-    """Returns the log colors that nearby cells would have under the surface's typical light."""
-    is_neighbor = others & dilate_mask(surface.cells, NEIGHBOR_DISTANCE_CELLS)
-    indices = np.flatnonzero(is_neighbor)
+    """Return the log colors that nearby cells would have under the surface's typical light."""
+    is_near = dilate_mask(surface.cells, NEIGHBOR_DISTANCE_CELLS)
+    # The ceiling is the most dependable white, and can begin beyond a wooden cornice.
+    is_near[:-CEILING_DISTANCE_CELLS] |= is_near[CEILING_DISTANCE_CELLS:].copy()
+    indices = np.flatnonzero(others & is_near)
     indices = indices[:: len(indices) // NEIGHBOR_SAMPLE_COUNT + 1]
     light = photo_light.reshape(-1, 3)[indices]
     normalized_light = light / surface.shading.reshape(-1, 1)[indices]
@@ -99,7 +101,7 @@ def _sample_neighbors(photo_light: FloatArray, surface: Surface, others: BoolArr
 
 
 def _compute_neighbor_log_likelihood(neighbors: FloatArray) -> FloatArray:
-    """Evaluates each Gaussian per axis, then combines the axes in one matrix product."""
+    """Evaluate each Gaussian per axis, then combines the axes in one matrix product."""
     factors = [
         np.stack(
             [_compute_gaussian(neighbors[:, axis, None] - values, cluster, axis) for cluster in NEIGHBOR_ALBEDOS],

@@ -10,8 +10,8 @@ from remaison.imaging.light import encode_light
 LUMA_WEIGHTS = np.array([0.299, 0.587, 0.114], np.float32)
 SHADING_SAMPLES = np.geomspace(1e-3, 1e3, 1024, dtype=np.float32)
 
-FILTER_FACTOR = 2
-FILTER_WINDOW = (11, 11)
+FILTER_FACTOR = 4
+FILTER_WINDOW = (5, 5)
 MIN_NOISE_LEVELS = 1.5
 MAX_NOISE_LEVELS = 4.0
 
@@ -19,7 +19,7 @@ MAX_NOISE_LEVELS = 4.0
 def repaint_luma(
     luma: ByteArray, interior: BoolArray, typical_light: FloatArray, painted_samples: FloatArray
 ) -> ByteArray:
-    """Returns RGB pixels; painted_samples is the new paint's light at each of SHADING_SAMPLES."""
+    """Return RGB pixels; painted_samples is the new paint's light at each of SHADING_SAMPLES."""
     old_luma = encode_light(SHADING_SAMPLES[:, None] * typical_light) @ LUMA_WEIGHTS
     new_colors = encode_light(painted_samples)
     new_luma = new_colors @ LUMA_WEIGHTS
@@ -37,7 +37,7 @@ def repaint_luma(
 
 
 def _estimate_noise(luma: ByteArray, interior: BoolArray) -> float:
-    """Returns the amplitude, in code values, of noise, quantization steps and JPEG artifacts."""
+    """Return the amplitude, in code values, of noise, quantization steps and JPEG artifacts."""
     rows = luma[::8].astype(np.int16)
     differences = np.abs(rows[:, 4:] - rows[:, :-4])[interior[::8, 4:]]
     amplitude = 1.5 * float(np.median(differences)) if differences.size else 0.0
@@ -45,15 +45,14 @@ def _estimate_noise(luma: ByteArray, interior: BoolArray) -> float:
 
 
 def _limit_noise(luma: FloatArray, noise_levels: float, noise_gain: float) -> FloatArray:
-    """Brings noise back to its amplitude in the photo, and keeps stronger detail amplified.
+    """Bring noise back to its amplitude in the photo, and keeps stronger detail amplified.
 
     This is a self-guided filter (He, Sun and Tang, 2010) with coefficients at reduced resolution.
     """
-    small = downsample(luma, FILTER_FACTOR)
-    mean = cv2.blur(small, FILTER_WINDOW)
-    variance = np.maximum(cv2.blur(small * small, FILTER_WINDOW) - mean * mean, 0)
+    mean = cv2.blur(downsample(luma, FILTER_FACTOR), FILTER_WINDOW)
+    variance = np.maximum(cv2.blur(downsample(luma * luma, FILTER_FACTOR), FILTER_WINDOW) - mean * mean, 0)
     detail_share = variance / (variance + (noise_levels * noise_gain) ** 2)
     slope = np.maximum(detail_share, 1 / noise_gain)
     intercept = cv2.blur((1 - slope) * mean, FILTER_WINDOW)
     slope = cv2.blur(slope, FILTER_WINDOW)
-    return np.asarray(upsample(slope, get_size(luma)) * luma + upsample(intercept, get_size(luma)))
+    return cv2.accumulateProduct(upsample(slope, get_size(luma)), luma, upsample(intercept, get_size(luma)))

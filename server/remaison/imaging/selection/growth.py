@@ -1,92 +1,88 @@
-"""Grows a surface from one region across shadows and sun patches, and behind thin objects."""
+"""Grows a surface from seed regions across shadows and sun patches, and behind thin objects."""
 
 import numpy as np
 
-from remaison.imaging.arrays import BoolArray, ByteArray, FloatArray, IndexArray, dilate_mask, fill_unknown
-from remaison.imaging.light import convert_to_log_color, decode_code_values
-from remaison.imaging.selection.outlines import fill_convex_hull, find_pictures
+from remaison.imaging.arrays import BoolArray, FloatArray, close_mask, fill_convex_hull, find_cells_above
+from remaison.imaging.chroma import compute_chroma_mismatch, compute_level_step
+from remaison.imaging.selection.evidence import Contact, compute_log_odds, measure_contact
 from remaison.imaging.selection.region_graph import RegionGraph
 
-CELL_SIZE = 4
-MAX_ROUND_COUNT = 8
+MAX_ROUND_COUNT = 5
+# Small regions do not set the expected color, which would otherwise drift into an object step by step.
+MIN_REFERENCE_AREA = 300
+MAX_FOLD_COMPACTNESS = 0.45
+MAX_FOLD_AREA_SHARE = 0.012
 
-# Tolerances for (warmth, greenness): direct and bounced light differ in color, mostly in warmth.
-CHROMA_TOLERANCE = np.array([0.08, 0.03])
-CHROMA_TOLERANCE_PER_LEVEL = np.array([0.25, 0.06])
-CHROMA_TOLERANCE_PER_CHROMA = 0.2
-CHROMA_NOISE_LEVELS = 3.0
-MAX_LEVEL_STEP = 2.0
-MAX_EQUAL_LEVEL_STEP = 0.2
-MIN_DISTINCTIVE_GREENNESS = 0.12
-WHITE_WARMTH_RANGE = (-0.3, 1.3)
+MAX_GAP_CELLS = 3
+SIDE_AREA_SHARE_RANGE = (0.002, 0.03)
+MAX_SIDE_CONTACT_SHARE = 0.25
 
-MIN_SOFT_SHARE = 0.4
-MIN_SMOOTH_SHARE = 0.45
-MIN_ENCLOSED_SHARE = 0.55
-MAX_SPECK_AREA = 250
+MIN_PENUMBRA_CONTACT_SHARE = 0.5
+MIN_PENUMBRA_PERIMETER_SHARE = 0.2
+
+DAPPLE_RADIUS_CELLS = 7
+MAX_DAPPLE_AREA = 700
+MAX_DAPPLE_MISMATCH = 0.7
+MIN_DAPPLE_LEVEL_STEP = -0.3
 
 
-def grow_surface(photo: ByteArray, graph: RegionGraph, seed_label: int) -> BoolArray:
-    """Returns the mask of the regions that show the same surface as region seed_label."""
-    cell_labels = graph.labels[::CELL_SIZE, ::CELL_SIZE]
-    cell_code_values = photo[::CELL_SIZE, ::CELL_SIZE]
-    center_cells = tuple((graph.centers // CELL_SIZE).T)
-    colors = convert_to_log_color(decode_code_values(graph.code_values))
-    perimeters = np.maximum(graph.count_border_pixels(), 1)
-    is_smooth = graph.smooth_shares > MIN_SMOOTH_SHARE
-    is_selected = np.arange(len(graph.areas)) == seed_label
-
+def grow_surface(
+    graph: RegionGraph, is_seed: BoolArray, is_excluded: BoolArray, bonus: FloatArray | float = 0
+) -> BoolArray:
+    """Return which regions show the same surface as the seeds. `bonus` is added to each region's log odds."""
+    is_selected = is_seed.copy()
+    if not is_seed[graph.cell_labels].any():
+        return is_selected
     for _ in range(MAX_ROUND_COUNT):
-        cells = is_selected[cell_labels]
-        if not cells.any():
-            break
-        expected = fill_unknown(cell_code_values, cells)[center_cells]
-        expected_colors = convert_to_log_color(decode_code_values(expected))
-        level_steps = colors[:, 0] - expected_colors[:, 0]
-        is_same_paint = _match_chroma(colors, expected_colors, graph.code_values)
-
-        touches_selection = is_selected[graph.border_neighbors]
-        contact = graph.count_border_pixels(touches_selection)
-        soft_contact = graph.count_border_pixels(touches_selection & graph.is_soft_border)
-        hull = dilate_mask(fill_convex_hull(cells), 1)
-        hull_shares = _compute_shares(cell_labels, hull, center_cells)
-        is_inside = hull_shares > 0.7
-        is_visible = is_inside & ~find_pictures(cells)[center_cells]
-
-        is_shadow = (soft_contact > MIN_SOFT_SHARE * contact) & (soft_contact > 0.08 * perimeters)
-        is_shadow &= is_smooth | (contact > 0.35 * perimeters)
-        is_speck = (contact > MIN_ENCLOSED_SHARE * perimeters) & (graph.areas < MAX_SPECK_AREA)
-        is_sun_patch = is_inside & is_smooth & (level_steps > 0.4) & (soft_contact > 0.15 * perimeters)
-        is_gap = is_visible & is_smooth & (np.abs(level_steps) < MAX_EQUAL_LEVEL_STEP)
-        is_distinctive = is_visible & _is_distinctive(expected_colors)
-        is_added = is_same_paint & (is_shadow | is_speck | is_sun_patch | is_gap | is_distinctive)
-        if not (is_added & ~is_selected).any():
+        reference_cells = (is_seed | (is_selected & (graph.areas > MIN_REFERENCE_AREA)))[graph.cell_labels]
+        contact = measure_contact(graph, is_selected)
+        is_likely = compute_log_odds(graph, is_selected, reference_cells, contact) + bonus > 0
+        is_likely &= _find_candidates(graph, reference_cells, contact)
+        is_added = (is_likely | _find_shadows(graph, is_selected, contact)) & ~is_excluded & ~is_selected
+        if not is_added.any():
             break
         is_selected |= is_added
-    return np.asarray(is_selected.take(graph.labels))
+    return is_selected | _find_dapples(graph, is_selected, is_excluded)
 
 
-def _compute_shares(cell_labels: IndexArray, cells: BoolArray, center_cells: tuple[IndexArray, ...]) -> FloatArray:
-    label_count = len(center_cells[0])
-    inside = np.bincount(cell_labels.ravel(), cells.ravel(), label_count) + cells[center_cells]
-    return inside / (np.bincount(cell_labels.ravel(), minlength=label_count) + 1)
-
-
-def _match_chroma(colors: FloatArray, expected: FloatArray, code_values: FloatArray) -> BoolArray:
-    """Returns whether each color can be the expected one under more or less light."""
-    steps = np.abs(colors - expected)
-    tolerances = (
-        CHROMA_TOLERANCE
-        + CHROMA_TOLERANCE_PER_LEVEL * steps[:, :1]
-        + CHROMA_TOLERANCE_PER_CHROMA * np.abs(expected[:, 1:])
-        + CHROMA_NOISE_LEVELS / (code_values.min(axis=1, keepdims=True) + 8)
+def _find_candidates(graph: RegionGraph, cells: BoolArray, contact: Contact) -> BoolArray:
+    """A flat surface is convex in a photo, so the ceiling and the next wall lie outside the hull of `cells`."""
+    area_shares = graph.areas / graph.labels.size
+    # The wall continues beyond a lamp's pole or a stem. A long sharp border with the selection is a corner instead.
+    is_beside = (
+        ~graph.find_regions_within(find_cells_above(cells))
+        & (area_shares > SIDE_AREA_SHARE_RANGE[0])
+        & (area_shares < SIDE_AREA_SHARE_RANGE[1])
+        & ~_find_folds(graph)
+        & (contact.lengths - contact.soft_lengths < MAX_SIDE_CONTACT_SHARE * graph.perimeters)
     )
-    return np.asarray((steps[:, 1:] < tolerances).all(axis=1) & (steps[:, 0] < MAX_LEVEL_STEP))
+    return (contact.distances < MAX_GAP_CELLS) & (graph.find_regions_within(fill_convex_hull(cells)) | is_beside)
 
 
-def _is_distinctive(colors: FloatArray) -> BoolArray:
-    """Returns whether no white, gray or wooden object has these colors under any light."""
-    _, warmth, greenness = colors.T
+def _find_shadows(graph: RegionGraph, is_selected: BoolArray, contact: Contact) -> BoolArray:
+    """Return the regions of the same chroma beyond a long penumbra."""
     return np.asarray(
-        (np.abs(greenness) > MIN_DISTINCTIVE_GREENNESS + 0.1 * np.abs(warmth)) | (warmth < WHITE_WARMTH_RANGE[0])
+        (graph.areas > MIN_REFERENCE_AREA)
+        & ~_find_folds(graph)
+        & (contact.soft_lengths > MIN_PENUMBRA_CONTACT_SHARE * contact.lengths)
+        & (contact.soft_lengths > MIN_PENUMBRA_PERIMETER_SHARE * contact.shorter_perimeters)
+        & (compute_chroma_mismatch(graph.light, graph.average_light(is_selected)) < 1)
+    )
+
+
+def _find_folds(graph: RegionGraph) -> BoolArray:
+    """Return the small, narrow regions. A curtain's folds would otherwise pass for shadows, one after another."""
+    return (graph.compactness < MAX_FOLD_COMPACTNESS) & (graph.areas < MAX_FOLD_AREA_SHARE * graph.labels.size)
+
+
+def _find_dapples(graph: RegionGraph, is_selected: BoolArray, is_excluded: BoolArray) -> BoolArray:
+    """Return the sunlight that falls through leaves: small regions of the surface's chroma that it surrounds."""
+    surface_light = graph.average_light(is_selected)
+    surroundings = close_mask((is_selected | is_excluded)[graph.cell_labels], DAPPLE_RADIUS_CELLS)
+    return np.asarray(
+        graph.find_regions_within(surroundings & fill_convex_hull(is_selected[graph.cell_labels]))
+        & ~is_excluded
+        & (graph.areas < MAX_DAPPLE_AREA)
+        & (compute_chroma_mismatch(graph.light, surface_light) < MAX_DAPPLE_MISMATCH)
+        & (compute_level_step(graph.light, surface_light) > MIN_DAPPLE_LEVEL_STEP)
     )

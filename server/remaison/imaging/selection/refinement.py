@@ -1,4 +1,6 @@
-"""Completes a surface pixel by pixel, where its gaps are too small to be regions."""
+"""Completes a surface pixel by pixel, where its details are too small to be regions."""
+
+from dataclasses import dataclass
 
 import cv2
 import numpy as np
@@ -6,47 +8,107 @@ import numpy as np
 from remaison.imaging.arrays import (
     BoolArray,
     FloatArray,
+    IndexArray,
+    close_mask,
+    compute_cell_coverage,
     dilate_mask,
     downsample,
     erode_mask,
+    fill_convex_hull,
     fill_unknown,
     get_size,
+    label_components,
     upsample,
+    upsample_mask,
 )
-from remaison.imaging.selection.outlines import fill_convex_hull, find_pictures
+from remaison.imaging.selection.region_graph import CELL_SIZE
+from remaison.imaging.selection.straightening import straighten_outline
 
-CELL_SIZE = 4
-CONTRAST_KERNEL = np.ones((7, 7), np.uint8)
-DISTANCE_WEIGHTS = np.array([[1.0, 1.0, 2.0]], np.float32)
+GREEN_WEIGHT = 1.4
+MIN_OBJECT_DISTANCE = 0.25
+MIN_OBJECT_CHROMA = 0.05
+SHADOW_CHROMA = 0.12
+SHADOW_CHROMA_PER_SATURATION = 0.4
+MAX_SHADOW_DEPTH = 0.9
+MIN_SEAM_RANGE = 0.4
 
-GAP_REACH = 30
-MIN_FOLIAGE_CONTRAST = 0.35
-MAX_GAP_DISTANCE_SHARE = 0.3
-MAX_GAP_DISTANCE = 0.25
+MAX_GAP_DISTANCE = 0.22
+MAX_GAP_BRIGHTNESS = 0.1
+MAX_GAP_CHROMA = 0.12
+LEAF_RADIUS = 7
+FOLIAGE_WINDOW = (25, 25)
+MIN_FOLIAGE_DENSITY = 0.06
+HULL_MARGIN = 10
+MIN_ADOPTED_SHARE = 0.4
+MAX_ADOPTED_AREA = 8000
+
+CONTRAST_KERNEL = np.ones((5, 5), np.uint8)
+MAX_FAINT_CONTRAST = 0.15
 MIN_OUTLINE_CONTRAST = 0.1
-MAX_MIXED_DISTANCE_SHARE = 0.85
+MAX_MIXED_SHARE = 0.75
 
 
-def refine_surface(colors: FloatArray, mask: BoolArray) -> BoolArray:
-    """Adds the gaps between leaves, then the outline pixels that partly show the surface.
+@dataclass(frozen=True)
+class Comparison:
+    """How each pixel differs from the surface's color nearby."""
+
+    distance: FloatArray
+    is_similar: BoolArray
+    is_object: BoolArray
+
+
+def refine_surface(colors: FloatArray, labels: IndexArray, mask: BoolArray, pictures: BoolArray) -> BoolArray:
+    """Add the gaps between leaves, removes thin objects, and adds the outline pixels that partly show the surface.
 
     The renderer cannot change a pixel outside the mask, so one left out keeps the old color.
     """
-    cells = downsample(erode_mask(mask, 1).view(np.uint8) * np.uint8(255), CELL_SIZE) == 255
+    cells = compute_cell_coverage(erode_mask(mask, 1), CELL_SIZE) == 255
     if not cells.any():
         return mask
-    expected = upsample(fill_unknown(downsample(colors, CELL_SIZE), cells), get_size(mask))
-    differences = colors - expected
-    distance = cv2.sqrt(cv2.transform(differences * differences, DISTANCE_WEIGHTS))
-    contrast = cv2.dilate(distance, CONTRAST_KERNEL)
-
-    is_gap = (
-        (contrast > MIN_FOLIAGE_CONTRAST)
-        & (distance < np.minimum(MAX_GAP_DISTANCE_SHARE * contrast, MAX_GAP_DISTANCE))
-        & fill_convex_hull(mask)
-        & dilate_mask(mask, GAP_REACH)
-        & ~find_pictures(mask)
-    )
-    mask = mask | is_gap
-    is_mixed = (contrast > MIN_OUTLINE_CONTRAST) & (distance < MAX_MIXED_DISTANCE_SHARE * contrast)
+    comparison = _compare_with_surface(colors, cells)
+    contrast = cv2.dilate(comparison.distance, CONTRAST_KERNEL)
+    mask = straighten_outline(mask, contrast < MAX_FAINT_CONTRAST)
+    mask = (mask | _find_foliage_gaps(comparison, labels, mask, pictures)) & ~comparison.is_object
+    is_mixed = (contrast > MIN_OUTLINE_CONTRAST) & (comparison.distance < MAX_MIXED_SHARE * contrast)
     return np.asarray(mask | (is_mixed & dilate_mask(mask, 1)))
+
+
+def _compare_with_surface(colors: FloatArray, cells: BoolArray) -> Comparison:
+    expected = cv2.medianBlur(fill_unknown(downsample(colors, CELL_SIZE), cells), 3)
+    brightness, red_blue, green_magenta = cv2.split(colors - upsample(expected, get_size(colors)))
+    chroma_distance = cv2.magnitude(red_blue, GREEN_WEIGHT * green_magenta)
+    distance = cv2.magnitude(brightness, chroma_distance)
+
+    # In these coordinates a shadow changes the chroma of a saturated surface in proportion to its depth.
+    saturation = float(np.median(np.abs(expected[cells][:, 1:]).sum(axis=1)))
+    shadow_chroma = MIN_OBJECT_CHROMA + (SHADOW_CHROMA + SHADOW_CHROMA_PER_SATURATION * saturation) * np.abs(brightness)
+    is_object = ((distance > MIN_OBJECT_DISTANCE) & (chroma_distance > shadow_chroma)) | (distance > MAX_SHADOW_DEPTH)
+    # Where two selected walls of different colors meet, the expected color is a blur of both.
+    color_range = cv2.transform(
+        cv2.morphologyEx(expected, cv2.MORPH_GRADIENT, np.ones((3, 3), np.uint8)), np.array([[0.2, 1, 1]])
+    )
+    is_seam = upsample_mask((color_range > MIN_SEAM_RANGE) & close_mask(cells, 1), get_size(colors))
+    is_similar = (
+        (distance < MAX_GAP_DISTANCE)
+        & (brightness < MAX_GAP_BRIGHTNESS)
+        & (chroma_distance < MAX_GAP_CHROMA * (1 + saturation))
+    )
+    return Comparison(distance, is_similar, is_object & ~is_seam)
+
+
+def _find_foliage_gaps(comparison: Comparison, labels: IndexArray, mask: BoolArray, pictures: BoolArray) -> BoolArray:
+    """Return the surface's color where it shows between many thin objects that stand before mask."""
+    leaves = comparison.is_object & close_mask(comparison.is_similar, LEAF_RADIUS) & ~pictures
+    density = cv2.blur(np.multiply(leaves, 255, dtype=np.uint8), FOLIAGE_WINDOW)
+    foliage = (density > 255 * MIN_FOLIAGE_DENSITY) & dilate_mask(fill_convex_hull(mask), HULL_MARGIN) & ~pictures
+    gaps = foliage & comparison.is_similar & ~mask
+
+    components = label_components(gaps | (foliage & dilate_mask(leaves, 1)))
+    touches_mask = np.bincount(components[dilate_mask(mask, 1) & foliage], minlength=components.max() + 1) > 0
+    gaps &= touches_mask.take(components)
+
+    areas = np.bincount(labels.ravel())
+    is_adopted = (np.bincount(labels[gaps], minlength=len(areas)) > MIN_ADOPTED_SHARE * areas) & (
+        areas < MAX_ADOPTED_AREA
+    )
+    return np.asarray(gaps | is_adopted.take(labels))
