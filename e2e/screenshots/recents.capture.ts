@@ -23,7 +23,7 @@ test.describe("signed in", () => {
   test("with designs", async ({ page, api, capture }) => {
     const oldest = await api.generateDesign(COASTAL_OPTIONS, "interior-2");
     await api.generateDesign({ style: "mediterranean" }, "garden-1");
-    await api.waitForDesign(await startPaintDesign(api, "#8A9A7B", "paint-2"));
+    await api.waitForDesign(await startPaintDesign(api, "#8A9A7B"));
     await api.generateDesign({ style: "craftsman", palette: "earth" }, "exterior-1");
     await api.generateDesign();
     const newest = await api.waitForDesign(await startPaintDesign(api, "#24384F"));

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { expect, type Locator, type Page } from "@playwright/test";
 
-import type { DesignOptions, DesignResponse, ExampleKey } from "@/types/api";
+import type { DesignOptions, DesignResponse } from "@/types/api";
 
 import type { DevApi } from "./DevApi";
 import { API_URL } from "./environment";
@@ -78,12 +78,9 @@ export function samplePicture(
   );
 }
 
-/** Paints the main wall of a Paint example. */
-export async function startPaintDesign(
-  api: DevApi,
-  colorHex: string,
-  exampleKey: ExampleKey = "paint-1",
-): Promise<DesignResponse> {
+/** Paints the main wall of the first Paint example. */
+export async function startPaintDesign(api: DevApi, colorHex: string): Promise<DesignResponse> {
+  const exampleKey = "paint-1";
   const photo = await api.sendJson<{ id: string }>("POST", "/photos/from-example", { exampleKey });
   const { surfaces } = JSON.parse(await readFile(`assets/selections/${exampleKey}.json`, "utf8"));
   const mask = await api.uploadMask(photo.id, Buffer.from(surfaces[0], "base64"));

@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { createRunningDesign } from "@test/designServer";
 import { createDesign } from "@test/factories";
 import { advanceTime, renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
@@ -89,6 +90,25 @@ test("a design that finished while offline opens on reconnecting", async () => {
 
   server.designs = [createDesign()];
   await switchNetwork(true);
+
+  await waitFor(() => expect(getPathname()).toBe("/result/design-1"));
+});
+
+test("the WebSocket closes in the background", async () => {
+  const { sockets } = await renderGenerating();
+
+  await act(() => focusManager.setFocused(false));
+
+  expect(sockets[0]!.close).toHaveBeenCalled();
+});
+
+test("a design that finished in the background opens on resume", async () => {
+  const { server, getPathname } = await renderGenerating();
+  await act(() => focusManager.setFocused(false));
+  server.designs = [createDesign()];
+  await advanceTime(5 * POLL_INTERVAL_MS);
+
+  await act(() => focusManager.setFocused(true));
 
   await waitFor(() => expect(getPathname()).toBe("/result/design-1"));
 });

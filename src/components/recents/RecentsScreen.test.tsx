@@ -3,7 +3,8 @@ import { renderApp } from "@test/renderApp";
 import { renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { addIndexedDesigns } from "@/stores/designIndexStore";
+import { PAGE_SIZE } from "@/services/designs/indexSync";
+import { addIndexedDesigns, useDesignIndexStore } from "@/stores/designIndexStore";
 
 // Without a native layout pass, FlashList would measure nothing and render no cell.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
@@ -59,6 +60,17 @@ test("indexed designs appear before the server answers", async () => {
   });
 
   expect(await findCard(/^Japandi/)).toBeOnTheScreen();
+});
+
+test("reaching the end of the grid loads the next page", async () => {
+  const designs = Array.from({ length: PAGE_SIZE + 1 }, (_, index) => createDatedDesign(index));
+  await renderWithDesigns("/recents", designs);
+  const [firstCard] = await screen.findAllByRole("button", { name: /^Japandi/ });
+  expect(useDesignIndexStore.getState().designs).toHaveLength(PAGE_SIZE);
+
+  await fireEvent(firstCard!, "endReached");
+
+  await waitFor(() => expect(useDesignIndexStore.getState().designs).toEqual(designs));
 });
 
 test("a load error is not shown as empty", async () => {

@@ -19,7 +19,7 @@ export const generation = {
   stages: {
     queued: "Waiting for its turn",
     running: "Working on it",
-    reconnecting: "Reconnecting. Your design keeps going.",
+    reconnecting: "Reconnecting…",
   },
   progress: "Progress",
   photo: "Your photo",
