@@ -10,7 +10,7 @@ import { spacing } from "@/config/theme";
 import type { Tool } from "@/types/api";
 
 const MIN_HEIGHT = 132;
-const MAX_HEIGHT = 360;
+const MAX_HEIGHT = 440;
 
 /** The tool's before and after. It takes the height that the rest of the screen leaves. */
 export function ToolShowcase({ tool }: { tool: Tool }): ReactNode {
