@@ -6,7 +6,8 @@ import numpy as np
 from remaison.imaging.arrays import BoolArray, ByteArray, FloatArray, IndexArray
 
 # Below this distance between surface and object, in code values, color cannot tell them apart.
-MIN_CONTRAST = 14.0
+MIN_CONTRAST = 30.0
+MIN_OUTLINE_ALPHA = 0.15
 LONG_SIDE_PER_EDGE_PIXEL = 400
 CHANNEL_SUM = np.ones((3, 1), np.float32)
 
@@ -38,7 +39,9 @@ def blend_edge(
     object_sums = cv2.boxFilter(cv2.copyTo(photo, unmarked), cv2.CV_16U, window, normalize=False)
     object_colors = gather(object_sums) / gather(cv2.boxFilter(unmarked, -1, window, normalize=False))
     # Where color gives no evidence, the mask's smoothed outline removes its stair steps.
-    outline_alpha = 1 - gather(cv2.boxFilter(unmarked, -1, (3, 3), normalize=False)) / 9
+    outline_alpha = np.maximum(
+        1 - 2 * gather(cv2.boxFilter(unmarked, -1, (3, 3), normalize=False)) / 9, MIN_OUTLINE_ALPHA
+    )
 
     pixels, contrast = gather(photo), old_colors - object_colors
     projection = ((pixels - object_colors) * contrast) @ CHANNEL_SUM

@@ -26,7 +26,7 @@ class Sheen:
 
 MATTE = Sheen(highlight_reflectance=0.0, highlight_width=1.0, contrast=1.0)
 SATIN = Sheen(highlight_reflectance=0.04, highlight_width=0.2, contrast=1.06)
-GLOSS = Sheen(highlight_reflectance=0.16, highlight_width=0.08, contrast=1.18)
+GLOSS = Sheen(highlight_reflectance=0.12, highlight_width=0.055, contrast=1.18)
 
 HIGHLIGHT_HEIGHT = 0.3
 MAX_HIGHLIGHT_SHADING = 1.5

@@ -22,6 +22,8 @@ MIN_PENUMBRA_PERIMETER_SHARE = 0.2
 
 DAPPLE_RADIUS_CELLS = 7
 MAX_DAPPLE_AREA = 700
+MAX_LEAF_SHADOW_AREA = 120
+MIN_SUN_LEVEL_STEP = 0.2
 MAX_DAPPLE_MISMATCH = 0.7
 MIN_DAPPLE_LEVEL_STEP = -0.3
 
@@ -78,11 +80,12 @@ def _find_folds(graph: RegionGraph) -> BoolArray:
 def _find_dapples(graph: RegionGraph, is_selected: BoolArray, is_excluded: BoolArray) -> BoolArray:
     """Return the sunlight that falls through leaves: small regions of the surface's chroma that it surrounds."""
     surface_light = graph.average_light(is_selected)
+    level_steps = compute_level_step(graph.light, surface_light)
     surroundings = close_mask((is_selected | is_excluded)[graph.cell_labels], DAPPLE_RADIUS_CELLS)
     return np.asarray(
         graph.find_regions_within(surroundings & fill_convex_hull(is_selected[graph.cell_labels]))
         & ~is_excluded
-        & (graph.areas < MAX_DAPPLE_AREA)
+        & (graph.areas < np.where(level_steps > MIN_SUN_LEVEL_STEP, MAX_DAPPLE_AREA, MAX_LEAF_SHADOW_AREA))
         & (compute_chroma_mismatch(graph.light, surface_light) < MAX_DAPPLE_MISMATCH)
-        & (compute_level_step(graph.light, surface_light) > MIN_DAPPLE_LEVEL_STEP)
+        & (level_steps > MIN_DAPPLE_LEVEL_STEP)
     )

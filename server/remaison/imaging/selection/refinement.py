@@ -35,9 +35,10 @@ MIN_SEAM_RANGE = 0.4
 MAX_GAP_DISTANCE = 0.22
 MAX_GAP_BRIGHTNESS = 0.1
 MAX_GAP_CHROMA = 0.12
-LEAF_RADIUS = 7
+LEAF_RADIUS = 9
+MIN_LEAF_GREEN = 0.06
 FOLIAGE_WINDOW = (25, 25)
-MIN_FOLIAGE_DENSITY = 0.06
+MIN_FOLIAGE_DENSITY = 0.04
 HULL_MARGIN = 10
 MIN_ADOPTED_SHARE = 0.4
 MAX_ADOPTED_AREA = 8000
@@ -55,6 +56,7 @@ class Comparison:
     distance: FloatArray
     is_similar: BoolArray
     is_object: BoolArray
+    is_green: BoolArray
 
 
 def refine_surface(colors: FloatArray, labels: IndexArray, mask: BoolArray, pictures: BoolArray) -> BoolArray:
@@ -93,13 +95,13 @@ def _compare_with_surface(colors: FloatArray, cells: BoolArray) -> Comparison:
         & (brightness < MAX_GAP_BRIGHTNESS)
         & (chroma_distance < MAX_GAP_CHROMA * (1 + saturation))
     )
-    return Comparison(distance, is_similar, is_object & ~is_seam)
+    return Comparison(distance, is_similar, is_object & ~is_seam, is_green=colors[..., 2] > MIN_LEAF_GREEN)
 
 
 def _find_foliage_gaps(comparison: Comparison, labels: IndexArray, mask: BoolArray, pictures: BoolArray) -> BoolArray:
-    """Return the surface's color where it shows between many thin objects that stand before mask."""
+    """Return the surface's color where it shows between the leaves of a plant that stands before `mask`."""
     leaves = comparison.is_object & close_mask(comparison.is_similar, LEAF_RADIUS) & ~pictures
-    density = cv2.blur(np.multiply(leaves, 255, dtype=np.uint8), FOLIAGE_WINDOW)
+    density = cv2.blur(np.multiply(leaves & comparison.is_green, 255, dtype=np.uint8), FOLIAGE_WINDOW)
     foliage = (density > 255 * MIN_FOLIAGE_DENSITY) & dilate_mask(fill_convex_hull(mask), HULL_MARGIN) & ~pictures
     gaps = foliage & comparison.is_similar & ~mask
 
