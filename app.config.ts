@@ -52,6 +52,8 @@ const config: ExpoConfig = {
       "expo-splash-screen",
       { image: "./assets/brand/splash-icon.png", imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
     ],
+    // The app is in English. Android would mirror its layout, but not its transforms, for a right-to-left locale.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-camera",
       {

@@ -85,6 +85,10 @@ test("the storage permissions end at Android 12", () => {
   ]);
 });
 
+test("the Android app keeps its left-to-right layout in every locale", () => {
+  expect(readProjectFile("android/app/src/main/AndroidManifest.xml")).toContain('supportsRtl="false"');
+});
+
 test("the iOS app explains, in its own words, only permissions that it uses", () => {
   const entries = readProjectFile("ios/Remaison/Info.plist").matchAll(
     /(\w+)UsageDescription<\/key>\s*<string>(\w+)/g,
