@@ -1,7 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
-import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -13,11 +9,17 @@ import { colors, radii, sizes, spacing } from "@/config/theme";
 import { useServices } from "@/hooks/useServices";
 import { getErrorMessage } from "@/services/api/errorMessage";
 import { getKeys } from "@/utils/getKeys";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { initialWindowMetrics, SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import { FAKE_BILLING_MODES, setFakeBillingMode, useFakeBillingStore } from "../billing/fakeBillingStore";
 
 import { ChipGroup } from "./ChipGroup";
 import { type ModelBehavior, setModelBehavior, signInTestUser, type TestUser } from "./devApi";
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const PRO_USER: TestUser = { email: "pro@example.com", subscriptionStatus: "active" };
 const FREE_USER: TestUser = { email: "free@example.com", subscriptionStatus: null };
@@ -49,7 +51,8 @@ export function DevPanel(): ReactNode {
   const error = signIn.error ?? changeModel.error;
 
   return (
-    <SafeAreaProvider style={styles.overlay}>
+    // A SafeAreaProvider over the app would take every touch on Android, where it ignores pointerEvents.
+    <SafeAreaInsetsContext value={initialWindowMetrics?.insets ?? NO_INSETS}>
       <PressableScale
         aria-label="Open the dev panel"
         hitSlop={spacing.md}
@@ -86,12 +89,11 @@ export function DevPanel(): ReactNode {
           onSelect={changeModel.mutate}
         />
       </Sheet>
-    </SafeAreaProvider>
+    </SafeAreaInsetsContext>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   tab: {
     position: "absolute",
     right: 0,
