@@ -9,6 +9,7 @@ import { RequestErrorNotice } from "@/components/account/RequestErrorNotice";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { spacing } from "@/config/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCodeEntry } from "@/hooks/useCodeEntry";
 import { useCountdown } from "@/hooks/useCountdown";
 import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
@@ -29,6 +30,7 @@ export function CodeStep({ email, sentAt, onResend, onEditEmail, onSignedIn }: C
   const resend = useExclusiveMutation(onResend);
   const seconds = useCountdown(sentAt + RESEND_DELAY_MS);
   const isResendDelayed = seconds > 0 && !entry.isLocked;
+  useAnnouncement(entry.fieldError);
 
   return (
     <>
@@ -42,7 +44,7 @@ export function CodeStep({ email, sentAt, onResend, onEditEmail, onSignedIn }: C
           isDisabled={entry.isLocked}
           onChangeText={entry.changeText}
         />
-        <AppText variant="caption" color={entry.fieldError ? "error" : "textSecondary"} aria-live="polite">
+        <AppText variant="caption" color={entry.fieldError ? "error" : "textSecondary"}>
           {entry.fieldError ?? t(entry.isVerifying ? "signIn.code.verifying" : "signIn.code.hint")}
         </AppText>
       </View>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { useSessionStore } from "@/stores/sessionStore";
 import { createAccount, createSubscription, createTokens, USER_ID } from "@test/factories";
@@ -39,6 +40,16 @@ async function enterCode(text = "123456") {
   await fireEvent.changeText(await screen.findByLabelText("6-digit code"), text);
 }
 
+async function waitForAnnouncement(pattern: RegExp) {
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringMatching(pattern)),
+  );
+}
+
+beforeEach(() => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+});
+
 describe("the e-mail step", () => {
   test("an invalid address is named beside the field and not sent", async () => {
     const { getBodies } = await openSignIn();
@@ -47,6 +58,14 @@ describe("the e-mail step", () => {
 
     expect(await screen.findByText(/Enter an e-mail address/)).toBeOnTheScreen();
     expect(getBodies("/auth/code/request")).toEqual([]);
+  });
+
+  test("the screen reader announces an invalid address", async () => {
+    await openSignIn();
+
+    await submitEmail("user@example");
+
+    await waitForAnnouncement(/Enter an e-mail address/);
   });
 
   test("the address is sent in lowercase without spaces", async () => {
@@ -108,6 +127,16 @@ describe("the code step", () => {
 
     expect(await screen.findByText("That code is wrong or has expired.")).toBeOnTheScreen();
     expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
+  });
+
+  test("the screen reader announces a wrong code", async () => {
+    const { api } = await openSignIn();
+    api.onPost("/auth/code/verify").reply(401, { code: "invalid_code", attemptsRemaining: 4 });
+    await submitEmail();
+
+    await enterCode();
+
+    await waitForAnnouncement(/That code is wrong/);
   });
 
   test("the last wrong attempt offers a new code at once", async () => {

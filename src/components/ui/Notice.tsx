@@ -1,13 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { colors, radii, sizes, spacing } from "@/config/theme";
-import type { IconName } from "@/types/icon";
 
 import { AppText } from "./AppText";
 import type { Action } from "./Button";
 import { Icon } from "./Icon";
 import { PressableScale } from "./PressableScale";
+
+import { colors, radii, sizes, spacing } from "@/config/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { IconName } from "@/types/icon";
 
 const TONES = {
   info: { icon: "information-circle-outline", accent: "primary", fill: "surfaceVariant" },
@@ -26,10 +28,11 @@ interface NoticeProps {
 /** An inline message that takes its own space, with an optional next step. */
 export function Notice({ message, title, tone = "info", icon, action }: NoticeProps): ReactNode {
   const { icon: defaultIcon, accent, fill } = TONES[tone];
+  useAnnouncement(title ? `${title}. ${message}` : message);
+
   return (
     <View
       role={tone === "info" ? undefined : "alert"}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon ?? defaultIcon} color={accent} />

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
-import { borderWidths, colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from "@/config/theme";
-
 import { AppText } from "./AppText";
+
+import { borderWidths, colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from "@/config/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
 
 interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;
@@ -24,6 +26,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -48,12 +51,7 @@ export function TextField({
       </View>
       {Boolean(error ?? hint ?? counter) && (
         <View style={styles.messages}>
-          <AppText
-            variant="caption"
-            color={error ? "error" : "textSecondary"}
-            aria-live="polite"
-            style={styles.message}
-          >
+          <AppText variant="caption" color={error ? "error" : "textSecondary"} style={styles.message}>
             {error ?? hint}
           </AppText>
           <AppText variant="caption" color="textSecondary">
