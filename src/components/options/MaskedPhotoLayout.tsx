@@ -1,20 +1,13 @@
 import { router } from "expo-router";
-import { type PropsWithChildren, type ReactNode, useRef } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  ScrollView,
-  type ScrollViewInstance,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewInstance,
-} from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MaskedPhoto } from "@/components/mask/MaskedPhoto";
 import { Button } from "@/components/ui/Button";
+import { FormScrollView } from "@/components/ui/FormScrollView";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { colors, radii, spacing } from "@/config/theme";
-import { useRevealFocusedInput } from "@/hooks/useRevealFocusedInput";
 import { useDraftStore } from "@/stores/draftStore";
 import type { Tool } from "@/types/api";
 import type { DraftPhoto } from "@/types/draft";
@@ -31,9 +24,6 @@ export function MaskedPhotoLayout({
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const colorHex = useDraftStore((draft) => parseColorHex(draft.options.colorHex));
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const contentRef = useRef<ViewInstance>(null);
-  useRevealFocusedInput(scrollViewRef, contentRef);
 
   const fullWidthHeight = ((window.width - 2 * spacing.gutter) * photo.height) / photo.width;
   const height = Math.min(fullWidthHeight, window.height * MAX_PHOTO_HEIGHT_FRACTION);
@@ -41,24 +31,22 @@ export function MaskedPhotoLayout({
   return (
     <>
       <ScreenHeader title={t(`catalog.tools.${tool}.name`)} />
-      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-        <View ref={contentRef} collapsable={false}>
-          <View style={styles.photoRow}>
-            <View style={[styles.photo, { height, aspectRatio: photo.width / photo.height }]}>
-              <MaskedPhoto contentFit="cover" tintColor={colorHex} />
-            </View>
-            <Button
-              label={t("options.editArea")}
-              icon="brush-outline"
-              variant="onPhoto"
-              isCompact
-              onPress={() => router.navigate("/create/mask")}
-              style={styles.editButton}
-            />
+      <FormScrollView keyboardDismissMode="on-drag">
+        <View style={styles.photoRow}>
+          <View style={[styles.photo, { height, aspectRatio: photo.width / photo.height }]}>
+            <MaskedPhoto contentFit="cover" tintColor={colorHex} />
           </View>
-          {children}
+          <Button
+            label={t("options.editArea")}
+            icon="brush-outline"
+            variant="onPhoto"
+            isCompact
+            onPress={() => router.navigate("/create/mask")}
+            style={styles.editButton}
+          />
         </View>
-      </ScrollView>
+        {children}
+      </FormScrollView>
     </>
   );
 }

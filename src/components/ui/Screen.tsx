@@ -1,8 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { KeyboardAvoidingContainer } from "./KeyboardAvoidingContainer";
+
 import { colors } from "@/config/theme";
+
 
 interface ScreenProps extends PropsWithChildren {
   /** Lets the content extend under the status bar. */
@@ -13,13 +16,9 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ isFullBleed = false, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    // Android draws edge to edge and does not resize the window, so both platforms need the padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, !isFullBleed && { paddingTop: insets.top }]}
-    >
+    <KeyboardAvoidingContainer style={[styles.screen, !isFullBleed && { paddingTop: insets.top }]}>
       {children}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   );
 }
 

@@ -1,24 +1,19 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, radii, spacing } from "@/config/theme";
-import { useSheetMotion } from "@/hooks/useSheetMotion";
-import type { IconName } from "@/types/icon";
 
 import { AppText } from "./AppText";
 import { Emblem } from "./Emblem";
+import { FormScrollView } from "./FormScrollView";
+import { KeyboardAvoidingContainer } from "./KeyboardAvoidingContainer";
+
+import { colors, radii, spacing } from "@/config/theme";
+import { useSheetMotion } from "@/hooks/useSheetMotion";
+import type { IconName } from "@/types/icon";
 
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -53,10 +48,7 @@ export function Sheet({ isOpen, title, icon, onClose, children }: SheetProps): R
         <Animated.View style={[styles.scrim, scrimStyle]}>
           <Pressable role="button" aria-label={t("common.close")} onPress={onClose} style={styles.fill} />
         </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
-        >
+        <KeyboardAvoidingContainer style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
           <Animated.View style={[styles.sheet, slideStyle]} onAccessibilityEscape={onClose}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
@@ -67,18 +59,17 @@ export function Sheet({ isOpen, title, icon, onClose, children }: SheetProps): R
                 </AppText>
               </View>
             </GestureDetector>
-            <ScrollView
+            <FormScrollView
               bounces={false}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
                 { paddingBottom: Math.max(insets.bottom, spacing.gutter) },
               ]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           </Animated.View>
-        </KeyboardAvoidingView>
+        </KeyboardAvoidingContainer>
       </GestureHandlerRootView>
     </Modal>
   );
