@@ -29,12 +29,12 @@ def compute_level_step(light: FloatArray, reference: FloatArray) -> FloatArray:
 def compute_chroma_mismatch(light: FloatArray, reference: FloatArray) -> FloatArray:
     """Return the chroma difference in units of what a change of light explains: above 1, the materials differ."""
     reference_chroma = compute_chroma(reference)
-    darker_luminance = np.minimum(compute_luminance(light), compute_luminance(reference))
+    luminance, reference_luminance = compute_luminance(light)[..., None], compute_luminance(reference)[..., None]
     tolerance = (
         TOLERANCE
-        + TOLERANCE_PER_LEVEL * np.abs(compute_level_step(light, reference))[..., None]
+        + TOLERANCE_PER_LEVEL * np.abs(np.log(luminance / reference_luminance))
         + TOLERANCE_PER_CHROMA * np.abs(reference_chroma)
-        + NOISE / np.sqrt(darker_luminance)[..., None]
+        + NOISE / np.sqrt(np.minimum(luminance, reference_luminance))
     )
     mismatch = (compute_chroma(light) - reference_chroma) / tolerance
-    return np.asarray(np.hypot(mismatch[..., 0], mismatch[..., 1]))
+    return np.asarray(np.sqrt(mismatch[..., 0] ** 2 + mismatch[..., 1] ** 2))

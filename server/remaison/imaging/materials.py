@@ -1,8 +1,9 @@
 """Groups the cells of a low-resolution photo by material, such as a white wall and an accent wall."""
 
+import cv2
 import numpy as np
 
-from remaison.imaging.arrays import BoolArray, FloatArray, dilate_mask, erode_mask, fill_unknown, label_components
+from remaison.imaging.arrays import BoolArray, FloatArray, dilate_mask, erode_mask, label_components
 from remaison.imaging.chroma import compute_chroma_mismatch, compute_level_step
 from remaison.imaging.light import CLIPPED_LIGHT
 
@@ -10,6 +11,9 @@ MAX_MATERIAL_COUNT = 3
 MIN_MATERIAL_CELL_COUNT = 60
 MAX_MISMATCH = 2.0
 MAX_LEVEL_STEP = 2.0
+MAX_GRADUAL_STEP = 0.35
+DARK_LIGHT = 0.005
+MIN_ADOPTING_CELL_COUNT = 20
 CANDIDATE_COUNT = 24
 VOTER_COUNT = 300
 
@@ -35,11 +39,14 @@ def _find_main_material(photo_light: FloatArray, cells: BoolArray) -> BoolArray:
     material = np.zeros_like(cells)
     material[cells] = _match_material(light, candidates[np.exp(-distances).sum(axis=1).argmax()])
 
-    # Comparing the rest with nearby matches follows gradual changes of light, as around a lamp.
-    rest = cells & ~material
-    if np.count_nonzero(rest) >= MIN_MATERIAL_CELL_COUNT:
-        material[rest] = _match_material(photo_light[rest], fill_unknown(photo_light, material)[rest])
-    return material
+    # Light changes color gradually, as around a lamp, whereas another material begins at an edge.
+    steps = cv2.morphologyEx(np.log(photo_light + DARK_LIGHT), cv2.MORPH_GRADIENT, np.ones((3, 3), np.uint8))
+    smooth_areas = label_components(
+        cells & cv2.inRange(steps, np.zeros(3), np.full(3, MAX_GRADUAL_STEP)).astype(np.bool_)
+    )
+    is_adopted = np.bincount(smooth_areas.ravel(), material.ravel()) >= MIN_ADOPTING_CELL_COUNT
+    is_adopted[0] = False
+    return np.asarray(material | is_adopted.take(smooth_areas))
 
 
 def _match_material(light: FloatArray, reference: FloatArray) -> BoolArray:

@@ -22,7 +22,6 @@ from remaison.imaging.paint.mask_fit import is_mask_fitted
 from remaison.imaging.selection.snapping import snap_mask
 
 CELL_COUNT_ON_LONG_SIDE = 192
-MIN_SNAPPED_SHARE = 0.15
 MIN_LAYER_SHARE = 0.04
 MIN_PURE_SHARE = 0.1
 
@@ -48,7 +47,7 @@ class MaskLayout:
 
 def analyze_mask(photo: ByteArray, mask: BoolArray) -> MaskLayout:
     surfaces = mask if is_mask_fitted(photo, mask) else snap_mask(photo, mask)
-    if np.count_nonzero(mask & surfaces) < MIN_SNAPPED_SHARE * np.count_nonzero(mask):
+    if not (mask & surfaces).any():
         surfaces = mask
     pixels = mask & surfaces
 

@@ -2,18 +2,19 @@
 
 import numpy as np
 
-from remaison.imaging.arrays import BoolArray, FloatArray, close_mask, fill_convex_hull, find_cells_above
+from remaison.imaging.arrays import BoolArray, FloatArray, close_mask, dilate_mask, fill_convex_hull, find_cells_above
 from remaison.imaging.chroma import compute_chroma_mismatch, compute_level_step
 from remaison.imaging.selection.evidence import Contact, compute_log_odds, measure_contact
 from remaison.imaging.selection.region_graph import RegionGraph
 
-MAX_ROUND_COUNT = 5
+MAX_ROUND_COUNT = 4
 # Small regions do not set the expected color, which would otherwise drift into an object step by step.
 MIN_REFERENCE_AREA = 300
 MAX_FOLD_COMPACTNESS = 0.45
 MAX_FOLD_AREA_SHARE = 0.012
 
 MAX_GAP_CELLS = 3
+MAX_CORNER_AREA = 160
 SIDE_AREA_SHARE_RANGE = (0.002, 0.03)
 MAX_SIDE_CONTACT_SHARE = 0.25
 
@@ -58,7 +59,9 @@ def _find_candidates(graph: RegionGraph, cells: BoolArray, contact: Contact) -> 
         & ~_find_folds(graph)
         & (contact.lengths - contact.soft_lengths < MAX_SIDE_CONTACT_SHARE * graph.perimeters)
     )
-    return (contact.distances < MAX_GAP_CELLS) & (graph.find_regions_within(fill_convex_hull(cells)) | is_beside)
+    hull = fill_convex_hull(cells)
+    is_in_corner = graph.find_regions_within(dilate_mask(hull, 1)) & (graph.areas < MAX_CORNER_AREA)
+    return (contact.distances < MAX_GAP_CELLS) & (graph.find_regions_within(hull) | is_in_corner | is_beside)
 
 
 def _find_shadows(graph: RegionGraph, is_selected: BoolArray, contact: Contact) -> BoolArray:

@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 
-from remaison.imaging.arrays import BoolArray, IndexArray, erode_mask
+from remaison.imaging.arrays import BoolArray, IndexArray
 from remaison.imaging.selection.segmentation import EdgeImage
 
 EDGE_STRENGTH = 2.5
@@ -11,7 +11,6 @@ FRAME_KERNEL = np.ones((11, 11), np.uint8)
 FRAME_CONTRASTS = (0.07, 0.2)
 PICTURE_SHARE_RANGE = (0.001, 0.1)
 MAX_CORNER_ERROR = 0.025
-SHADOW_WIDTH = 3
 MIN_SOLIDITY = 0.9
 MIN_CONTENT_SHARE = 0.06
 
@@ -28,8 +27,7 @@ def find_pictures(image: EdgeImage) -> BoolArray:
             has_picture_size = len(contour) >= 4 and min_area < cv2.contourArea(contour) < max_area
             if has_picture_size and _is_quadrilateral(contour) and _has_content(contour, is_edge):
                 cv2.fillPoly(pictures, [contour], 1)
-    # The outer contour includes the frame's shadow, which lies on the wall.
-    return erode_mask(pictures.view(np.bool_), SHADOW_WIDTH)
+    return pictures.view(np.bool_)
 
 
 def _is_quadrilateral(contour: IndexArray) -> bool:

@@ -9,7 +9,7 @@ from numpy.typing import NDArray
 
 from remaison.imaging.arrays import BoolArray, ByteArray, FloatArray, IndexArray
 from remaison.imaging.light import decode_code_values
-from remaison.imaging.selection.borders import find_borders
+from remaison.imaging.selection.borders import SAMPLE_STEP, find_borders
 
 CELL_SIZE = 4
 SOFT_SHARPNESS_RANGE = (0.58, 0.76)
@@ -86,7 +86,7 @@ def build_region_graph(
     return RegionGraph(
         labels=labels,
         areas=areas,
-        perimeters=outline_lengths,
+        perimeters=SAMPLE_STEP * outline_lengths,
         light=decode_code_values(np.stack([average(channel) for channel in cv2.split(photo)], axis=1)),
         cell_labels=cell_labels,
         cell_colors=sample_cells(photo),

@@ -1,22 +1,22 @@
 """Splits a photo into regions that no edge crosses."""
 
-import heapq
-
 import cv2
 import numpy as np
 
 from remaison.imaging.arrays import BoolArray, ByteArray, FloatArray, IndexArray
-from remaison.imaging.selection.borders import find_borders
+from remaison.imaging.selection.borders import find_borders, group_label_pairs
 
 GRID_SPACING = 32
 MAX_SEED_STRENGTH = 0.55
 # Without a cap, the strong edges at a border's two ends would outweigh its flat middle.
 MAX_BORDER_STRENGTH = 1.6
+MERGE_LIMITS = (0.35, 0.5, 0.65, 0.8, 0.9, 1, 1, 1)
 PENUMBRA_DISCOUNT = 0.4
 WIDE_PENUMBRA_SHARPNESS_RANGE = (0.46, 0.64)
 MIN_LINE_CONTRAST = 12
-LINE_WINDOW = np.ones((11, 11), np.uint8)
-MINIMUM_WINDOW = np.ones((7, 7), np.uint8)
+LINE_SEED_WINDOW = np.ones((15, 15), np.uint8)
+SEED_WINDOW = np.ones((9, 9), np.uint8)
+LINE_KERNEL = np.ones((7, 7), np.uint8)
 
 
 def split_into_fragments(photo: ByteArray, edge_strength: FloatArray) -> IndexArray:
@@ -27,7 +27,7 @@ def split_into_fragments(photo: ByteArray, edge_strength: FloatArray) -> IndexAr
     smooth = cv2.blur(edge_strength, (3, 3))
     is_seed = smooth < MAX_SEED_STRENGTH
     is_seed[::GRID_SPACING] = is_seed[:, ::GRID_SPACING] = False
-    is_seed |= (smooth >= MAX_SEED_STRENGTH) & (smooth <= cv2.erode(smooth, MINIMUM_WINDOW))
+    is_seed |= (smooth >= MAX_SEED_STRENGTH) & (smooth <= cv2.erode(smooth, SEED_WINDOW))
     is_seed |= _find_line_centers(photo) & (smooth > MAX_BORDER_STRENGTH)
     # cv2.watershed overwrites the outermost pixels, so it gets a margin.
     _, seeds = cv2.connectedComponents(np.pad(is_seed, 1).view(np.uint8), connectivity=4)
@@ -42,66 +42,47 @@ def _find_line_centers(photo: ByteArray) -> BoolArray:
     """Frames and stems have no flat middle. Without seeds of their own, the wall's fragments would flood them."""
     gray = cv2.cvtColor(photo, cv2.COLOR_RGB2GRAY)
     contrast = cv2.max(
-        *(cv2.morphologyEx(gray, operation, MINIMUM_WINDOW) for operation in (cv2.MORPH_BLACKHAT, cv2.MORPH_TOPHAT))
+        *(cv2.morphologyEx(gray, operation, LINE_KERNEL) for operation in (cv2.MORPH_BLACKHAT, cv2.MORPH_TOPHAT))
     )
-    return np.asarray((contrast > MIN_LINE_CONTRAST) & (contrast == cv2.dilate(contrast, LINE_WINDOW)))
+    return np.asarray((contrast > MIN_LINE_CONTRAST) & (contrast == cv2.dilate(contrast, LINE_SEED_WINDOW)))
 
 
 def merge_fragments(labels: IndexArray, edge_strength: FloatArray, edge_sharpness: FloatArray) -> IndexArray:
-    """Merge regions, weakest border first, while a border's mean strength is below 1.
+    """Merge regions across their weakest borders first, until each border's mean strength is at least 1.
 
     The mean is over the whole border of the regions merged so far, so an outline with gaps holds.
     """
-    label_count = int(labels.max()) + 1
-    neighbors = _sum_border_strengths(labels, edge_strength, edge_sharpness, label_count)
-    queue = [
-        (total / length, first, second)
-        for first, borders in enumerate(neighbors)
-        for second, (total, length) in borders.items()
-        if first < second and total < length
-    ]
-    heapq.heapify(queue)
-    parents = np.arange(label_count)
-    while queue:
-        strength, kept, removed = heapq.heappop(queue)
-        border = neighbors[kept].get(removed)
-        if border is None or border[0] / border[1] != strength:
-            continue  # an earlier merge changed this border
-        if len(neighbors[kept]) < len(neighbors[removed]):
-            kept, removed = removed, kept
-        parents[removed] = kept
-        for other, (total, length) in neighbors[removed].items():
-            del neighbors[other][removed]
-            if other != kept:
-                kept_total, kept_length = neighbors[kept].get(other, (0.0, 0))
-                total, length = total + kept_total, length + kept_length
-                neighbors[kept][other] = neighbors[other][kept] = (total, length)
-                if total < length:
-                    heapq.heappush(queue, (total / length, kept, other))
-        neighbors[removed] = {}
-
-    while (parents != parents[parents]).any():
-        parents = parents[parents]
-    return np.unique(parents, return_inverse=True)[1].astype(np.int32).take(labels)
-
-
-def _sum_border_strengths(
-    labels: IndexArray, edge_strength: FloatArray, edge_sharpness: FloatArray, label_count: int
-) -> list[dict[int, tuple[float, int]]]:
-    """Return, for each label, {neighbor label: (total strength, length)}."""
     borders = find_borders(labels)
     strengths = np.minimum(borders.sample_maximum(edge_strength), MAX_BORDER_STRENGTH)
-    totals = borders.sum_values(
-        strengths * (1 - PENUMBRA_DISCOUNT * borders.sample_ramp(edge_sharpness, WIDE_PENUMBRA_SHARPNESS_RANGE))
+    strengths *= 1 - PENUMBRA_DISCOUNT * borders.sample_ramp(edge_sharpness, WIDE_PENUMBRA_SHARPNESS_RANGE)
+    low, high, totals, lengths = (
+        borders.low_labels,
+        borders.high_labels,
+        borders.sum_values(strengths),
+        borders.sum_values(),
     )
-    lengths = borders.sum_values()
-    # A fragment without a weak border never merges. Leaving those out skips most of the fragments in clutter.
-    can_merge = np.zeros(label_count, np.bool_)
-    can_merge[borders.low_labels[totals < lengths]] = can_merge[borders.high_labels[totals < lengths]] = True
-    is_kept = can_merge[borders.low_labels] & can_merge[borders.high_labels]
+    areas = np.bincount(labels.ravel())
+    roots = np.arange(len(areas))
+    for limit in MERGE_LIMITS:
+        is_weak = totals < limit * lengths
+        parents = _choose_parents(
+            low[is_weak], high[is_weak], (totals / lengths)[is_weak], np.bincount(roots, areas, len(areas))
+        )
+        roots = parents[roots]
+        remains = parents[low] != parents[high]
+        low, high, border_indices = group_label_pairs(parents[low[remains]], parents[high[remains]])
+        totals, lengths = (np.bincount(border_indices, values[remains]) for values in (totals, lengths))
+    return np.unique(roots, return_inverse=True)[1].astype(np.int32).take(labels)
 
-    neighbors: list[dict[int, tuple[float, int]]] = [{} for _ in range(label_count)]
-    columns = (column[is_kept].tolist() for column in (borders.low_labels, borders.high_labels, totals, lengths))
-    for low, high, total, length in zip(*columns, strict=True):
-        neighbors[low][high] = neighbors[high][low] = (total, length)
-    return neighbors
+
+def _choose_parents(low: IndexArray, high: IndexArray, strengths: FloatArray, areas: FloatArray) -> IndexArray:
+    """Join each region to the larger neighbor with the weakest border, so that no region bridges two surfaces."""
+    is_low_smaller = areas[low] <= areas[high]
+    smaller, larger = np.where(is_low_smaller, low, high), np.where(is_low_smaller, high, low)
+    order = np.argsort(strengths)
+    regions, first_indices = np.unique(smaller[order], return_index=True)
+    parents = np.arange(len(areas))
+    parents[regions] = larger[order[first_indices]]
+    while (parents != parents[parents]).any():
+        parents = parents[parents]
+    return parents

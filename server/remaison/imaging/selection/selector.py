@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from remaison.imaging.arrays import BoolArray, ByteArray, get_size, upsample_mask
+from remaison.imaging.arrays import BoolArray, ByteArray, erode_mask, get_size, upsample_mask
 from remaison.imaging.selection.growth import grow_surface
 from remaison.imaging.selection.pictures import find_pictures
 from remaison.imaging.selection.refinement import refine_surface
@@ -11,6 +11,7 @@ from remaison.imaging.selection.segmentation import EdgeImage, detect_edges, seg
 from remaison.imaging.selection.texture import adapt_to_grain, is_textured, select_texture
 
 WORKING_LONG_SIDE = 768
+FRAME_SHADOW_WIDTH = 2
 MAX_SLIVER_AREA = 700
 TAP_RADIUS = 16
 MAX_TAP_COLOR_DISTANCE = 0.12
@@ -30,7 +31,8 @@ def select_surface(photo: ByteArray, x: int, y: int) -> BoolArray:
 def _select_plain_surface(image: EdgeImage, row: int, column: int) -> BoolArray:
     image = adapt_to_grain(image, row, column)
     graph = segment_image(image)
-    pictures = find_pictures(image)
+    # A picture's contour includes its frame's shadow, which lies on the wall.
+    pictures = erode_mask(find_pictures(image), FRAME_SHADOW_WIDTH)
     if pictures[row, column]:
         pictures[:] = False  # the user chose a framed shape, such as a cabinet door
     is_seed = np.arange(len(graph.areas)) == _choose_seed(image, graph, row, column)

@@ -127,3 +127,15 @@ def test_highlight_grows_from_matte_to_satin_to_gloss(color_hex):
 def test_finish_keeps_the_color_of_the_paint(sheen):
     matte, result = (render_paint(draw_room(WHITE), WALL_MASK, SAGE, finish)[WALL_MASK] for finish in (MATTE, sheen))
     assert compute_delta_e(result, matte) < 4
+
+
+def test_gradual_change_of_the_light_color_leaves_no_seam():
+    light = np.linspace((0.7, 0.3, 0.1), (0.3, 0.45, 0.7), 512)
+    result = render_paint(draw_room(WHITE, light), WALL_MASK, SAGE, MATTE)
+    assert np.abs(np.diff(result[80, 60:420].astype(int), axis=0)).max() <= 3
+
+
+def test_separate_stroke_on_another_material_is_painted_too():
+    photo, stroke = draw_room(WHITE), np.s_[350:362, 100:112]
+    result = render_paint(photo, dilate_mask(create_box_mask(WALL), 10) | create_box_mask(stroke), NAVY, MATTE)
+    assert (result[stroke] != photo[stroke]).any(axis=2).all()
