@@ -21,7 +21,7 @@ export function BrushSizeSlider({ brushSize, onChange, onSlidingChange }: BrushS
   return (
     <View style={styles.row}>
       <Slider
-        aria-label={t("mask.brushSize")}
+        accessibilityLabel={t("mask.brushSize")}
         aria-valuemin={MIN_BRUSH_SIZE}
         aria-valuemax={MAX_BRUSH_SIZE}
         aria-valuenow={brushSize}
