@@ -85,7 +85,7 @@ def build_farmhouse() -> None:
         add_slats((-0.48, 0.48), 2.0, door, 0.16, 0.006)
         add_rectangular_frame(Pose(0, -0.024, 1), (0.96, 2), door, 0.11)
         for side in (-1, 1):
-            with use_frame((0, -0.03 + side * 0.002, 1.45), roll=side * 42):
+            with use_frame((0, -0.027 + side * 0.002, 1.45), roll=side * 42):
                 add_box((0, 0, 0), (0.09, 0.02, 1.16), door)
         add_boxes(
             [((0.35, -0.03, 2.08), (1.9, 0.012, 0.04)), *(((x, -0.05, 2), (0.04, 0.01, 0.24)) for x in (-0.35, 0.35))],
