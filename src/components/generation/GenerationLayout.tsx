@@ -36,7 +36,10 @@ export function GenerationLayout({
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const aspectRatio = design.width / design.height;
-  const photoHeight = window.height * PHOTO_HEIGHT_FRACTION;
+  const photoWidth = Math.min(
+    window.height * PHOTO_HEIGHT_FRACTION * aspectRatio,
+    window.width - 2 * spacing.xxl,
+  );
 
   return (
     <Screen isFullBleed>
@@ -51,7 +54,7 @@ export function GenerationLayout({
           <LinearGradient colors={gradients.toBackground} locations={[0.1, 0.7]} style={styles.layer} />
         </View>
         <ScrollView contentContainerStyle={styles.content}>
-          <View style={[styles.photoCard, { width: photoHeight * aspectRatio, aspectRatio }]}>
+          <View style={[styles.photoCard, { width: photoWidth, aspectRatio }]}>
             <View style={styles.photoClip}>
               <StoredImage
                 storageKey={design.sourcePhotoKey}
@@ -90,7 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   photoCard: {
-    maxWidth: "100%",
     padding: spacing.xs,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,

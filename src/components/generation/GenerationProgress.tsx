@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { spacing } from "@/config/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { DesignCancellation } from "@/hooks/useCancelDesign";
 import { useConnectionStatus } from "@/hooks/useConnectionStatus";
 import { getErrorMessage } from "@/services/api/errorMessage";
@@ -33,6 +34,8 @@ export function GenerationProgress({
   const { t } = useTranslation();
   const isReconnecting = useConnectionStatus() !== "online" || hasReadFailed;
   const serverStage = design.status === "queued" ? "queued" : "running";
+  const stageText = t(`generation.stages.${isReconnecting ? "reconnecting" : serverStage}`);
+  useAnnouncement(stageText);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
@@ -63,8 +66,8 @@ export function GenerationProgress({
     >
       <View style={styles.progress}>
         <DesignProgressBar design={design} />
-        <AppText variant="captionStrong" color="primary" aria-live="polite" isCentered>
-          {t(`generation.stages.${isReconnecting ? "reconnecting" : serverStage}`)}
+        <AppText variant="captionStrong" color="primary" isCentered>
+          {stageText}
         </AppText>
       </View>
     </GenerationLayout>

@@ -38,7 +38,11 @@ export function RecentsList({ onDelete }: { onDelete: (design: DesignResponse) =
       ListHeaderComponent={<RecentsHeader recents={recents} />}
       ListFooterComponent={
         recents.isLoadingMore ? (
-          <ActivityIndicator color={colors.primary} aria-label={t("common.loading")} style={styles.spinner} />
+          <ActivityIndicator
+            color={colors.primary}
+            accessibilityLabel={t("common.loading")}
+            style={styles.spinner}
+          />
         ) : null
       }
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -26,6 +26,7 @@ export function NewVersionTile({ onPress }: { onPress: () => void }): ReactNode 
 const styles = StyleSheet.create({
   tile: { width: VERSION_TILE_WIDTH, gap: spacing.xxs },
   picture: {
+    width: VERSION_TILE_WIDTH - 2 * spacing.xs,
     aspectRatio: 4 / 3,
     margin: spacing.xs,
     alignItems: "center",

@@ -29,7 +29,7 @@ async function pressControl(name: string | RegExp, role = "button") {
 describe("the slider", () => {
   test("follows a drag", async () => {
     await renderResult([JAPANDI]);
-    await fireEvent(screen.getByRole("slider"), "layout", { nativeEvent: { layout: { width: 200 } } });
+    await fireEvent(screen.getByRole("adjustable"), "layout", { nativeEvent: { layout: { width: 200 } } });
 
     await act(() =>
       fireGestureHandler(getByGestureTestId("divider-pan"), [
@@ -40,17 +40,17 @@ describe("the slider", () => {
       ]),
     );
 
-    await waitFor(() => expect(screen.getByRole("slider")).toHaveAccessibilityValue({ now: 80 }));
+    await waitFor(() => expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: 80 }));
   });
 
   test("is adjustable with a screen reader", async () => {
     await renderResult([JAPANDI]);
 
-    await fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+    await fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
       nativeEvent: { actionName: "decrement" },
     });
 
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ now: 25 });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: 25 });
   });
 
   test("compares a later step with the original photo", async () => {
@@ -68,7 +68,7 @@ test("the design is shown alone when its photo is not on the phone", async () =>
       jest.spyOn(services.files, "downloadFile").mockRejectedValue(new Error("offline")),
   });
 
-  await waitFor(() => expect(screen.queryByRole("slider")).toBeNull());
+  await waitFor(() => expect(screen.queryByRole("adjustable")).toBeNull());
 });
 
 describe("saving and sharing", () => {

@@ -67,7 +67,7 @@ export function ShareDesignSheet({
           {isSharing && (
             <ActivityIndicator
               color={colors.primary}
-              aria-label={t("common.loading")}
+              accessibilityLabel={t("common.loading")}
               style={styles.spinner}
             />
           )}

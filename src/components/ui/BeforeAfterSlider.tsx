@@ -26,7 +26,8 @@ export function BeforeAfterSlider({ isReady = true, ...content }: BeforeAfterSli
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // On iOS, role="slider" does not give the trait that VoiceOver's swipes need.
+        accessibilityRole="adjustable"
         aria-label={t("common.beforeAndAfter")}
         aria-valuemin={0}
         aria-valuemax={100}
