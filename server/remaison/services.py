@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+import cv2
 from redis import Redis
 from sqlalchemy import Engine
 
@@ -54,6 +55,8 @@ def create_services(
     operator: OperatorSettings,
 ) -> Services:
     """Build the services that all entry points share, around those that differ. Opens no connection."""
+    # Requests and workers already run in parallel. OpenCV's own threads add CPU time and slow a busy machine.
+    cv2.setNumThreads(1)
     engine = create_database_engine(settings)
     database = create_session_factory(engine)
     return Services(

@@ -46,7 +46,8 @@ def decode_light(pixels: ByteArray) -> FloatArray:
 
 
 def compute_luminance(light: FloatArray) -> FloatArray:
-    return np.asarray(light @ LUMINANCE_WEIGHTS)
+    # A matrix product would wake the BLAS threads, which costs more than the sum.
+    return np.asarray(np.einsum("...c,c", light, LUMINANCE_WEIGHTS))
 
 
 def convert_to_log_color(light: FloatArray) -> FloatArray:

@@ -9,7 +9,6 @@ from remaison.imaging.arrays import BoolArray, ByteArray, FloatArray, IndexArray
 MIN_CONTRAST = 30.0
 MIN_OUTLINE_ALPHA = 0.15
 LONG_SIDE_PER_EDGE_PIXEL = 400
-CHANNEL_SUM = np.ones((3, 1), np.float32)
 
 
 def choose_edge_width(photo: ByteArray) -> int:
@@ -44,8 +43,8 @@ def blend_edge(
     )
 
     pixels, contrast = gather(photo), old_colors - object_colors
-    projection = ((pixels - object_colors) * contrast) @ CHANNEL_SUM
-    squared_contrast = (contrast * contrast) @ CHANNEL_SUM
+    projection = np.einsum("pc,pc->p", pixels - object_colors, contrast)[:, None]
+    squared_contrast = np.einsum("pc,pc->p", contrast, contrast)[:, None]
     alpha = np.clip((projection + MIN_CONTRAST**2 * outline_alpha) / (squared_contrast + MIN_CONTRAST**2), 0, 1)
 
     blended = alpha * gather(painted) + (1 - alpha) * (pixels - alpha * contrast)

@@ -7,7 +7,7 @@ from remaison.imaging.arrays import BoolArray, ByteArray, erode_mask
 
 SAMPLE_STEP = 2
 INNER_DISTANCE = 4
-MIN_CONTRAST_RATIO = 1.6
+MIN_CONTRAST_RATIO = 2.0
 
 
 def is_mask_fitted(photo: ByteArray, mask: BoolArray) -> bool:
