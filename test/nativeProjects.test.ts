@@ -89,6 +89,12 @@ test("the Android app keeps its left-to-right layout in every locale", () => {
   expect(readProjectFile("android/app/src/main/AndroidManifest.xml")).toContain('supportsRtl="false"');
 });
 
+test("the Android app stays light on a phone in dark mode", () => {
+  expect(readProjectFile("android/app/src/main/res/values/strings.xml")).toMatch(
+    /expo_system_ui_user_interface_style[^>]*>light</,
+  );
+});
+
 test("the iOS app explains, in its own words, only permissions that it uses", () => {
   const entries = readProjectFile("ios/Remaison/Info.plist").matchAll(
     /(\w+)UsageDescription<\/key>\s*<string>(\w+)/g,
