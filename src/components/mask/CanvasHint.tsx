@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { colors, radii, spacing } from "@/config/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { EditorMode, MaskRaster } from "@/types/mask";
 import { hasMinimumCoverage } from "@/utils/mask/raster";
 
@@ -27,13 +28,15 @@ function getHint({ raster, mode, isLoading, isSelecting }: CanvasHintProps): Hin
 export function CanvasHint(props: CanvasHintProps): ReactNode {
   const { t } = useTranslation();
   const hint = getHint(props);
-  if (!hint) return null;
+  const message = hint ? t(`mask.hints.${hint}`) : undefined;
+  useAnnouncement(message);
+  if (!message) return null;
 
   return (
-    <View aria-live="polite" style={styles.hint}>
+    <View style={styles.hint}>
       {(props.isLoading || props.isSelecting) && <ActivityIndicator color={colors.onPhoto} aria-hidden />}
       <AppText variant="captionStrong" color="onPhoto">
-        {t(`mask.hints.${hint}`)}
+        {message}
       </AppText>
     </View>
   );

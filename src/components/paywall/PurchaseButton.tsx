@@ -37,7 +37,7 @@ export function PurchaseButton({ offer, billing }: PurchaseButtonProps): ReactNo
 
   return (
     <>
-      <AppText variant="captionStrong" isCentered aria-live="polite">
+      <AppText variant="captionStrong" isCentered>
         {trial
           ? t("paywall.chargeAfterTrial", { price, date: formatLongDate(addPeriod(new Date(), trial)) })
           : t("paywall.chargeToday", { price, unit })}
