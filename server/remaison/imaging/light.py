@@ -68,5 +68,5 @@ def convert_from_log_color(log_color: FloatArray) -> FloatArray:
 
 
 def decode_code_values(code_values: FloatArray) -> FloatArray:
-    """Is decode_light for fractional code values, such as means."""
+    """Return the scene-linear light of fractional code values, such as means."""
     return np.asarray(np.interp(code_values, np.arange(256), LIGHT_TABLE), np.float32)

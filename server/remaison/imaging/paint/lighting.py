@@ -101,7 +101,7 @@ def _sample_neighbors(photo_light: FloatArray, surface: Surface, others: BoolArr
 
 
 def _compute_neighbor_log_likelihood(neighbors: FloatArray) -> FloatArray:
-    """Evaluate each Gaussian per axis, then combines the axes in one matrix product."""
+    """Evaluate each Gaussian per axis, then combine the axes in one matrix product."""
     factors = [
         np.stack(
             [_compute_gaussian(neighbors[:, axis, None] - values, cluster, axis) for cluster in NEIGHBOR_ALBEDOS],

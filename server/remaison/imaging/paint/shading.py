@@ -45,7 +45,7 @@ def _estimate_noise(luma: ByteArray, interior: BoolArray) -> float:
 
 
 def _limit_noise(luma: FloatArray, noise_levels: float, noise_gain: float) -> FloatArray:
-    """Bring noise back to its amplitude in the photo, and keeps stronger detail amplified.
+    """Bring noise back to its amplitude in the photo, and keep stronger detail amplified.
 
     This is a self-guided filter (He, Sun and Tang, 2010) with coefficients at reduced resolution.
     """

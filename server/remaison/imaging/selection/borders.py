@@ -32,7 +32,7 @@ class Borders:
         return np.asarray(np.clip((high - self.sample_maximum(image)) / (high - low), 0, 1))
 
     def sum_values(self, pair_values: FloatArray | None = None) -> FloatArray:
-        """Sum pair_values over each border; without them, returns the borders' lengths."""
+        """Sum pair_values over each border; without them, return the borders' lengths."""
         return SAMPLE_STEP * np.bincount(self.border_indices, pair_values)
 
 

@@ -60,7 +60,7 @@ class Comparison:
 
 
 def refine_surface(colors: FloatArray, labels: IndexArray, mask: BoolArray, pictures: BoolArray) -> BoolArray:
-    """Add the gaps between leaves, removes thin objects, and adds the outline pixels that partly show the surface.
+    """Add the gaps between leaves, remove thin objects, and add the outline pixels that partly show the surface.
 
     The renderer cannot change a pixel outside the mask, so one left out keeps the old color.
     """

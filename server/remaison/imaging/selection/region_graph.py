@@ -69,7 +69,7 @@ def build_region_graph(
     flat_labels = labels.ravel().astype(np.intp)
     areas = np.maximum(np.bincount(flat_labels), 1)
 
-    def average(values: FloatArray) -> FloatArray:
+    def average_regions(values: FloatArray) -> FloatArray:
         return np.asarray(np.bincount(flat_labels, values.ravel()) / areas)
 
     cell_labels = sample_cells(labels).astype(np.intp)
@@ -87,7 +87,7 @@ def build_region_graph(
         labels=labels,
         areas=areas,
         perimeters=SAMPLE_STEP * outline_lengths,
-        light=decode_code_values(np.stack([average(channel) for channel in cv2.split(photo)], axis=1)),
+        light=decode_code_values(np.stack([average_regions(channel) for channel in cv2.split(photo)], axis=1)),
         cell_labels=cell_labels,
         cell_colors=sample_cells(photo),
         center_cells=rows * cell_labels.shape[1] + columns,

@@ -23,7 +23,7 @@ class EdgeImage:
 
 
 def detect_edges(photo: ByteArray, long_side: int) -> EdgeImage:
-    """Reduce photo to at most long_side pixels and measures its edges."""
+    """Reduce photo to at most long_side pixels and measure its edges."""
     scale = min(1, long_side / max(photo.shape))
     small_photo = cv2.resize(photo, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
     colors = convert_to_opponent_colors(small_photo)

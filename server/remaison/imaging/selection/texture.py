@@ -47,7 +47,7 @@ def select_texture(image: EdgeImage, row: int, column: int) -> BoolArray:
     is_alike = cv2.inRange(colors, color - tolerance, color + tolerance) > 0
     is_alike &= cv2.blur((image.strength > 1).astype(np.float32), TEXTURE_WINDOW) > MIN_EDGE_SHARE / 2
 
-    # Eroding first cuts the thin links to other things of the same color.
+    # Eroding first cuts the thin links to other objects of the same color.
     radius = JOINT_WIDTH // 2
     components = label_components(erode_mask(close_mask(is_alike, radius // 2), radius))
     counts = np.bincount(_crop_window(components, row, column).ravel())
