@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
+from dev.sample_designs import PRO_EMAIL, create_sample_designs
 from remaison.auth.schemas import TokensResponse
 from remaison.auth.sessions import start_session
 from remaison.auth.users import get_or_create_user
@@ -21,7 +22,10 @@ def sign_in_test_user(services: Services, email: str, status: SubscriptionStatus
         session.execute(delete(Subscription).where(Subscription.user_id == user.id))
         if status is not None:
             _add_subscription(session, user.id, status)
-        return start_session(services, session, user.id)
+        tokens = start_session(services, session, user.id)
+    if email == PRO_EMAIL and status in DAYS_UNTIL_PERIOD_END:
+        create_sample_designs(services, user.id)
+    return tokens
 
 
 def _add_subscription(session: Session, user_id: UUID, status: SubscriptionStatus) -> None:
