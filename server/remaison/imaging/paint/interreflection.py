@@ -11,6 +11,8 @@ from remaison.imaging.arrays import BoolArray, FloatArray
 
 ACCENT_WALL_FEEDBACK = 0.25
 ALL_WALLS_FEEDBACK = 0.6
+# Floor, furniture and windows absorb light even between perfectly white walls.
+MAX_RETURNED_SHARE = 0.75
 TYPICAL_WALL_COVERAGE = 0.25
 # A mask that reaches both sides of the photo suggests that the walls out of view are painted too.
 WIDTH_SHARE_RANGE = (0.88, 0.99)
@@ -19,7 +21,7 @@ SUN_DILUTION = 0.7
 
 
 def compute_bounce_gain(albedo: FloatArray, feedback: FloatArray | float) -> FloatArray:
-    return 1 / (1 - feedback * albedo)
+    return np.asarray(1 / (1 - np.minimum(feedback * albedo, MAX_RETURNED_SHARE)))
 
 
 def compute_local_feedback(feedback: float, shading: FloatArray) -> FloatArray:
