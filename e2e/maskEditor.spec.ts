@@ -6,7 +6,6 @@ import {
   chooseMode,
   decodeJpeg,
   decodeRgbPng,
-  downloadFile,
   downloadMask,
   dragFingers,
   generatePaintDesign,
@@ -50,8 +49,8 @@ test("acceptance 5: Continue needs a brushed area, and the result changes only t
   const design = await generatePaintDesign(page, api);
 
   const mask = await downloadMask(api, design);
-  const photo = await decodeJpeg(page, await downloadFile(api, design.sourcePhotoKey));
-  const result = decodeRgbPng(await downloadFile(api, design.resultKey));
+  const photo = await decodeJpeg(page, await api.downloadFile(design.sourcePhotoKey));
+  const result = decodeRgbPng(await api.downloadFile(design.resultKey));
   const changedPixels = listGridPoints(design.width, design.height, 1).filter((point) => {
     const resultPixel = result.getPixel(point);
     return photo.getPixel(point).some((value, channel) => value !== resultPixel[channel]);

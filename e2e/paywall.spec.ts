@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { failRequests, setBillingMode, signInWithCode, subscribe } from "./support/accountSteps";
+import { failRequests, setBillingMode, signInWithCode, buyYearlyPlan } from "./support/accountSteps";
 import { expect, test } from "./support/fixtures";
 import { chooseOptions } from "./support/optionsSteps";
 import { chooseExample, chooseLibraryFile, getButton, openTool } from "./support/photoSteps";
@@ -34,7 +34,7 @@ test("a visitor who signs in and subscribes returns to Options with the photo an
   await getButton(page, "Generate").click();
 
   await signInWithCode(page, api);
-  await subscribe(page);
+  await buyYearlyPlan(page);
 
   await expect(page).toHaveURL(/\/create\/options/);
   await expect(page.getByText(OPTION_NAMES.join(" · ")).filter({ visible: true })).toBeVisible();
@@ -63,7 +63,7 @@ test("a purchase made while the server is failing is confirmed without a second 
 test("a subscription that expires in the store lapses in the app", async ({ page, signIn }) => {
   await signIn(null);
   await openPaywallFromSettings(page);
-  await subscribe(page);
+  await buyYearlyPlan(page);
 
   await setBillingMode(page, "expire");
 

@@ -9,7 +9,6 @@ import {
   getVisibleText,
   holdCard,
   listCachedFiles,
-  readServerFile,
   shareResult,
   waitUntilCached,
 } from "./support/resultSteps";
@@ -51,7 +50,7 @@ test("with the server unreachable after a restart, an opened design still views 
   await getDesignCards(page).click();
 
   await expect(getVisibleText(page, "Can't reach Remaison")).toBeVisible();
-  expect((await shareResult(page)).equals(await readServerFile(api, design.resultKey))).toBe(true);
+  expect((await shareResult(page)).equals(await api.downloadFile(design.resultKey))).toBe(true);
 });
 
 test("the banner leaves by itself when the server is back", async ({ page }) => {
@@ -108,7 +107,7 @@ test("a corrupt index and purged files are fetched again", async ({ page, api })
 
 test("a throttled download shows the thumbnail first and then the full picture", async ({ page, api }) => {
   const design = await api.generateDesign();
-  const resultSize = (await readServerFile(api, design.resultKey)).length;
+  const resultSize = (await api.downloadFile(design.resultKey)).length;
   await page.goto("/recents");
   await waitUntilCached(page, design.thumbnailKey);
   const devTools = await page.context().newCDPSession(page);

@@ -8,7 +8,6 @@ import {
   getSlider,
   getVisibleText,
   openResult,
-  readServerFile,
   samplePicture,
   shareResult,
   startPaintDesign,
@@ -29,7 +28,7 @@ test("acceptance 10: with photo permission denied, Save offers Open settings and
   await getButton(page, "Save to photos").click();
 
   await expect(getButton(page, "Open settings")).toBeVisible();
-  expect((await shareResult(page)).equals(await readServerFile(api, design.resultKey))).toBe(true);
+  expect((await shareResult(page)).equals(await api.downloadFile(design.resultKey))).toBe(true);
 });
 
 test("acceptance 11: a deleted design leaves Recents and its file is not found", async ({ page, api }) => {
@@ -53,7 +52,7 @@ test("acceptance 12: after a lapse a design opens and shares, and Regenerate ope
   await api.logIn("expired");
   await openResult(page, design);
 
-  expect((await shareResult(page)).equals(await readServerFile(api, design.resultKey))).toBe(true);
+  expect((await shareResult(page)).equals(await api.downloadFile(design.resultKey))).toBe(true);
   await getButton(page, "Regenerate").click();
 
   await expect(page).toHaveURL(/\/paywall/);
@@ -65,7 +64,7 @@ test("Save to photos stores the full result", async ({ page, api }) => {
 
   const savedFile = await exportPicture(page, "Save to photos");
 
-  expect(savedFile.equals(await readServerFile(api, design.resultKey))).toBe(true);
+  expect(savedFile.equals(await api.downloadFile(design.resultKey))).toBe(true);
 });
 
 test("dragging moves the slider", async ({ page, api }) => {

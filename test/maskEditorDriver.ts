@@ -9,11 +9,8 @@ import { isPixelMarked } from "@/utils/mask/raster";
 import { renderApp } from "./renderApp";
 
 /** Renders the editor with a 400x300 viewport, in which a point is 3 pixels of the fixtures' photo. */
-export async function renderMaskEditor(
-  options: Parameters<typeof renderApp>[1],
-  initialUrl = "/create/mask",
-) {
-  const app = await renderApp(initialUrl, options);
+export async function renderMaskEditor(options: Parameters<typeof renderApp>[1]) {
+  const app = await renderApp("/create/mask", options);
   await layOutCanvas();
 
   async function readSavedMask() {
@@ -61,10 +58,6 @@ export function tapCanvas(position: Point) {
 
 export function getContinueButton() {
   return screen.getByRole("button", { name: "Continue" });
-}
-
-export async function pressControl(name: string, role: "button" | "radio" = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 /** Returns the columns of row `y` at which a marked span starts or ends. */

@@ -1,5 +1,4 @@
 import type { NetworkState } from "expo-network";
-import { useSyncExternalStore } from "react";
 
 let state: NetworkState = { isConnected: true };
 const listeners = new Set<(state: NetworkState) => void>();
@@ -16,11 +15,4 @@ export function addNetworkStateListener(listener: (state: NetworkState) => void)
 
 export async function getNetworkStateAsync() {
   return state;
-}
-
-export function useNetworkState() {
-  return useSyncExternalStore(
-    (listener) => addNetworkStateListener(listener).remove,
-    () => state,
-  );
 }

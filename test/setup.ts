@@ -6,7 +6,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 
-// The automatic mock of expo-network returns no subscription, which crashes its hook.
+// The automatic mock of expo-network returns no subscription, and its state cannot be changed.
 jest.mock("expo-network", () => jest.requireActual("./mockNetwork"));
 
 // The automatic mock of expo-crypto returns the same digest for every input, and no ids.

@@ -1,6 +1,6 @@
 import MockAdapter from "axios-mock-adapter";
 
-import { createFakeWebSockets } from "./FakeWebSocket";
+import { createFakeWebSockets } from "./fakeWebSockets";
 import { createMemoryFileStore } from "./memoryFileStore";
 import { createMockBilling } from "./mockBilling";
 import { createMockPasskeys } from "./mockPasskeys";

@@ -87,6 +87,10 @@ export class DevApi {
     return response.json();
   }
 
+  async downloadFile(storageKey: string | null): Promise<Buffer> {
+    return (await this.send("GET", `/files/${storageKey}`)).body();
+  }
+
   async listDesigns(): Promise<DesignResponse[]> {
     return (await this.sendJson<{ items: DesignResponse[] }>("GET", "/designs")).items;
   }

@@ -24,7 +24,7 @@ export async function signInWithCode(page: Page, api: DevApi): Promise<void> {
 }
 
 /** From the Paywall, buys the yearly plan and waits until the Paywall has closed. */
-export async function subscribe(page: Page): Promise<void> {
+export async function buyYearlyPlan(page: Page): Promise<void> {
   await page.getByRole("radio", { name: /Yearly/ }).click();
   await page.getByRole("button", { name: "Subscribe" }).click();
   await expect(page).not.toHaveURL(/paywall/);

@@ -84,12 +84,8 @@ export async function generatePaintDesign(
   return (await api.listDesigns())[0]!;
 }
 
-export async function downloadFile(api: DevApi, storageKey: string | null): Promise<Buffer> {
-  return (await api.send("GET", `/files/${storageKey}`)).body();
-}
-
 export async function downloadMask(api: DevApi, design: DesignResponse): Promise<MaskRaster> {
-  return decodeMaskPng(await downloadFile(api, design.maskKey), design);
+  return decodeMaskPng(await api.downloadFile(design.maskKey), design);
 }
 
 /** Decodes a JPEG in the browser, whose libjpeg-turbo gives the same pixels as the server's. */

@@ -22,7 +22,7 @@ export async function openTool(page: Page, toolName: string): Promise<void> {
 }
 
 /** From Photo Preview, ends on the mask editor or on Options. */
-export async function confirmPhoto(page: Page): Promise<void> {
+async function confirmPhoto(page: Page): Promise<void> {
   await expect(getButton(page, "Replace photo")).toBeVisible();
   await getButton(page, "Continue").click();
   await expect(getButton(page, "Replace photo")).toBeHidden();

@@ -53,10 +53,6 @@ export async function shareResult(page: Page, format = "Design only"): Promise<B
   return exportPicture(page, format);
 }
 
-export async function readServerFile(api: DevApi, storageKey: string | null): Promise<Buffer> {
-  return (await api.send("GET", `/files/${storageKey}`)).body();
-}
-
 /** Returns the picture's size, and its RGB color at each of `points`, given as fractions of that size. */
 export function samplePicture(
   page: Page,

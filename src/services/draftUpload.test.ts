@@ -5,7 +5,7 @@ import type { DraftPhoto } from "@/types/draft";
 
 import { createDesignFromDraft, resolveSourcePhotoId } from "./draftUpload";
 
-function setUpUploads() {
+function createContext() {
   const { services, api } = createTestServices();
   let uploadCount = 0;
   api.onPost("/photos").reply(() => [201, createSourcePhoto({ id: `photo-${++uploadCount}` })]);
@@ -19,7 +19,7 @@ function setUpUploads() {
 }
 
 test("concurrent callers share one upload", async () => {
-  const { services, createPhoto } = setUpUploads();
+  const { services, createPhoto } = createContext();
   const photo = await createPhoto("a.jpg", [1]);
 
   const ids = await Promise.all([
@@ -31,21 +31,21 @@ test("concurrent callers share one upload", async () => {
 });
 
 test("the same photo picked again is not uploaded again", async () => {
-  const { services, createPhoto } = setUpUploads();
+  const { services, createPhoto } = createContext();
   await resolveSourcePhotoId(services, await createPhoto("a.jpg", [1]));
 
   expect(await resolveSourcePhotoId(services, await createPhoto("b.jpg", [1]))).toBe("photo-1");
 });
 
 test("a different photo gets its own upload", async () => {
-  const { services, createPhoto } = setUpUploads();
+  const { services, createPhoto } = createContext();
   await resolveSourcePhotoId(services, await createPhoto("a.jpg", [1]));
 
   expect(await resolveSourcePhotoId(services, await createPhoto("b.jpg", [2]))).toBe("photo-2");
 });
 
 test("a photo that the server purged is uploaded again", async () => {
-  const { services, api, createPhoto } = setUpUploads();
+  const { services, api, createPhoto } = createContext();
   api.onPost("/designs").reply(({ data }) => {
     const { sourcePhotoId } = JSON.parse(data);
     return sourcePhotoId === "photo-1"

@@ -1,6 +1,7 @@
 import { focusManager } from "@tanstack/react-query";
 import { createRunningDesign } from "@test/designServer";
 import { createDesign } from "@test/factories";
+import { pressControl } from "@test/pressControl";
 import { advanceTime, renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
@@ -13,10 +14,6 @@ async function renderGenerating(design = createRunningDesign()) {
   const context = await renderWithDesigns("/generating/design-1", [design]);
   await screen.findByRole("heading");
   return context;
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("the title names the job", async () => {
@@ -130,7 +127,7 @@ test("Retry follows a new design", async () => {
   );
   api.onPost(`${DESIGN_URL}/regenerate`).reply(201, createRunningDesign({ id: "design-2" }));
 
-  await pressButton("Retry");
+  await pressControl("Retry");
 
   await waitFor(() => expect(getPathname()).toBe("/generating/design-2"));
 });
@@ -139,7 +136,7 @@ test("Cancel stops the design and goes back", async () => {
   const { api, getPathname } = await renderGenerating();
   api.onPost(`${DESIGN_URL}/cancel`).reply(200, createRunningDesign({ status: "canceled" }));
 
-  await pressButton("Cancel");
+  await pressControl("Cancel");
 
   await waitFor(() => expect(getPathname()).toBe("/"));
 });
@@ -148,7 +145,7 @@ test("Cancel opens the Result of a design that finished first", async () => {
   const { api, getPathname } = await renderGenerating();
   api.onPost(`${DESIGN_URL}/cancel`).reply(200, createDesign());
 
-  await pressButton("Cancel");
+  await pressControl("Cancel");
 
   await waitFor(() => expect(getPathname()).toBe("/result/design-1"));
 });
@@ -157,7 +154,7 @@ test("a Cancel that does not reach the server is shown", async () => {
   const { api } = await renderGenerating();
   api.onPost(`${DESIGN_URL}/cancel`).networkError();
 
-  await pressButton("Cancel");
+  await pressControl("Cancel");
 
   expect(await screen.findByText(/Can't reach Remaison/)).toBeOnTheScreen();
 });
@@ -165,7 +162,7 @@ test("a Cancel that does not reach the server is shown", async () => {
 test("Keep browsing returns to the existing tabs and does not push a second set", async () => {
   const { getPathname } = await renderGenerating();
 
-  await pressButton("Keep browsing");
+  await pressControl("Keep browsing");
 
   expect(getPathname()).toBe("/");
   expect(router.canDismiss()).toBe(false);
@@ -176,7 +173,7 @@ test.each([
   ["Your design couldn't be made", createRunningDesign({ status: "failed", errorCode: "timeout" })],
 ])("elsewhere in the app a toast says: %s", async (message, finishedDesign) => {
   const { server } = await renderGenerating();
-  await pressButton("Keep browsing");
+  await pressControl("Keep browsing");
 
   server.designs = [finishedDesign];
 

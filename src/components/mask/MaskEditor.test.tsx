@@ -5,11 +5,11 @@ import {
   getContinueButton,
   layOutCanvas,
   listSpanBoundaries,
-  pressControl,
   renderMaskEditor,
   startStroke,
   tapCanvas,
 } from "@test/maskEditorDriver";
+import { pressControl } from "@test/pressControl";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 

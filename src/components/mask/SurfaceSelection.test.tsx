@@ -4,11 +4,11 @@ import {
   drawStroke,
   getContinueButton,
   listSpanBoundaries,
-  pressControl,
   renderMaskEditor,
   tapCanvas,
 } from "@test/maskEditorDriver";
 import { setNetworkConnected } from "@test/mockNetwork";
+import { pressControl } from "@test/pressControl";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { EXAMPLE_SIZE } from "@/config/examples";

@@ -34,7 +34,7 @@ async function renderOptions(draft: Partial<Draft>, options: Parameters<typeof r
 }
 
 const getGenerateButton = () => screen.getByRole("button", { name: "Generate" });
-const choose = (name: string | RegExp) => fireEvent.press(screen.getByRole("radio", { name }));
+const chooseOption = (name: string | RegExp) => fireEvent.press(screen.getByRole("radio", { name }));
 
 describe("choices", () => {
   test("nothing is preselected", async () => {
@@ -46,7 +46,7 @@ describe("choices", () => {
   test("the footer names what is missing and keeps Generate disabled", async () => {
     await renderOptions({});
 
-    await choose("Bedroom");
+    await chooseOption("Bedroom");
 
     expect(screen.getByText("Choose a style and a palette")).toBeOnTheScreen();
     expect(getGenerateButton()).toBeDisabled();
@@ -55,7 +55,7 @@ describe("choices", () => {
   test("a choice is saved to the draft", async () => {
     await renderOptions({ tool: "garden" });
 
-    await choose("Zen");
+    await chooseOption("Zen");
 
     expect(useDraftStore.getState().options).toEqual({ style: "zen" });
   });
@@ -64,7 +64,7 @@ describe("choices", () => {
     const { listDesignRequests } = await renderOptions({ tool: "paint", mask: STORED_MASK });
 
     await fireEvent.changeText(screen.getByLabelText("Or enter a hex value"), " a1b2c3");
-    await choose(/Satin/);
+    await chooseOption(/Satin/);
     await fireEvent.press(getGenerateButton());
 
     await waitFor(() => expect(listDesignRequests()).toHaveLength(1));

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createSourcePhoto } from "@test/factories";
 import { createOriginalPhoto, releaseNativeObject, saveImage } from "@test/mockImageManipulator";
+import { pressControl } from "@test/pressControl";
 import { renderApp } from "@test/renderApp";
 import { createTestServices } from "@test/testServices";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -31,13 +32,9 @@ function deferPicker() {
   return () => act(async () => resolve(createPickerResult()));
 }
 
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function pickPhoto(asset?: ReturnType<typeof createOriginalPhoto>) {
   launchPicker.mockResolvedValue(createPickerResult(asset));
-  await pressButton("Photo library");
+  await pressControl("Photo library");
 }
 
 beforeEach(() => {
@@ -51,7 +48,7 @@ describe("examples and recent photos", () => {
     startDraft({ tool: "garden" });
     const { getPathname } = await renderApp("/create/source");
 
-    await pressButton("Example 2");
+    await pressControl("Example 2");
 
     expect(getPathname()).toBe("/create/preview");
     expect(useDraftStore.getState().photo).toMatchObject({ kind: "example", exampleKey: "garden-2" });
@@ -62,7 +59,7 @@ describe("examples and recent photos", () => {
     context.api.onGet("/photos").reply(200, { items: [createSourcePhoto({ id: "photo-7" })] });
     await renderApp("/create/source", { user: "pro", context });
 
-    await pressButton("Recent photo 1");
+    await pressControl("Recent photo 1");
 
     expect(useDraftStore.getState().photo).toMatchObject({ kind: "stored", sourcePhotoId: "photo-7" });
   });
@@ -137,7 +134,7 @@ describe("permissions", () => {
     const { services } = await renderApp("/create/source");
 
     await pickPhoto();
-    await pressButton("Open settings");
+    await pressControl("Open settings");
 
     expect(services.openSettings).toHaveBeenCalled();
     expect(launchPicker).not.toHaveBeenCalled();
@@ -168,7 +165,7 @@ describe("permissions", () => {
     (jest.spyOn(Camera, "requestCameraPermissionsAsync") as jest.Mock).mockResolvedValue({ granted: false });
     const { getPathname } = await renderApp("/create/source");
 
-    await pressButton("Camera");
+    await pressControl("Camera");
 
     expect(await screen.findByText("Camera access is off")).toBeOnTheScreen();
     expect(getPathname()).toBe("/create/source");
@@ -180,7 +177,7 @@ describe("the picker", () => {
     deferPicker();
     await renderApp("/create/source");
 
-    void pressButton("Photo library");
+    void pressControl("Photo library");
 
     expect(await screen.findByRole("button", { name: "Preparing your photo…" })).toBeBusy();
   });
@@ -189,7 +186,7 @@ describe("the picker", () => {
     launchPicker.mockResolvedValue({ canceled: true, assets: null });
     await renderApp("/create/source");
 
-    await pressButton("Photo library");
+    await pressControl("Photo library");
 
     expect(await screen.findByRole("button", { name: "Photo library" })).toBeEnabled();
     expect(screen.queryByText("We couldn't open this photo")).toBeNull();
@@ -198,9 +195,9 @@ describe("the picker", () => {
   test("a photo that arrives after the user left is dropped", async () => {
     const closePicker = deferPicker();
     const { getPathname } = await renderApp("/create/source");
-    void pressButton("Photo library");
+    void pressControl("Photo library");
     await screen.findByText("Preparing your photo…");
-    await pressButton("Back");
+    await pressControl("Back");
 
     await closePicker();
 
@@ -218,7 +215,7 @@ describe("the picker", () => {
       return { canceled: true, assets: null };
     });
 
-    await pressButton("Photo library");
+    await pressControl("Photo library");
 
     await waitFor(() => expect(storedDraft).toContain('"tool":"exterior"'));
   });

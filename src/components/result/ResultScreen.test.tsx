@@ -1,4 +1,5 @@
 import { createDatedDesign, createRunningDesign } from "@test/designServer";
+import { pressControl } from "@test/pressControl";
 import { advanceTime, renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
@@ -20,10 +21,6 @@ async function renderResult(designs: DesignResponse[], options?: Parameters<type
   const context = await renderWithDesigns("/result/design-1", designs, options);
   await screen.findByRole("button", { name: "More actions" });
   return context;
-}
-
-async function pressControl(name: string | RegExp, role = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 describe("the slider", () => {

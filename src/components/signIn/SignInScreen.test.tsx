@@ -1,3 +1,4 @@
+import { pressControl } from "@test/pressControl";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
@@ -27,13 +28,9 @@ async function openSignIn(url = "/sign-in", isPasskeySupported = true) {
   return { ...app, passkeys, getBodies };
 }
 
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function submitEmail(email = "user@example.com") {
   await fireEvent.changeText(screen.getByLabelText("E-mail"), email);
-  await pressButton("Send code");
+  await pressControl("Send code");
 }
 
 async function enterCode(text = "123456") {
@@ -92,7 +89,7 @@ describe("the e-mail step", () => {
     await screen.findByText(/took too long/);
     api.onPost("/auth/code/request").reply(204);
 
-    await pressButton("Retry");
+    await pressControl("Retry");
 
     expect(await screen.findByText("Check your inbox")).toBeOnTheScreen();
   });
@@ -156,7 +153,7 @@ describe("the code step", () => {
     expect(await screen.findByRole("button", { name: /New code in/ })).toBeDisabled();
 
     await act(() => jest.advanceTimersByTime(30_000));
-    await pressButton("Send a new code");
+    await pressControl("Send a new code");
 
     await waitFor(() => expect(getBodies("/auth/code/request")).toHaveLength(2));
   });
@@ -165,7 +162,7 @@ describe("the code step", () => {
     await openSignIn();
     await submitEmail();
 
-    await pressButton("Use another e-mail");
+    await pressControl("Use another e-mail");
 
     expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("user@example.com");
   });
@@ -177,7 +174,7 @@ describe("passkeys", () => {
     await submitEmail();
     await enterCode();
 
-    await pressButton("Add a passkey");
+    await pressControl("Add a passkey");
 
     await waitFor(() => expect(getPathname()).toBe("/"));
     expect(getBodies("/auth/passkey/registration/verify")).toMatchObject([{ credential: CREDENTIAL }]);
@@ -186,7 +183,7 @@ describe("passkeys", () => {
   test("a passkey signs in without typing", async () => {
     const { getPathname } = await openSignIn();
 
-    await pressButton("Sign in with a passkey");
+    await pressControl("Sign in with a passkey");
 
     await waitFor(() => expect(getPathname()).toBe("/"));
     expect(useSessionStore.getState().userId).toBe(USER_ID);
@@ -196,7 +193,7 @@ describe("passkeys", () => {
     const { passkeys } = await openSignIn();
     passkeys.getCredential.mockRejectedValue(new Error("NoCredentials"));
 
-    await pressButton("Sign in with a passkey");
+    await pressControl("Sign in with a passkey");
 
     expect(await screen.findByText(/Sign in with your e-mail instead/)).toBeOnTheScreen();
   });
@@ -218,7 +215,7 @@ test.each([
   const { api, getPathname } = await openSignIn("/sign-in?next=paywall");
   api.onGet("/account").reply(200, createAccount(subscription));
 
-  await pressButton("Sign in with a passkey");
+  await pressControl("Sign in with a passkey");
 
   await waitFor(() => expect(getPathname()).toBe(expectedPathname));
 });

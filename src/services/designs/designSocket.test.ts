@@ -1,5 +1,5 @@
 import { createDesign } from "@test/factories";
-import { createFakeWebSockets } from "@test/FakeWebSocket";
+import { createFakeWebSockets } from "@test/fakeWebSockets";
 
 import { FIRST_RECONNECT_DELAY_MS, openDesignSocket } from "./designSocket";
 

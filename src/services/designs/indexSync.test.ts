@@ -15,7 +15,7 @@ const PROPERTY_OPTIONS = { seed: 7, numRuns: 40 };
 const HISTORY = Array.from({ length: 3 * PAGE_SIZE + 5 }, (_, index) => createDatedDesign(index));
 const designLists = fc.subarray(HISTORY, { minLength: 0, maxLength: HISTORY.length });
 
-function setUp(indexed: DesignResponse[], onServer: DesignResponse[]) {
+function createContext(indexed: DesignResponse[], onServer: DesignResponse[]) {
   const context = createTestServices();
   useDesignIndexStore.setState({ ...useDesignIndexStore.getInitialState(), designs: indexed });
   serveDesigns(context.api, onServer);
@@ -28,7 +28,7 @@ function getIndexedDesigns() {
 
 test("a sync leaves the start of the server's list, with every indexed design that still exists", async () => {
   const property = fc.asyncProperty(designLists, designLists, async (indexed, onServer) => {
-    await syncDesignIndex(setUp(indexed, onServer).services);
+    await syncDesignIndex(createContext(indexed, onServer).services);
 
     const designs = getIndexedDesigns();
     expect(designs).toEqual(onServer.slice(0, designs.length));
@@ -39,7 +39,7 @@ test("a sync leaves the start of the server's list, with every indexed design th
 
 test("paging after a sync ends with the server's whole list", async () => {
   const property = fc.asyncProperty(designLists, designLists, async (indexed, onServer) => {
-    const { services } = setUp(indexed, onServer);
+    const { services } = createContext(indexed, onServer);
 
     await syncDesignIndex(services);
     while (useDesignIndexStore.getState().nextCursor !== null) await loadNextIndexPage(services);
@@ -50,7 +50,7 @@ test("paging after a sync ends with the server's whole list", async () => {
 });
 
 test("a sync of an unchanged first page makes one request", async () => {
-  const { services, api } = setUp(HISTORY.slice(0, PAGE_SIZE), HISTORY);
+  const { services, api } = createContext(HISTORY.slice(0, PAGE_SIZE), HISTORY);
 
   await syncDesignIndex(services);
 
@@ -58,7 +58,7 @@ test("a sync of an unchanged first page makes one request", async () => {
 });
 
 test("a design that succeeds during a sync stays indexed", async () => {
-  const { services } = setUp([], [HISTORY[1]!]);
+  const { services } = createContext([], [HISTORY[1]!]);
 
   const sync = syncDesignIndex(services);
   addIndexedDesigns([HISTORY[0]!]);
@@ -68,7 +68,7 @@ test("a design that succeeds during a sync stays indexed", async () => {
 });
 
 test("a design that is deleted during a sync does not come back", async () => {
-  const { services } = setUp([HISTORY[0]!], [HISTORY[0]!]);
+  const { services } = createContext([HISTORY[0]!], [HISTORY[0]!]);
 
   const sync = syncDesignIndex(services);
   forgetDesigns(services, ["design-0"]);
@@ -78,7 +78,7 @@ test("a design that is deleted during a sync does not come back", async () => {
 });
 
 test("a response for the previous user is dropped", async () => {
-  const { services } = setUp([], HISTORY);
+  const { services } = createContext([], HISTORY);
   setSessionTokens(createTokens());
 
   const sync = syncDesignIndex(services);
@@ -89,7 +89,7 @@ test("a response for the previous user is dropped", async () => {
 });
 
 test("a failed sync keeps the index", async () => {
-  const { services, api } = setUp(HISTORY, []);
+  const { services, api } = createContext(HISTORY, []);
   api.onGet("/designs").networkError();
 
   await expect(syncDesignIndex(services)).rejects.toThrow();
@@ -98,7 +98,7 @@ test("a failed sync keeps the index", async () => {
 });
 
 test("a deletion elsewhere removes the design's files, except a photo that another design uses", async () => {
-  const { services } = setUp(HISTORY.slice(0, 2), [HISTORY[1]!]);
+  const { services } = createContext(HISTORY.slice(0, 2), [HISTORY[1]!]);
   const deleteFiles = jest.spyOn(services.pictures, "deleteFiles");
 
   await syncDesignIndex(services);

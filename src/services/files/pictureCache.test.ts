@@ -15,7 +15,7 @@ function getSizeBytes(storageKey: string) {
   return Number(storageKey.split("-").at(-1));
 }
 
-function setUp() {
+function createContext() {
   const files = createMemoryFileStore();
   const downloadFile = jest
     .spyOn(files, "downloadFile")
@@ -42,7 +42,7 @@ test("the cache holds the most recently used files that fit, across restarts", a
 
   const property = fc.asyncProperty(steps, async (uses) => {
     await AsyncStorage.clear();
-    const { openCache, listCachedKeys } = setUp();
+    const { openCache, listCachedKeys } = createContext();
     let cache = openCache();
     let expectedKeys: string[] = [];
     for (const { storageKey, isRestart } of uses) {
@@ -59,7 +59,7 @@ test("the cache holds the most recently used files that fit, across restarts", a
 });
 
 test("a download carries the access token", async () => {
-  const { cache, downloadFile } = setUp();
+  const { cache, downloadFile } = createContext();
 
   await cache.loadFile("a-3");
 
@@ -70,7 +70,7 @@ test("a download carries the access token", async () => {
 });
 
 test("simultaneous and later loads of one key share one download", async () => {
-  const { cache, downloadFile } = setUp();
+  const { cache, downloadFile } = createContext();
 
   await Promise.all([cache.loadFile("a-3"), cache.loadFile("a-3")]);
   await cache.loadFile("a-3");
@@ -79,7 +79,7 @@ test("simultaneous and later loads of one key share one download", async () => {
 });
 
 test("a file that the system purged is downloaded again", async () => {
-  const { cache, files, listCachedKeys } = setUp();
+  const { cache, files, listCachedKeys } = createContext();
   await cache.loadFile("a-3");
   await files.deleteAllFiles();
 
@@ -89,7 +89,7 @@ test("a file that the system purged is downloaded again", async () => {
 });
 
 test("a failed download is tried again by the next load", async () => {
-  const { cache, downloadFile } = setUp();
+  const { cache, downloadFile } = createContext();
   downloadFile.mockRejectedValueOnce(new Error("connection lost"));
   await expect(cache.loadFile("a-3")).rejects.toThrow("connection lost");
 
@@ -97,7 +97,7 @@ test("a failed download is tried again by the next load", async () => {
 });
 
 test("the size cap holds when the stored usage order is corrupt", async () => {
-  const { cache, openCache, listCachedKeys } = setUp();
+  const { cache, openCache, listCachedKeys } = createContext();
   await cache.loadFile("f-30");
   await AsyncStorage.setItem(LEDGER_STORAGE_KEY, '["cache-');
 
@@ -107,7 +107,7 @@ test("the size cap holds when the stored usage order is corrupt", async () => {
 });
 
 test("eviction leaves draft files alone", async () => {
-  const { cache, files } = setUp();
+  const { cache, files } = createContext();
   await files.writeFile("draft-photo.jpg", new Uint8Array(2 * MAX_SIZE_BYTES), "image/jpeg");
 
   await cache.loadFile("f-30");
@@ -116,7 +116,7 @@ test("eviction leaves draft files alone", async () => {
 });
 
 test("one user's file is not served to another", async () => {
-  const { cache, downloadFile } = setUp();
+  const { cache, downloadFile } = createContext();
   await cache.loadFile("a-3");
 
   setSessionTokens(createTokens({ userId: "user-2" }));
@@ -126,7 +126,7 @@ test("one user's file is not served to another", async () => {
 });
 
 test("a file that is deleted while it downloads does not stay", async () => {
-  const { cache, listCachedKeys } = setUp();
+  const { cache, listCachedKeys } = createContext();
 
   await Promise.all([cache.loadFile("a-3"), cache.deleteFiles(["a-3"])]);
 

@@ -14,7 +14,7 @@ const actionsArbitrary = fc.array<HistoryAction>(
   { maxLength: 20, size: "max" },
 );
 
-function replay(operations: MaskOperation[]) {
+function replayOperations(operations: MaskOperation[]) {
   return operations.reduce(applyOperation, EMPTY_RASTER);
 }
 
@@ -26,14 +26,14 @@ test("any sequence of edits, undos and redos equals a replay of the operations l
       if (action.kind === "undo") undone.push(...applied.splice(-1));
       else if (action.kind === "redo") applied.push(...undone.splice(-1));
       else if (action.kind !== "reset") {
-        const raster = replay(applied);
+        const raster = replayOperations(applied);
         if (applyOperation(raster, action) === raster) continue;
         applied.push(action);
         undone = [];
       }
     }
 
-    expect(actions.reduce(reduceHistory, EMPTY_HISTORY).raster).toEqual(replay(applied));
+    expect(actions.reduce(reduceHistory, EMPTY_HISTORY).raster).toEqual(replayOperations(applied));
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -32,13 +32,13 @@ function getEdgeDistance({ points, radius }: Stroke, pixelIndex: number) {
   );
 }
 
-function brush(raster: MaskRaster, stroke: Stroke) {
+function applyBrush(raster: MaskRaster, stroke: Stroke) {
   return applyOperation(raster, { kind: "brush", stroke });
 }
 
 test("a stroke marks exactly the pixels whose centers are within its radius", () => {
   const property = fc.property(strokeArbitrary, (stroke) => {
-    const wrongPixels = listPixels(brush(EMPTY_RASTER, stroke)).filter((isMarked, index) => {
+    const wrongPixels = listPixels(applyBrush(EMPTY_RASTER, stroke)).filter((isMarked, index) => {
       const edgeDistance = getEdgeDistance(stroke, index);
       return Math.abs(edgeDistance) > 1e-9 && isMarked !== edgeDistance < 0;
     });
@@ -51,7 +51,7 @@ test.each([
   ["vertical", { x: 10.5, y: 20.5 }, 4 * 15],
   ["horizontal", { x: 25.5, y: 5.5 }, 3 * 15],
 ])("a %s stroke through pixel centers has no gaps", (_, to, minPixelCount) => {
-  const raster = brush(EMPTY_RASTER, { points: [{ x: 10.5, y: 5.5 }, to], radius: 2 });
+  const raster = applyBrush(EMPTY_RASTER, { points: [{ x: 10.5, y: 5.5 }, to], radius: 2 });
 
   expect(raster.markedPixelCount).toBeGreaterThan(minPixelCount);
 });
@@ -67,7 +67,7 @@ test("a bitmap adds its pixels to those already marked", () => {
 
 test("the eraser removes exactly the pixels that the same brush stroke would mark", () => {
   const property = fc.property(rasterArbitrary, strokeArbitrary, (raster, stroke) => {
-    const strokePixels = listPixels(brush(EMPTY_RASTER, stroke));
+    const strokePixels = listPixels(applyBrush(EMPTY_RASTER, stroke));
     const expectedPixels = listPixels(raster).map((isMarked, index) => isMarked && !strokePixels[index]);
     expect(listPixels(applyOperation(raster, { kind: "eraser", stroke })).join()).toBe(expectedPixels.join());
   });

@@ -1,5 +1,5 @@
 /** Stands in for the server's end of a WebSocket. It connects only when a test calls `accept`. */
-export class FakeWebSocket {
+class FakeWebSocket {
   onopen: (() => void) | null = null;
   onclose: (() => void) | null = null;
   onmessage: ((event: { data: string }) => void) | null = null;
