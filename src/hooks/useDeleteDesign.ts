@@ -1,4 +1,3 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { t } from "i18next";
 
 import { hasErrorCode } from "@/services/api/apiError";
@@ -6,21 +5,19 @@ import { deleteDesign } from "@/services/api/designs";
 import { forgetDesigns } from "@/services/designs/designUpdates";
 import { showToast } from "@/stores/toastStore";
 
+import { type ExclusiveMutation, useExclusiveMutation } from "./useExclusiveMutation";
 import { useServices } from "./useServices";
 
 /** Deletes a design by id. `onDeleted` runs before the design disappears from the phone. */
-export function useDeleteDesign(onDeleted: () => void): UseMutationResult<void, Error, string> {
+export function useDeleteDesign(onDeleted: () => void): ExclusiveMutation<string> {
   const services = useServices();
-  return useMutation({
-    mutationFn: (designId: string) =>
-      deleteDesign(services.http, designId).catch((error: unknown) => {
-        // Another device, or an attempt whose response was lost, has already deleted it.
-        if (!hasErrorCode(error, "not_found")) throw error;
-      }),
-    onSuccess: (_, designId) => {
-      onDeleted();
-      forgetDesigns(services, [designId]);
-      showToast({ tone: "success", message: t("result.deletion.done") });
-    },
+  return useExclusiveMutation(async (designId: string) => {
+    await deleteDesign(services.http, designId).catch((error: unknown) => {
+      // Another device, or an attempt whose response was lost, has already deleted it.
+      if (!hasErrorCode(error, "not_found")) throw error;
+    });
+    onDeleted();
+    forgetDesigns(services, [designId]);
+    showToast({ tone: "success", message: t("result.deletion.done") });
   });
 }

@@ -1,22 +1,17 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { t } from "i18next";
 
 import { reportDesign } from "@/services/api/designs";
 import { showToast } from "@/stores/toastStore";
 import type { ReportRequest } from "@/types/api";
 
+import { type ExclusiveMutation, useExclusiveMutation } from "./useExclusiveMutation";
 import { useServices } from "./useServices";
 
-export function useReportDesign(
-  designId: string,
-  onReported: () => void,
-): UseMutationResult<void, Error, ReportRequest> {
+export function useReportDesign(designId: string, onReported: () => void): ExclusiveMutation<ReportRequest> {
   const { http } = useServices();
-  return useMutation({
-    mutationFn: (report: ReportRequest) => reportDesign(http, designId, report),
-    onSuccess: () => {
-      onReported();
-      showToast({ tone: "success", message: t("result.report.done") });
-    },
+  return useExclusiveMutation(async (report: ReportRequest) => {
+    await reportDesign(http, designId, report);
+    onReported();
+    showToast({ tone: "success", message: t("result.report.done") });
   });
 }

@@ -25,7 +25,7 @@ export function DeleteDesignSheet({
     onDeleted?.();
   });
 
-  function dismiss(): void {
+  function closeSheet(): void {
     if (deletion.isPending) return;
     deletion.reset();
     onClose();
@@ -40,8 +40,8 @@ export function DeleteDesignSheet({
       isDestructive
       isLoading={deletion.isPending}
       errorMessage={deletion.error ? getErrorMessage(deletion.error) : undefined}
-      onConfirm={() => deletion.mutate(design.id)}
-      onClose={dismiss}
+      onConfirm={() => deletion.run(design.id)}
+      onClose={closeSheet}
     >
       <View style={styles.design}>
         <StoredImage storageKey={design.thumbnailKey} alt="" style={styles.thumbnail} />

@@ -50,7 +50,7 @@ export function ReportSheet({ design, isOpen, onClose }: DesignSheetProps): Reac
         label={t("result.report.send")}
         isDisabled={reason === null}
         isLoading={report.isPending}
-        onPress={() => reason && report.mutate({ reason, comment: comment.trim() || null })}
+        onPress={() => reason && report.run({ reason, comment: comment.trim() || null })}
       />
     </Sheet>
   );

@@ -245,6 +245,18 @@ describe("the menu", () => {
     expect(screen.queryByText("Report design", { includeHiddenElements: true })).toBeNull();
   });
 
+  test("a double tap on Delete sends one request", async () => {
+    const { api } = await renderResult([JAPANDI]);
+    await pressControl("More actions");
+    await pressControl("Delete design");
+    const { onClick: tap } = (await screen.findByRole("button", { name: "Delete" })).props;
+
+    await act(() => [tap({}), tap({})]);
+
+    await screen.findByText("Design deleted");
+    expect(api.history.delete).toHaveLength(1);
+  });
+
   test("deleting removes the cached pictures", async () => {
     const { services } = await renderResult([JAPANDI]);
 
