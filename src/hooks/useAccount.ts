@@ -6,7 +6,7 @@ import { getAccount } from "@/services/api/account";
 import { useSessionStore } from "@/stores/sessionStore";
 import type { AccountResponse } from "@/types/api";
 
-export const ACCOUNT_QUERY_KEY = ["account"];
+const ACCOUNT_QUERY_KEY = ["account"];
 
 /** `unknown` is a signed-in user whose account has not loaded. */
 export type AccessLevel = "visitor" | "unknown" | "free" | "lapsed" | "pro";

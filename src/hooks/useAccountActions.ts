@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "./useServices";
 
-import { deleteAccount, deleteAllDesigns } from "@/services/api/account";
+import { deleteAccount } from "@/services/api/account";
+import { deleteAllDesigns } from "@/services/api/designs";
 import { forgetAllDesigns } from "@/services/designs/designUpdates";
 import { endSession, signOut } from "@/services/session/session";
 import { clearDraft } from "@/stores/draftStore";

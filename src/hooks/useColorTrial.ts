@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { createDesign } from "@/services/api/designCreation";
+import { createDesign } from "@/services/api/designs";
 import { addRecentColor } from "@/stores/preferencesStore";
 import type { DesignResponse } from "@/types/api";
 import { isInProgress } from "@/utils/designStatus";

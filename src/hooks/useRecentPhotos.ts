@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { listRecentPhotos } from "@/services/api/recentPhotos";
+import { listRecentPhotos } from "@/services/api/photos";
 import { useSessionStore } from "@/stores/sessionStore";
 import type { SourcePhotoResponse } from "@/types/api";
 

@@ -3,15 +3,15 @@ import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 
 import { hasErrorCode } from "@/services/api/apiError";
+import { trackDesign } from "@/services/designs/designUpdates";
 import type { DesignResponse } from "@/types/api";
 import { playImpactHaptic } from "@/utils/haptics";
 
-import { ACCOUNT_QUERY_KEY } from "./useAccount";
+import { useRefreshAccount } from "./useAccount";
 import { useExclusiveAction } from "./useExclusiveAction";
 import { useNeedsPro } from "./useNeedsPro";
 import { useOpenPaywall } from "./useOpenPaywall";
 import { useServices } from "./useServices";
-import { useTrackDesign } from "./useTrackDesign";
 
 interface DesignStart {
   /** Serializable and equal for equal requests: a retry with the same `identity` reuses the idempotency key. */
@@ -30,10 +30,10 @@ interface DesignStarter {
 
 /** The one way to start a design. Without PRO it opens the Paywall instead. */
 export function useStartDesign(): DesignStarter {
-  const { queryClient } = useServices();
+  const services = useServices();
   const needsPro = useNeedsPro();
   const openPaywall = useOpenPaywall();
-  const trackDesign = useTrackDesign();
+  const refreshAccount = useRefreshAccount();
   const idempotencyKeys = useRef(new Map<string, string>());
 
   const mutation = useMutation({
@@ -45,13 +45,13 @@ export function useStartDesign(): DesignStarter {
     },
     onSuccess: (design) => {
       idempotencyKeys.current.clear();
-      trackDesign(design);
+      trackDesign(services, design);
     },
   });
 
   function handleError(error: Error): void {
     if (hasErrorCode(error, "subscription_required")) {
-      void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      void refreshAccount();
       openPaywall();
     }
   }

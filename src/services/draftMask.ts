@@ -7,10 +7,9 @@ import { decodeMaskPng, encodeMaskPng } from "@/utils/mask/png";
 
 import type { AppServices } from "./appServices";
 import { createDraftFileName } from "./draftFiles";
-import { loadStoredFile } from "./files/storedFiles";
 
 async function loadMaskRaster(services: AppServices, mask: DraftMask, photoSize: Size): Promise<MaskRaster> {
-  const { fileName } = mask.kind === "file" ? mask : await loadStoredFile(services, mask.storageKey);
+  const { fileName } = mask.kind === "file" ? mask : await services.pictures.loadFile(mask.storageKey);
   return decodeMaskPng(await services.files.readFile(fileName), photoSize);
 }
 

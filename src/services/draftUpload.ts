@@ -5,7 +5,7 @@ import type { DesignRequest, DesignResponse, SourcePhotoResponse } from "@/types
 import type { DraftMask, DraftPhoto } from "@/types/draft";
 
 import { hasErrorCode } from "./api/apiError";
-import { createDesign } from "./api/designCreation";
+import { createDesign } from "./api/designs";
 import { uploadMask } from "./api/masks";
 import { createPhotoFromDesign, createPhotoFromExample, uploadPhoto } from "./api/photos";
 import type { AppServices } from "./appServices";

@@ -9,7 +9,3 @@ export async function getAccount(http: AxiosInstance): Promise<AccountResponse> 
 export async function deleteAccount(http: AxiosInstance): Promise<void> {
   await http.delete("/account");
 }
-
-export async function deleteAllDesigns(http: AxiosInstance): Promise<void> {
-  await http.delete("/designs");
-}

@@ -1,6 +1,12 @@
 import type { AxiosInstance } from "axios";
 
-import type { ActiveDesignResponse, DesignResponse, DesignPageResponse, ReportRequest } from "@/types/api";
+import type {
+  ActiveDesignResponse,
+  DesignPageResponse,
+  DesignRequest,
+  DesignResponse,
+  ReportRequest,
+} from "@/types/api";
 
 interface ListDesignsParameters {
   cursor?: string | null;
@@ -10,6 +16,10 @@ interface ListDesignsParameters {
 
 function getDesignPath(designId: string): string {
   return `/designs/${encodeURIComponent(designId)}`;
+}
+
+export async function createDesign(http: AxiosInstance, request: DesignRequest): Promise<DesignResponse> {
+  return (await http.post<DesignResponse>("/designs", request)).data;
 }
 
 export async function getDesign(
@@ -57,4 +67,8 @@ export async function reportDesign(
 
 export async function deleteDesign(http: AxiosInstance, designId: string): Promise<void> {
   await http.delete(getDesignPath(designId));
+}
+
+export async function deleteAllDesigns(http: AxiosInstance): Promise<void> {
+  await http.delete("/designs");
 }

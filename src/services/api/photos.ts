@@ -1,6 +1,6 @@
 import type { AxiosInstance } from "axios";
 
-import type { ExampleKey, SourcePhotoResponse } from "@/types/api";
+import type { ExampleKey, SourcePhotoListResponse, SourcePhotoResponse } from "@/types/api";
 
 import { type ProgressListener, uploadForm } from "./uploadForm";
 
@@ -24,4 +24,8 @@ export async function createPhotoFromDesign(
   designId: string,
 ): Promise<SourcePhotoResponse> {
   return (await http.post<SourcePhotoResponse>("/photos/from-design", { designId })).data;
+}
+
+export async function listRecentPhotos(http: AxiosInstance): Promise<SourcePhotoResponse[]> {
+  return (await http.get<SourcePhotoListResponse>("/photos")).data.items;
 }

@@ -1,9 +1,9 @@
-import type { DesignResponse } from "@/types/api";
+import type { DesignMessage, DesignResponse, ReadyMessage } from "@/types/api";
 
 export const FIRST_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
-type ServerMessage = { type: "ready" } | { type: "design"; design: DesignResponse };
+type ServerMessage = ReadyMessage | DesignMessage;
 
 interface DesignSocketOptions {
   apiUrl: string;

@@ -7,19 +7,14 @@ import type { Picture } from "./sharedFiles";
 /** The phone has no copy of a picture and could not download one. */
 export class PictureMissingError extends Error {}
 
-/** Resolves to the phone's copy of the server's file at `storageKey`, downloading it if needed. */
-export function loadStoredFile({ pictures }: AppServices, storageKey: string): Promise<StoredFile> {
-  return pictures.loadFile(storageKey);
-}
-
 /** Loads the first of `storageKeys` that is on the phone or can be downloaded. */
 export async function loadFirstAvailableFile(
-  services: AppServices,
+  { pictures }: AppServices,
   storageKeys: (string | null | undefined)[],
 ): Promise<StoredFile & { storageKey: string }> {
   for (const storageKey of storageKeys) {
     if (!storageKey) continue;
-    const file = await loadStoredFile(services, storageKey).catch(() => null);
+    const file = await pictures.loadFile(storageKey).catch(() => null);
     if (file) return { ...file, storageKey };
   }
   throw new PictureMissingError(`none of storageKeys=${storageKeys.join()} is available`);
