@@ -36,7 +36,7 @@ export const gradients = {
   toDark: ["rgba(21, 32, 28, 0)", "rgba(21, 32, 28, 0.8)"],
 } as const;
 
-export const fonts = {
+const fonts = {
   regular: "Inter_400Regular",
   semibold: "Inter_600SemiBold",
 } as const;

@@ -4,7 +4,7 @@ import type { IconName } from "@/types/icon";
 import { EXTERIOR_STYLE_IMAGES, GARDEN_STYLE_IMAGES, INTERIOR_STYLE_IMAGES } from "./styleImages";
 
 export type OptionName = keyof DesignOptions;
-export type Style = InteriorStyle | ExteriorStyle | GardenStyle;
+type Style = InteriorStyle | ExteriorStyle | GardenStyle;
 
 export interface ToolDefinition {
   icon: IconName;

@@ -7,7 +7,7 @@ import { useServices } from "./useServices";
 import { requestSignInCode } from "@/services/api/auth";
 import { navigateBack } from "@/utils/navigation";
 
-export type SignInStep =
+type SignInStep =
   | { name: "email"; email: string }
   | { name: "code"; email: string; sentAt: number }
   | { name: "passkeyOffer" };

@@ -25,7 +25,7 @@ export function countCharacters(text: string): number {
   return [...normalizeText(text)].length;
 }
 
-export const colorHexSchema = string()
+const colorHexSchema = string()
   .transform((text) => text && normalizeHex(text))
   .matches(/^#[0-9A-F]{6}$/, { message: () => t("options.validation.invalidHex") });
 

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -13,7 +13,7 @@ import { getGenerationTitle } from "@/utils/generationLabels";
 import { DesignProgressBar } from "./DesignProgressBar";
 
 /** Leads back to the design in progress. Renders nothing when there is none. */
-export function ActiveDesignCard({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function ActiveDesignCard(): ReactNode {
   const design = useRunningDesign();
   if (!design) return null;
   const title = getGenerationTitle(design);
@@ -21,7 +21,7 @@ export function ActiveDesignCard({ style }: { style?: StyleProp<ViewStyle> }): R
   return (
     <PressableScale
       aria-label={title}
-      style={[styles.card, style]}
+      style={styles.card}
       onPress={() => router.navigate(`/generating/${design.id}`)}
     >
       <StoredImage storageKey={design.sourcePhotoKey} alt="" style={styles.photo} />

@@ -34,7 +34,7 @@ export function MaskedPhotoLayout({
       <FormScrollView keyboardDismissMode="on-drag">
         <View style={styles.photoRow}>
           <View style={[styles.photo, { height, aspectRatio: photo.width / photo.height }]}>
-            <MaskedPhoto contentFit="cover" tintColor={colorHex} />
+            <MaskedPhoto tintColor={colorHex} />
           </View>
           <Button
             label={t("options.editArea")}

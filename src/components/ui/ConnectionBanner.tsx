@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { useConnectionStatus } from "@/hooks/useConnectionStatus";
 
@@ -9,23 +8,20 @@ import { Notice } from "./Notice";
 interface ConnectionBannerProps {
   /** Says what the lost connection means on this screen. */
   message?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Takes its own space in the layout while there is no connection, and none otherwise. */
-export function ConnectionBanner({ message, style }: ConnectionBannerProps): ReactNode {
+export function ConnectionBanner({ message }: ConnectionBannerProps): ReactNode {
   const { t } = useTranslation();
   const status = useConnectionStatus();
   if (status === "online") return null;
 
   return (
-    <View style={style}>
-      <Notice
-        tone="warning"
-        icon="cloud-offline-outline"
-        title={t(`connection.${status}.title`)}
-        message={message ?? t(`connection.${status}.message`)}
-      />
-    </View>
+    <Notice
+      tone="warning"
+      icon="cloud-offline-outline"
+      title={t(`connection.${status}.title`)}
+      message={message ?? t(`connection.${status}.message`)}
+    />
   );
 }

@@ -12,19 +12,13 @@ interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
   trailing?: ReactNode;
-  onBack?: () => void;
 }
 
-export function ScreenHeader({
-  title,
-  subtitle,
-  trailing,
-  onBack = navigateBack,
-}: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, trailing }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-back" label={t("common.back")} onPress={onBack} />
+      <IconButton icon="chevron-back" label={t("common.back")} onPress={navigateBack} />
       <View style={styles.titles}>
         <AppText variant="heading" role="heading" isCentered>
           {title}

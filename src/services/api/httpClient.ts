@@ -1,6 +1,6 @@
 import { type AxiosInstance, create } from "axios";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export function createHttpClient(apiUrl: string): AxiosInstance {
   return create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });

@@ -5,7 +5,7 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-export interface ListedFile {
+interface ListedFile {
   fileName: string;
   sizeBytes: number;
 }
