@@ -2,7 +2,7 @@ import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 
 import { setUploadProgress } from "@/stores/uploadStore";
 import type { DesignRequest, DesignResponse, SourcePhotoResponse } from "@/types/api";
-import type { DraftMask, DraftPhoto } from "@/types/draft";
+import type { DraftMask, DraftPhoto, PhotoFile } from "@/types/draft";
 
 import { hasErrorCode } from "./api/apiError";
 import { createDesign } from "./api/designs";
@@ -11,8 +11,6 @@ import { createPhotoFromDesign, createPhotoFromExample, uploadPhoto } from "./ap
 import type { AppServices } from "./appServices";
 
 const UPLOADS_QUERY_KEY = "uploads";
-
-type PhotoFile = Extract<DraftPhoto, { kind: "file" }>;
 
 /** Shares one request between all callers with the same `key`, and remembers the id that it created. */
 function createOnce(

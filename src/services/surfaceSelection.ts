@@ -1,6 +1,7 @@
 import { EXAMPLE_SURFACES } from "@/config/exampleSelections";
 import type { DraftPhoto } from "@/types/draft";
 import type { MaskRaster, Point } from "@/types/mask";
+import { decodeBase64 } from "@/utils/decodeBase64";
 import { decodeMaskPng } from "@/utils/mask/png";
 import { isPixelMarked } from "@/utils/mask/raster";
 
@@ -19,8 +20,7 @@ export function hasBundledSurfaces(photo: DraftPhoto): boolean {
 /** Returns the first bundled surface of `photo` that contains `pixel`. */
 export function findBundledSurface(photo: DraftPhoto, pixel: Point): MaskRaster | null {
   for (const base64Png of getBundledSurfaces(photo)) {
-    const content = Uint8Array.from(atob(base64Png), (character) => character.charCodeAt(0));
-    const surface = decodeMaskPng(content, photo);
+    const surface = decodeMaskPng(decodeBase64(base64Png), photo);
     if (isPixelMarked(surface, pixel)) return surface;
   }
   return null;

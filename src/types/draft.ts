@@ -14,6 +14,8 @@ export type DraftPhoto = Size &
     | { kind: "design"; designId: string; storageKey: string }
   );
 
+export type PhotoFile = Extract<DraftPhoto, { kind: "file" }>;
+
 /** The marked area: a PNG in the file store, or the mask of an earlier design. */
 export type DraftMask =
   { kind: "file"; fileName: string } | { kind: "stored"; maskId: string; storageKey: string };

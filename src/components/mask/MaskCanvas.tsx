@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, useSimultaneousGestures } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 
 import { DraftPhotoImage } from "@/components/photo/DraftPhotoImage";
 import { PhotoBackdrop } from "@/components/photo/PhotoBackdrop";
@@ -10,6 +10,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { colors, MASK_OPACITY, radii, spacing } from "@/config/theme";
 import { useCanvasZoom } from "@/hooks/useCanvasZoom";
 import { type StrokeOptions, useStrokeGesture } from "@/hooks/useStrokeGesture";
+import { useZoomStyle } from "@/hooks/useZoomStyle";
 import type { DraftPhoto, Size } from "@/types/draft";
 import type { MaskRaster } from "@/types/mask";
 import { getDisplayScale } from "@/utils/mask/canvasGeometry";
@@ -40,11 +41,7 @@ export function MaskCanvas({
   const { zoom, settledScale, gesture: zoomGesture, resetZoom } = useCanvasZoom(layout);
   const { gesture: strokeGesture, activeStroke } = useStrokeGesture(layout, zoom, strokeOptions);
   const gesture = useSimultaneousGestures(strokeGesture, zoomGesture);
-
-  const zoomStyle = useAnimatedStyle(() => {
-    const { x, y, scale } = zoom.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
+  const zoomStyle = useZoomStyle(zoom);
 
   return (
     <View style={styles.canvas}>

@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { PressableScale } from "@/components/ui/PressableScale";
+import { SelectionRing } from "@/components/ui/SelectionRing";
 import { borderWidths, colors, iconSizes, radii, spacing } from "@/config/theme";
 import { playSelectionHaptic } from "@/utils/haptics";
 
@@ -35,7 +36,7 @@ export function ChoiceTile({
         onSelect();
       }}
     >
-      <View style={[styles.ring, isSelected && styles.selectedRing]}>
+      <SelectionRing isSelected={isSelected}>
         <View style={styles.preview}>
           {children}
           <View style={styles.outline} />
@@ -45,7 +46,7 @@ export function ChoiceTile({
             <Icon name="checkmark" size="sm" color="onPrimary" />
           </View>
         )}
-      </View>
+      </SelectionRing>
       <AppText variant="label" color={isSelected ? "primary" : "textPrimary"} isCentered style={styles.label}>
         {label}
       </AppText>
@@ -59,13 +60,6 @@ export function ChoiceTile({
 }
 
 const styles = StyleSheet.create({
-  ring: {
-    padding: spacing.xxs,
-    borderRadius: radii.tile,
-    borderWidth: borderWidths.thick,
-    borderColor: colors.background,
-  },
-  selectedRing: { borderColor: colors.primary },
   preview: { borderRadius: radii.field, overflow: "hidden", backgroundColor: colors.surfaceVariant },
   // Keeps a white swatch visible on the page.
   outline: {

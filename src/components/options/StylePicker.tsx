@@ -6,7 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { Grid } from "@/components/ui/Grid";
 import { spacing } from "@/config/theme";
 import { TOOLS } from "@/config/tools";
-import { useColumnCount, useTextScale } from "@/hooks/useColumnCount";
+import { useColumnCount } from "@/hooks/useColumnCount";
+import { useTextScale } from "@/hooks/useTextScale";
 import { getKeys } from "@/utils/getKeys";
 
 import { ChoiceStrip } from "./ChoiceStrip";

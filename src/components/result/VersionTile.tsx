@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { PhotoTag } from "@/components/ui/PhotoTag";
 import { PressableScale } from "@/components/ui/PressableScale";
+import { SelectionRing } from "@/components/ui/SelectionRing";
 import { StoredImage } from "@/components/ui/StoredImage";
-import { borderWidths, colors, radii, spacing } from "@/config/theme";
+import { colors, radii, spacing } from "@/config/theme";
 import type { DesignResponse } from "@/types/api";
 import { playSelectionHaptic } from "@/utils/haptics";
 
@@ -32,10 +33,10 @@ export function VersionTile({ design, role, isSelected, letter, onPress }: Versi
         onPress();
       }}
     >
-      <View style={[styles.ring, isSelected && styles.selectedRing]}>
+      <SelectionRing isSelected={isSelected}>
         <StoredImage storageKey={design.thumbnailKey} alt="" style={styles.thumbnail} />
         {letter ? <PhotoTag label={letter} style={styles.letter} /> : null}
-      </View>
+      </SelectionRing>
       <DesignTitle
         design={design}
         variant="label"
@@ -48,13 +49,6 @@ export function VersionTile({ design, role, isSelected, letter, onPress }: Versi
 
 const styles = StyleSheet.create({
   tile: { width: VERSION_TILE_WIDTH, gap: spacing.xxs },
-  ring: {
-    padding: spacing.xxs,
-    borderRadius: radii.tile,
-    borderWidth: borderWidths.thick,
-    borderColor: colors.background,
-  },
-  selectedRing: { borderColor: colors.primary },
   thumbnail: { aspectRatio: 4 / 3, borderRadius: radii.field },
   letter: { position: "absolute", top: spacing.sm, left: spacing.sm, backgroundColor: colors.primary },
 });

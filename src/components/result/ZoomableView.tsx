@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 
 import { useViewerZoom } from "@/hooks/useViewerZoom";
+import { useZoomStyle } from "@/hooks/useZoomStyle";
 
 /** Fits `children` to the window at `aspectRatio`, and lets the user zoom into them. */
 export function ZoomableView({
@@ -14,11 +15,7 @@ export function ZoomableView({
   const width = Math.min(window.width, window.height * aspectRatio);
   const size = { width, height: width / aspectRatio };
   const { zoom, gesture } = useViewerZoom({ viewport: window, photo: size });
-
-  const zoomStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = zoom.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
+  const zoomStyle = useZoomStyle(zoom);
 
   return (
     <GestureDetector gesture={gesture}>

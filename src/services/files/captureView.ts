@@ -2,6 +2,8 @@ import type { RefObject } from "react";
 import type { ViewInstance } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
+import { decodeBase64 } from "@/utils/decodeBase64";
+
 import type { Picture } from "./sharedFiles";
 
 const JPEG_QUALITY = 0.9;
@@ -14,9 +16,5 @@ export async function captureView(viewRef: RefObject<ViewInstance | null>): Prom
     result: "base64",
     useRenderInContext: true,
   } as const;
-  const binaryText = atob(await captureRef(viewRef, options));
-  return {
-    content: new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index)),
-    mimeType: "image/jpeg",
-  };
+  return { content: decodeBase64(await captureRef(viewRef, options)), mimeType: "image/jpeg" };
 }

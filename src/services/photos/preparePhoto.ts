@@ -1,6 +1,6 @@
 import { ImageManipulator, type ImageResult, SaveFormat } from "expo-image-manipulator";
 
-import type { DraftPhoto, Size } from "@/types/draft";
+import type { PhotoFile, Size } from "@/types/draft";
 import { findPhotoProblem, MAX_PHOTO_SIDE, type PhotoProblem } from "@/utils/photoValidation";
 
 import { createDraftFileName } from "../draftFiles";
@@ -12,8 +12,6 @@ const JPEG_QUALITY = 0.9;
 export interface OriginalPhoto extends Size {
   uri: string;
 }
-
-export type PhotoFile = Extract<DraftPhoto, { kind: "file" }>;
 
 export type PhotoResult = { photo: PhotoFile } | { problem: PhotoProblem };
 

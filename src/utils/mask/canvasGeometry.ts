@@ -1,5 +1,6 @@
 import type { Size } from "@/types/draft";
 import type { Point } from "@/types/mask";
+import { clamp } from "@/utils/clamp";
 
 export const MAX_ZOOM_SCALE = 6;
 
@@ -36,7 +37,7 @@ export function toPhotoPoint(layout: CanvasLayout, zoom: Zoom, viewportPoint: Po
 function clampOffset(offset: number, photoLength: number, viewportLength: number): number {
   "worklet";
   const maxOffset = Math.max(0, (photoLength - viewportLength) / 2);
-  return Math.min(maxOffset, Math.max(-maxOffset, offset));
+  return clamp(offset, -maxOffset, maxOffset);
 }
 
 /** Moves the photo by `change`, but no edge of it further in than the viewport's edge. */
@@ -54,7 +55,7 @@ export function translateZoom(layout: CanvasLayout, zoom: Zoom, change: Point): 
 /** Scales the photo by `factor` about `focalPoint`, which is in viewport coordinates. */
 export function scaleZoom(layout: CanvasLayout, zoom: Zoom, factor: number, focalPoint: Point): Zoom {
   "worklet";
-  const scale = Math.min(MAX_ZOOM_SCALE, Math.max(1, zoom.scale * factor));
+  const scale = clamp(zoom.scale * factor, 1, MAX_ZOOM_SCALE);
   const shrinkage = 1 - scale / zoom.scale;
   const change = {
     x: (focalPoint.x - layout.viewport.width / 2 - zoom.x) * shrinkage,
