@@ -4,7 +4,7 @@ import { useServices } from "./useServices";
 
 import { deleteAccount } from "@/services/api/account";
 import { deleteAllDesigns } from "@/services/api/designs";
-import { forgetAllDesigns } from "@/services/designs/designUpdates";
+import { removeAllLocalDesigns } from "@/services/designs/designUpdates";
 import { endSession, signOut } from "@/services/session/session";
 import { clearDraft } from "@/stores/draftStore";
 import { showToast } from "@/stores/toastStore";
@@ -19,7 +19,7 @@ export function useAccountActions(): AccountActions {
     signOut: () => signOut(services),
     async deleteAllDesigns() {
       await deleteAllDesigns(services.http);
-      forgetAllDesigns(services);
+      removeAllLocalDesigns(services);
       clearDraft();
       // Also removes the files that the Recents index does not list, such as the draft's photo.
       services.pictures.reset();

@@ -11,7 +11,7 @@ export interface Consent {
   answerRequest: (isAccepted: boolean) => void;
 }
 
-/** Pass the result to ConsentSheet. */
+/** Pass the result to UploadConsentSheet. */
 export function useConsent(): Consent {
   const [pendingRequest, setPendingRequest] = useState<{ resolve: (isAccepted: boolean) => void } | null>(
     null,

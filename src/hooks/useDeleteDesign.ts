@@ -2,7 +2,7 @@ import { t } from "i18next";
 
 import { hasErrorCode } from "@/services/api/apiError";
 import { deleteDesign } from "@/services/api/designs";
-import { forgetDesigns } from "@/services/designs/designUpdates";
+import { removeLocalDesigns } from "@/services/designs/designUpdates";
 import { showToast } from "@/stores/toastStore";
 
 import { type ExclusiveMutation, useExclusiveMutation } from "./useExclusiveMutation";
@@ -17,7 +17,7 @@ export function useDeleteDesign(onDeleted: () => void): ExclusiveMutation<string
       if (!hasErrorCode(error, "not_found")) throw error;
     });
     onDeleted();
-    forgetDesigns(services, [designId]);
+    removeLocalDesigns(services, [designId]);
     showToast({ tone: "success", message: t("result.deletion.done") });
   });
 }

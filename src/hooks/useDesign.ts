@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { hasErrorCode } from "@/services/api/apiError";
 import { getDesign } from "@/services/api/designs";
 import type { AppServices } from "@/services/appServices";
-import { forgetDesigns, getDesignQueryKey, recordDesign } from "@/services/designs/designUpdates";
+import { removeLocalDesigns, getDesignQueryKey, recordDesign } from "@/services/designs/designUpdates";
 import { useDesignIndexStore } from "@/stores/designIndexStore";
 import { useSessionStore } from "@/stores/sessionStore";
 import type { DesignResponse } from "@/types/api";
@@ -30,7 +30,7 @@ async function readDesign(
   } catch (error) {
     // A link with a malformed id is an invalid request.
     if (!hasErrorCode(error, "not_found") && !hasErrorCode(error, "invalid_request")) throw error;
-    forgetDesigns(services, [id]);
+    removeLocalDesigns(services, [id]);
     return null;
   }
 }

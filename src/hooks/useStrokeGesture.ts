@@ -23,7 +23,7 @@ export interface StrokeOptions {
   onTap?: (point: Point) => void;
 }
 
-/** Collects a one-finger stroke on the UI thread. React hears of it only when it ends. */
+/** Collects a one-finger stroke on the UI thread. React is notified only when it ends. */
 export function useStrokeGesture(
   layout: CanvasLayout,
   zoom: SharedValue<Zoom>,

@@ -16,7 +16,7 @@ import {
   type Zoom,
 } from "@/utils/mask/canvasGeometry";
 
-const DOUBLE_TAP_SCALE = 2.5;
+const ZOOM_IN_FACTOR = 2.5;
 
 /** Pinch, drag and double tap for a picture that is fitted to a viewport. */
 export function useViewerZoom(layout: CanvasLayout): { zoom: SharedValue<Zoom>; gesture: ComposedGesture } {
@@ -38,7 +38,7 @@ export function useViewerZoom(layout: CanvasLayout): { zoom: SharedValue<Zoom>; 
     maxDistance: spacing.xl,
     onActivate: ({ x, y }) => {
       const target =
-        zoom.get().scale > 1 ? FITTED_ZOOM : scaleZoom(layout, zoom.get(), DOUBLE_TAP_SCALE, { x, y });
+        zoom.get().scale > 1 ? FITTED_ZOOM : scaleZoom(layout, zoom.get(), ZOOM_IN_FACTOR, { x, y });
       // The animation writes into its target, so it gets a copy.
       zoom.set(withTiming({ ...target }, { duration: durations.base }));
     },

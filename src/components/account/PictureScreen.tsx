@@ -12,7 +12,7 @@ import { navigateBack } from "@/utils/navigation";
 
 const FADE_HEIGHT = 120;
 
-/** A picture above a form. The picture takes the spare height, so it gives way to the keyboard. */
+/** A picture above a form. The picture takes the spare height, so the keyboard shrinks it. */
 export function PictureScreen({
   picture,
   children,

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { durations } from "@/config/theme";
 import type { DesignResponse } from "@/types/api";
-import { estimateProgress } from "@/utils/estimateProgress";
+import { computeDesignProgress } from "@/utils/computeDesignProgress";
 
 export function DesignProgressBar({ design }: { design: DesignResponse }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function DesignProgressBar({ design }: { design: DesignResponse }): React
 
   return (
     <ProgressBar
-      progress={estimateProgress(design, currentTime - startTime)}
+      progress={computeDesignProgress(design, currentTime - startTime)}
       label={t("generation.progress")}
     />
   );

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ConsentSheet } from "@/components/options/ConsentSheet";
+import { UploadConsentSheet } from "@/components/options/UploadConsentSheet";
 import { Button } from "@/components/ui/Button";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
@@ -89,8 +89,8 @@ export function MaskEditor({ photo }: { photo: DraftPhoto }): ReactNode {
           onPress={exit.saveAndContinue}
         />
       </ScreenFooter>
-      <ConsentSheet consent={selection.consent} />
-      <ConfirmSheet
+      <UploadConsentSheet consent={selection.consent} />
+      <ConfirmationSheet
         isOpen={exit.isDiscardSheetOpen}
         title={t("mask.discard.title")}
         message={t("mask.discard.message")}

@@ -23,7 +23,7 @@ interface GenerateNoticeProps {
   isStarting: boolean;
 }
 
-/** Shows the one condition that most directly stands between the user and a design, if any. */
+/** Shows the highest-priority condition that blocks or delays Generate, if any. */
 export function GenerateNotice({
   photo,
   consent,

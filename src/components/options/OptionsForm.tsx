@@ -13,7 +13,7 @@ import { type ReadyDraft, useGenerateDesign } from "@/hooks/useGenerateDesign";
 import { useOptionsForm } from "@/hooks/useOptionsForm";
 
 import { ColorPicker } from "./ColorPicker";
-import { ConsentSheet } from "./ConsentSheet";
+import { UploadConsentSheet } from "./UploadConsentSheet";
 import { FinishPicker } from "./FinishPicker";
 import { GenerateFooter } from "./GenerateFooter";
 import { GenerateNotice } from "./GenerateNotice";
@@ -83,7 +83,7 @@ export function OptionsForm(draft: ReadyDraft): ReactNode {
           isStarting={isStarting}
         />
       </GenerateFooter>
-      <ConsentSheet consent={consent} />
+      <UploadConsentSheet consent={consent} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ const CARDS = [
   { tool: "interior", side: 0 },
 ] as const;
 
-/** Three sample designs, spread like prints on a table. */
+/** Three sample designs, rotated and overlapping. */
 export function ShowcaseFan(): ReactNode {
   const height = useWindowDimensions().height * HEIGHT_FRACTION;
   const width = height * CARD_ASPECT_RATIO;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { StoredImage } from "@/components/ui/StoredImage";
 import { radii, sizes, spacing } from "@/config/theme";
 import { useDeleteDesign } from "@/hooks/useDeleteDesign";
@@ -32,7 +32,7 @@ export function DeleteDesignSheet({
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmationSheet
       isOpen={isOpen}
       title={t("result.deletion.title")}
       message={t("result.deletion.message")}
@@ -52,7 +52,7 @@ export function DeleteDesignSheet({
           </AppText>
         </View>
       </View>
-    </ConfirmSheet>
+    </ConfirmationSheet>
   );
 }
 

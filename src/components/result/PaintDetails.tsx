@@ -9,20 +9,14 @@ import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { PAINT_COLORS } from "@/config/paintColors";
 import { borderWidths, colors, radii, sizes, spacing } from "@/config/theme";
-import type { ColorTrial } from "@/hooks/useColorTrial";
+import type { Repaint } from "@/hooks/useRepaint";
 import type { DesignResponse } from "@/types/api";
 import { findPaintColorName } from "@/utils/designLabels";
 
 const SWATCH_COLORS = Object.values(PAINT_COLORS);
 
 /** What to ask for at the paint store, and a row of other colors. Renders nothing for the other tools. */
-export function PaintDetails({
-  design,
-  colorTrial,
-}: {
-  design: DesignResponse;
-  colorTrial: ColorTrial;
-}): ReactNode {
+export function PaintDetails({ design, repaint }: { design: DesignResponse; repaint: Repaint }): ReactNode {
   const { t } = useTranslation();
   const { colorHex, finish } = design.options;
   const [initialIndex] = useState(SWATCH_COLORS.findIndex((swatchHex) => swatchHex === colorHex));
@@ -39,15 +33,15 @@ export function PaintDetails({
             <PaintSwatch
               key={swatchHex}
               colorHex={swatchHex}
-              isSelected={swatchHex === (colorTrial.pendingColorHex ?? colorHex)}
-              onSelect={() => colorTrial.tryColor(swatchHex)}
+              isSelected={swatchHex === (repaint.pendingColorHex ?? colorHex)}
+              onSelect={() => repaint.tryColor(swatchHex)}
               style={styles.swatch}
             />
           ))}
         </ChoiceStrip>
       </View>
-      <GenerationErrorNotice error={colorTrial.startError} />
-      {colorTrial.hasFailed && <Notice tone="error" message={t("result.paint.failed")} />}
+      <GenerationErrorNotice error={repaint.startError} />
+      {repaint.hasFailed && <Notice tone="error" message={t("result.paint.failed")} />}
       <View style={styles.card}>
         <View style={[styles.sample, { backgroundColor: colorHex }]} />
         <View style={styles.text}>

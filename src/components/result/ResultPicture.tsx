@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ScanningBand } from "@/components/generation/ScanningBand";
-import { BeforeAfterSlider } from "@/components/ui/BeforeAfterSlider";
+import { ComparisonSlider } from "@/components/ui/ComparisonSlider";
 import { IconButton } from "@/components/ui/IconButton";
 import { StoredImage } from "@/components/ui/StoredImage";
 import { colors, radii, shadows, spacing } from "@/config/theme";
 import { useStoredImage } from "@/hooks/useStoredImage";
 import type { DesignResponse } from "@/types/api";
 import { getOptionsSummary } from "@/utils/designLabels";
-import { getCardHeight } from "@/utils/getCardHeight";
+import { getResultCardHeight } from "@/utils/getResultCardHeight";
 
 import { PictureViewer } from "./PictureViewer";
 
@@ -29,7 +29,7 @@ export function ResultPicture({ design, beforeKey, isBusy }: ResultPictureProps)
   const isResultMissing = useStoredImage(design.resultKey).status === "unavailable";
   const isBeforeMissing = useStoredImage(beforeKey).status === "unavailable";
 
-  const height = getCardHeight(design, window);
+  const height = getResultCardHeight(design, window);
   const before = { storageKey: beforeKey, alt: t("result.beforeAlt") };
   const after = {
     storageKey: design.resultKey,
@@ -42,7 +42,7 @@ export function ResultPicture({ design, beforeKey, isBusy }: ResultPictureProps)
       {isBeforeMissing ? (
         <StoredImage {...after} style={[styles.lonePicture, { height }]} />
       ) : (
-        <BeforeAfterSlider
+        <ComparisonSlider
           before={<StoredImage {...before} style={styles.picture} />}
           after={
             <StoredImage {...after} onDisplay={() => setHasDisplayedResult(true)} style={styles.picture} />

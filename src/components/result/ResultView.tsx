@@ -10,7 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { spacing } from "@/config/theme";
 import { useActiveSheet } from "@/hooks/useActiveSheet";
-import { useColorTrial } from "@/hooks/useColorTrial";
+import { useRepaint } from "@/hooks/useRepaint";
 import { useVersions } from "@/hooks/useVersions";
 import { startDraft } from "@/stores/draftStore";
 import type { DesignResponse } from "@/types/api";
@@ -40,7 +40,7 @@ export function ResultView({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const versions = useVersions(design);
-  const colorTrial = useColorTrial(design, versions, showVersion);
+  const repaint = useRepaint(design, versions, showVersion);
   const sheets = useActiveSheet<ResultSheetName>();
   const [isOriginalShown, setIsOriginalShown] = useState(false);
   const beforeKey = isOriginalShown ? design.originalPhotoKey : design.sourcePhotoKey;
@@ -65,10 +65,10 @@ export function ResultView({
       />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
         <ResultNotice design={design} />
-        <ResultPicture design={design} beforeKey={beforeKey} isBusy={colorTrial.pendingColorHex !== null} />
+        <ResultPicture design={design} beforeKey={beforeKey} isBusy={repaint.pendingColorHex !== null} />
         <BaselinePicker design={design} isOriginalShown={isOriginalShown} onChange={setIsOriginalShown} />
         <SaveAndShare key={design.id} design={design} onShare={() => sheets.openSheet("share")} />
-        <PaintDetails design={design} colorTrial={colorTrial} />
+        <PaintDetails design={design} repaint={repaint} />
         <RefineActions
           design={design}
           onEditOptions={editOptions}

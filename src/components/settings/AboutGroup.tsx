@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { SettingsGroup } from "./SettingsGroup";
-import { SettingsRow } from "./SettingsRow";
+import { RowGroup } from "./RowGroup";
+import { ActionRow } from "./ActionRow";
 
 import { AppText } from "@/components/ui/AppText";
 import { spacing } from "@/config/theme";
@@ -16,26 +16,26 @@ export function AboutGroup(): ReactNode {
 
   return (
     <>
-      <SettingsGroup title={t("settings.groups.about")}>
+      <RowGroup title={t("settings.groups.about")}>
         <View style={styles.about}>
           <AppText>{t("settings.about")}</AppText>
           <AppText variant="caption" color="textSecondary">
             {t("settings.disclaimer")}
           </AppText>
         </View>
-        <SettingsRow
+        <ActionRow
           icon="document-text-outline"
           label={t("settings.terms")}
           trailingIcon="open-outline"
           onPress={openTerms}
         />
-        <SettingsRow
+        <ActionRow
           icon="shield-checkmark-outline"
           label={t("settings.privacy")}
           trailingIcon="open-outline"
           onPress={openPrivacy}
         />
-      </SettingsGroup>
+      </RowGroup>
       <AppText variant="footnote" color="textSecondary" isCentered>
         {t("settings.version", { version: Constants.expoConfig?.version })}
       </AppText>

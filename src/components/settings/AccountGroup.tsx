@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmedRow } from "./ConfirmedRow";
-import { SettingsGroup } from "./SettingsGroup";
+import { RowGroup } from "./RowGroup";
 
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
@@ -15,7 +15,7 @@ export function AccountGroup(): ReactNode {
   const actions = useAccountActions();
 
   return (
-    <SettingsGroup title={t("settings.groups.account")}>
+    <RowGroup title={t("settings.groups.account")}>
       <ConfirmedRow
         icon="log-out-outline"
         label={t("settings.signOut.label")}
@@ -43,6 +43,6 @@ export function AccountGroup(): ReactNode {
         />
         <Button label={t("settings.manageSubscription")} variant="outlined" onPress={openManagement} />
       </ConfirmedRow>
-    </SettingsGroup>
+    </RowGroup>
   );
 }

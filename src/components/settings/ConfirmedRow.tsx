@@ -1,12 +1,12 @@
 import { type ComponentProps, type PropsWithChildren, type ReactNode, useState } from "react";
 
-import { SettingsRow } from "./SettingsRow";
+import { ActionRow } from "./ActionRow";
 
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
 import { getErrorMessage } from "@/services/api/errorMessage";
 
-interface ConfirmedRowProps extends PropsWithChildren, Omit<ComponentProps<typeof SettingsRow>, "onPress"> {
+interface ConfirmedRowProps extends PropsWithChildren, Omit<ComponentProps<typeof ActionRow>, "onPress"> {
   confirmation: { title: string; message: string; confirmLabel: string };
   onConfirm: () => Promise<void>;
 }
@@ -31,8 +31,8 @@ export function ConfirmedRow({
 
   return (
     <>
-      <SettingsRow {...rowProps} onPress={openSheet} />
-      <ConfirmSheet
+      <ActionRow {...rowProps} onPress={openSheet} />
+      <ConfirmationSheet
         {...confirmation}
         isOpen={isOpen}
         isDestructive={rowProps.isDestructive}
@@ -42,7 +42,7 @@ export function ConfirmedRow({
         onClose={() => setIsOpen(action.isPending)}
       >
         {children}
-      </ConfirmSheet>
+      </ConfirmationSheet>
     </>
   );
 }

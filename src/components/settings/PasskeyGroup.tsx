@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmedRow } from "./ConfirmedRow";
-import { SettingsGroup } from "./SettingsGroup";
-import { SettingsRow } from "./SettingsRow";
+import { RowGroup } from "./RowGroup";
+import { ActionRow } from "./ActionRow";
 
 import { Notice } from "@/components/ui/Notice";
 import { useAddPasskey, usePasskeys, useRemovePasskey } from "@/hooks/usePasskeys";
@@ -22,7 +22,7 @@ export function PasskeyGroup(): ReactNode {
 
   return (
     <>
-      <SettingsGroup title={t("settings.groups.passkeys")}>
+      <RowGroup title={t("settings.groups.passkeys")}>
         {passkeys.map(({ id, name, createdAt, lastUsedAt }) => (
           <ConfirmedRow
             key={id}
@@ -38,17 +38,17 @@ export function PasskeyGroup(): ReactNode {
           />
         ))}
         {isLoadingError && (
-          <SettingsRow icon="refresh-outline" label={t("passkeys.reload")} onPress={refetch} />
+          <ActionRow icon="refresh-outline" label={t("passkeys.reload")} onPress={refetch} />
         )}
         {isSupported && (
-          <SettingsRow
+          <ActionRow
             icon="add-circle-outline"
             label={t("passkeys.add")}
             isLoading={addition.isPending}
             onPress={addition.run}
           />
         )}
-      </SettingsGroup>
+      </RowGroup>
       {addition.error && <Notice tone="error" message={getPasskeyErrorMessage(addition.error, "add")} />}
     </>
   );

@@ -17,7 +17,7 @@ const APPEARANCES = {
   notEntitled: { icon: "sparkles-outline", fill: colors.surfaceVariant },
 } as const;
 
-function getStanding(subscription: SubscriptionResponse | null): keyof typeof APPEARANCES {
+function getPlanState(subscription: SubscriptionResponse | null): keyof typeof APPEARANCES {
   if (subscription?.isEntitled) return "entitled";
   return subscription?.status === "past_due" ? "pastDue" : "notEntitled";
 }
@@ -27,8 +27,8 @@ export function PlanSummary({ subscription }: { subscription: SubscriptionRespon
   const openPaywall = useOpenPaywall();
   const { openManagement } = useExternalLinks();
   const { title, detail } = getSubscriptionLabels(subscription);
-  const standing = getStanding(subscription);
-  const { icon, fill } = APPEARANCES[standing];
+  const planState = getPlanState(subscription);
+  const { icon, fill } = APPEARANCES[planState];
 
   return (
     <>
@@ -41,8 +41,8 @@ export function PlanSummary({ subscription }: { subscription: SubscriptionRespon
           </AppText>
         </View>
       </View>
-      {standing === "pastDue" && <Button label={t("settings.updatePayment")} onPress={openManagement} />}
-      {standing === "notEntitled" && (
+      {planState === "pastDue" && <Button label={t("settings.updatePayment")} onPress={openManagement} />}
+      {planState === "notEntitled" && (
         <Button label={t(subscription ? "create.renewPro" : "create.getPro")} onPress={openPaywall} />
       )}
     </>

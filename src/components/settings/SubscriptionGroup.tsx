@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SettingsGroup } from "./SettingsGroup";
-import { SettingsRow } from "./SettingsRow";
+import { RowGroup } from "./RowGroup";
+import { ActionRow } from "./ActionRow";
 
 import { BillingNotice } from "@/components/account/BillingNotice";
 import { useAccessLevel } from "@/hooks/useAccount";
@@ -18,20 +18,20 @@ export function SubscriptionGroup(): ReactNode {
 
   return (
     <>
-      <SettingsGroup title={t("settings.groups.subscription")}>
-        <SettingsRow
+      <RowGroup title={t("settings.groups.subscription")}>
+        <ActionRow
           icon="card-outline"
           label={t("settings.manageSubscription")}
           trailingIcon="open-outline"
           onPress={openManagement}
         />
-        <SettingsRow
+        <ActionRow
           icon="refresh-outline"
           label={t("settings.restorePurchases")}
           isLoading={runningAction === "restore"}
           onPress={restore}
         />
-      </SettingsGroup>
+      </RowGroup>
       {!isOutcomeObsolete && <BillingNotice outcome={outcome} />}
     </>
   );

@@ -30,7 +30,7 @@ export function trackDesign(services: AppServices, design: DesignResponse): void
 }
 
 /** Removes deleted designs from the phone, with the files that no other design shares. */
-export function forgetDesigns({ pictures, files }: AppServices, designIds: string[]): void {
+export function removeLocalDesigns({ pictures, files }: AppServices, designIds: string[]): void {
   if (designIds.length === 0) return;
   const removed = useDesignIndexStore.getState().designs.filter((design) => designIds.includes(design.id));
   removeIndexedDesigns(designIds);
@@ -39,8 +39,8 @@ export function forgetDesigns({ pictures, files }: AppServices, designIds: strin
 }
 
 /** For after the server has deleted the user's designs of every status. */
-export function forgetAllDesigns(services: AppServices): void {
+export function removeAllLocalDesigns(services: AppServices): void {
   const { designs, trackedDesignId } = useDesignIndexStore.getState();
   const designIds = designs.map((design) => design.id);
-  forgetDesigns(services, trackedDesignId ? [...designIds, trackedDesignId] : designIds);
+  removeLocalDesigns(services, trackedDesignId ? [...designIds, trackedDesignId] : designIds);
 }

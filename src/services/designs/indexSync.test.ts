@@ -8,7 +8,7 @@ import { addIndexedDesigns, INDEX_STORAGE_KEY, useDesignIndexStore } from "@/sto
 import { setSessionTokens } from "@/stores/sessionStore";
 import type { DesignResponse } from "@/types/api";
 
-import { forgetDesigns } from "./designUpdates";
+import { removeLocalDesigns } from "./designUpdates";
 import { loadNextIndexPage, PAGE_SIZE, syncDesignIndex } from "./indexSync";
 
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 40 };
@@ -71,7 +71,7 @@ test("a design that is deleted during a sync does not come back", async () => {
   const { services } = createContext([HISTORY[0]!], [HISTORY[0]!]);
 
   const sync = syncDesignIndex(services);
-  forgetDesigns(services, ["design-0"]);
+  removeLocalDesigns(services, ["design-0"]);
   await sync;
 
   expect(getIndexedDesigns()).toEqual([]);

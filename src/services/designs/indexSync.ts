@@ -5,12 +5,12 @@ import { useSessionStore } from "@/stores/sessionStore";
 import type { DesignResponse } from "@/types/api";
 import { coversDesigns } from "@/utils/designIndex";
 
-import { forgetDesigns } from "./designUpdates";
+import { removeLocalDesigns } from "./designUpdates";
 
 export const PAGE_SIZE = 30;
 
 /**
- * Reads the server's list from the newest design to the oldest indexed one, adds what is new and forgets
+ * Reads the server's list from the newest design to the oldest indexed one, adds what is new and removes
  * what was deleted elsewhere. A design that is indexed while this runs is left alone.
  */
 export async function syncDesignIndex(services: AppServices, signal?: AbortSignal): Promise<void> {
@@ -27,7 +27,7 @@ export async function syncDesignIndex(services: AppServices, signal?: AbortSigna
 
   const fetchedIds = new Set(fetched.map((design) => design.id));
   addIndexedDesigns(fetched);
-  forgetDesigns(
+  removeLocalDesigns(
     services,
     known.map((design) => design.id).filter((designId) => !fetchedIds.has(designId)),
   );

@@ -5,7 +5,7 @@ import * as fc from "fast-check";
 
 import { setSessionTokens } from "@/stores/sessionStore";
 
-import { CACHE_FILE_PREFIX, LEDGER_STORAGE_KEY } from "./cacheLedger";
+import { CACHE_FILE_PREFIX, USAGE_STORAGE_KEY } from "./cacheUsage";
 import { createPictureCache } from "./pictureCache";
 
 const MAX_SIZE_BYTES = 30;
@@ -99,7 +99,7 @@ test("a failed download is tried again by the next load", async () => {
 test("the size cap holds when the stored usage order is corrupt", async () => {
   const { cache, openCache, listCachedKeys } = createContext();
   await cache.loadFile("f-30");
-  await AsyncStorage.setItem(LEDGER_STORAGE_KEY, '["cache-');
+  await AsyncStorage.setItem(USAGE_STORAGE_KEY, '["cache-');
 
   await openCache().loadFile("a-3");
 

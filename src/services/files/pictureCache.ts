@@ -1,6 +1,6 @@
 import { useSessionStore } from "@/stores/sessionStore";
 
-import { CACHE_FILE_PREFIX, type CacheLedger, loadLedger, recordUse, saveLedger } from "./cacheLedger";
+import { CACHE_FILE_PREFIX, type CacheUsage, loadUsage, recordUse, saveUsage } from "./cacheUsage";
 import { createDownloadQueue } from "./downloadQueue";
 import type { FileStore } from "./fileStore";
 
@@ -17,7 +17,7 @@ export interface PictureCache {
   /** Downloads the file unless the phone has it. */
   loadFile(storageKey: string): Promise<StoredFile>;
   deleteFiles(storageKeys: string[]): Promise<void>;
-  /** Aborts the downloads and forgets the usage order, when a session ends. */
+  /** Aborts the downloads and discards the usage order, when a session ends. */
   reset(): void;
 }
 
@@ -41,23 +41,23 @@ export function createPictureCache({
 }: PictureCacheOptions): PictureCache {
   const downloads = createDownloadQueue(files);
   const pendingLoads = new Map<string, Promise<StoredFile>>();
-  let ledgerPromise: Promise<CacheLedger> | null = null;
+  let usagePromise: Promise<CacheUsage> | null = null;
 
-  function getLedger(): Promise<CacheLedger> {
-    return (ledgerPromise ??= loadLedger(files));
+  function getUsage(): Promise<CacheUsage> {
+    return (usagePromise ??= loadUsage(files));
   }
 
   async function findOrDownload(fileName: string, storageKey: string): Promise<StoredFile> {
-    const ledger = await getLedger();
+    const usage = await getUsage();
     const { uri, sizeBytes } =
       (await files.findFile(fileName)) ??
       (await downloads.download(fileName, async () => ({
         url: `${apiUrl}/files/${storageKey}`,
         headers: { Authorization: `Bearer ${await getAccessToken()}` },
       })));
-    await Promise.all(recordUse(ledger, fileName, sizeBytes, maxSizeBytes).map(files.deleteFile));
+    await Promise.all(recordUse(usage, fileName, sizeBytes, maxSizeBytes).map(files.deleteFile));
     // The picture is usable even if the phone is too full to store the order.
-    saveLedger(ledger).catch(() => undefined);
+    saveUsage(usage).catch(() => undefined);
     return { fileName, uri };
   }
 
@@ -73,12 +73,12 @@ export function createPictureCache({
 
     async deleteFiles(storageKeys) {
       const fileNames = storageKeys.map(getFileName);
-      const ledger = await getLedger();
+      const usage = await getUsage();
       await Promise.all(
         fileNames.map(async (fileName) => {
           // A download in progress would bring the file back.
           await pendingLoads.get(fileName)?.catch(() => undefined);
-          ledger.delete(fileName);
+          usage.delete(fileName);
           await files.deleteFile(fileName);
         }),
       );
@@ -86,7 +86,7 @@ export function createPictureCache({
 
     reset() {
       downloads.abortAll();
-      ledgerPromise = null;
+      usagePromise = null;
     },
   };
 }

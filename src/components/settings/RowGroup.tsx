@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { borderWidths, colors, radii, spacing } from "@/config/theme";
 
 /** A white card of rows with dividers between them. */
-export function SettingsGroup({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+export function RowGroup({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
     <View style={styles.group}>
       <AppText variant="captionStrong" color="textSecondary" role="heading" style={styles.title}>

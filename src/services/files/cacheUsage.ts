@@ -3,14 +3,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { FileStore } from "./fileStore";
 
 export const CACHE_FILE_PREFIX = "cache-";
-export const LEDGER_STORAGE_KEY = "picture-usage-v1";
+export const USAGE_STORAGE_KEY = "picture-usage-v1";
 
 /** The size in bytes of each cached file by name, from least to most recently used. */
-export type CacheLedger = Map<string, number>;
+export type CacheUsage = Map<string, number>;
 
 async function readUsageOrder(): Promise<unknown[]> {
   try {
-    const fileNames: unknown = JSON.parse((await AsyncStorage.getItem(LEDGER_STORAGE_KEY)) ?? "[]");
+    const fileNames: unknown = JSON.parse((await AsyncStorage.getItem(USAGE_STORAGE_KEY)) ?? "[]");
     return Array.isArray(fileNames) ? fileNames : [];
   } catch {
     // A corrupt order costs only the choice of what to evict first.
@@ -19,7 +19,7 @@ async function readUsageOrder(): Promise<unknown[]> {
 }
 
 /** The directory decides which files exist. Those that the stored order lacks count as the oldest. */
-export async function loadLedger(files: FileStore): Promise<CacheLedger> {
+export async function loadUsage(files: FileStore): Promise<CacheUsage> {
   const ranks = new Map((await readUsageOrder()).map((fileName, index) => [fileName, index]));
   const entries = (await files.listFiles(CACHE_FILE_PREFIX))
     .sort((first, second) => (ranks.get(first.fileName) ?? -1) - (ranks.get(second.fileName) ?? -1))
@@ -27,8 +27,8 @@ export async function loadLedger(files: FileStore): Promise<CacheLedger> {
   return new Map(entries);
 }
 
-export async function saveLedger(ledger: CacheLedger): Promise<void> {
-  await AsyncStorage.setItem(LEDGER_STORAGE_KEY, JSON.stringify([...ledger.keys()]));
+export async function saveUsage(usage: CacheUsage): Promise<void> {
+  await AsyncStorage.setItem(USAGE_STORAGE_KEY, JSON.stringify([...usage.keys()]));
 }
 
 /**
@@ -36,20 +36,20 @@ export async function saveLedger(ledger: CacheLedger): Promise<void> {
  * fit in `maxSizeBytes`, and returns their names. `fileName` itself is never removed.
  */
 export function recordUse(
-  ledger: CacheLedger,
+  usage: CacheUsage,
   fileName: string,
   sizeBytes: number,
   maxSizeBytes: number,
 ): string[] {
-  ledger.delete(fileName);
-  let totalBytes = [...ledger.values()].reduce((sum, size) => sum + size, sizeBytes);
+  usage.delete(fileName);
+  let totalBytes = [...usage.values()].reduce((sum, size) => sum + size, sizeBytes);
   const evictedNames: string[] = [];
-  for (const [oldestName, oldestSizeBytes] of ledger) {
+  for (const [oldestName, oldestSizeBytes] of usage) {
     if (totalBytes <= maxSizeBytes) break;
-    ledger.delete(oldestName);
+    usage.delete(oldestName);
     evictedNames.push(oldestName);
     totalBytes -= oldestSizeBytes;
   }
-  ledger.set(fileName, sizeBytes);
+  usage.set(fileName, sizeBytes);
   return evictedNames;
 }

@@ -8,7 +8,7 @@ import { PressableScale } from "@/components/ui/PressableScale";
 import { colors, sizes, spacing } from "@/config/theme";
 import type { IconName } from "@/types/icon";
 
-interface SettingsRowProps extends Action {
+interface ActionRowProps extends Action {
   icon: IconName;
   detail?: string;
   trailingIcon?: IconName;
@@ -17,7 +17,7 @@ interface SettingsRowProps extends Action {
   isLoading?: boolean;
 }
 
-export function SettingsRow({
+export function ActionRow({
   icon,
   label,
   detail,
@@ -26,7 +26,7 @@ export function SettingsRow({
   isDestructive = false,
   isLoading = false,
   onPress,
-}: SettingsRowProps): ReactNode {
+}: ActionRowProps): ReactNode {
   return (
     <PressableScale
       onPress={() => onPress()}

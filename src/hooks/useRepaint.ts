@@ -10,7 +10,7 @@ import { useDesignOutcome } from "./useDesignOutcome";
 import { useServices } from "./useServices";
 import { useStartDesign } from "./useStartDesign";
 
-export interface ColorTrial {
+export interface Repaint {
   tryColor: (colorHex: string) => void;
   /** The color that is being painted, if any. */
   pendingColorHex: string | null;
@@ -20,20 +20,20 @@ export interface ColorTrial {
 }
 
 /** Paints the mask of `design` in another color, and calls `showVersion` with the result. */
-export function useColorTrial(
+export function useRepaint(
   design: DesignResponse,
   versions: DesignResponse[],
   showVersion: (version: DesignResponse) => void,
-): ColorTrial {
+): Repaint {
   const { http } = useServices();
   const { startDesign, isStarting, error } = useStartDesign();
   const [requestedColorHex, setRequestedColorHex] = useState<string | null>(null);
-  const [trialId, setTrialId] = useState<string | null>(null);
-  const { design: trial } = useDesign(trialId);
-  const isPending = isStarting || Boolean(trial && isInProgress(trial));
+  const [repaintedId, setRepaintedId] = useState<string | null>(null);
+  const { design: repainted } = useDesign(repaintedId);
+  const isPending = isStarting || Boolean(repainted && isInProgress(repainted));
 
-  useDesignOutcome(trial, (paintedDesign) => {
-    setTrialId(null);
+  useDesignOutcome(repainted, (paintedDesign) => {
+    setRepaintedId(null);
     showVersion(paintedDesign);
   });
 
@@ -47,7 +47,7 @@ export function useColorTrial(
         version.options.finish === finish &&
         version.options.colorHex === colorHex,
     );
-    setTrialId(null);
+    setRepaintedId(null);
     if (existingVersion) {
       showVersion(existingVersion);
       return;
@@ -60,7 +60,7 @@ export function useColorTrial(
       sendRequest: (idempotencyKey) => createDesign(http, { ...request, idempotencyKey }),
       onStarted: ({ id }) => {
         addRecentColor(colorHex);
-        setTrialId(id);
+        setRepaintedId(id);
       },
     });
   }
@@ -69,6 +69,6 @@ export function useColorTrial(
     tryColor,
     pendingColorHex: isPending ? requestedColorHex : null,
     startError: error,
-    hasFailed: trial?.status === "failed",
+    hasFailed: repainted?.status === "failed",
   };
 }

@@ -8,10 +8,10 @@ const MAX_HEIGHT_FRACTION = 0.58;
 const MIN_VISIBLE_WIDTH_FRACTION = 0.8;
 
 /**
- * Returns the height of the Result's card. A wide photo gives up its sides for a larger card, except with a
+ * Returns the height of the Result's card. A wide photo is cropped at its sides for a larger card, except with a
  * mask, because the marked area may be at an edge. The full-screen viewer always shows the whole picture.
  */
-export function getCardHeight({ tool, width, height }: DesignResponse, window: Size): number {
+export function getResultCardHeight({ tool, width, height }: DesignResponse, window: Size): number {
   const photoAspectRatio = width / height;
   const croppedAspectRatio = Math.min(
     photoAspectRatio,

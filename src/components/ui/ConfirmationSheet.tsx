@@ -6,7 +6,7 @@ import { Button } from "./Button";
 import { Notice } from "./Notice";
 import { Sheet, type SheetProps } from "./Sheet";
 
-interface ConfirmSheetProps extends SheetProps {
+interface ConfirmationSheetProps extends SheetProps {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
@@ -15,7 +15,7 @@ interface ConfirmSheetProps extends SheetProps {
   errorMessage?: string;
 }
 
-export function ConfirmSheet({
+export function ConfirmationSheet({
   message,
   confirmLabel,
   onConfirm,
@@ -24,7 +24,7 @@ export function ConfirmSheet({
   errorMessage,
   children,
   ...sheetProps
-}: ConfirmSheetProps): ReactNode {
+}: ConfirmationSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps}>

@@ -12,12 +12,12 @@ import { Icon } from "./Icon";
 const ACCESSIBILITY_STEP = 0.25;
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
-interface BeforeAfterSliderProps extends BeforeAfterContent {
+interface ComparisonSliderProps extends BeforeAfterContent {
   /** The wipe that reveals `after` waits until this is true. */
   isReady?: boolean;
 }
 
-export function BeforeAfterSlider({ isReady = true, ...content }: BeforeAfterSliderProps): ReactNode {
+export function ComparisonSlider({ isReady = true, ...content }: ComparisonSliderProps): ReactNode {
   const { t } = useTranslation();
   const { position, restingPosition, gesture, moveDivider, onLayout } = useDividerGesture(isReady);
 

@@ -15,7 +15,7 @@ const STATEMENTS = [
   { key: "deletion", icon: "trash-outline" },
 ] as const;
 
-export function ConsentSheet({ consent }: { consent: Consent }): ReactNode {
+export function UploadConsentSheet({ consent }: { consent: Consent }): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet
