@@ -4,7 +4,7 @@ const BACKGROUND_COLOR = "#FAFAF7";
 const PRIMARY_COLOR = "#17574A";
 const APPLICATION_ID = "com.remaison.app";
 
-const CAMERA_TEXT = "Remaison uses the camera to photograph the room, house or garden you want to redesign.";
+const CAMERA_TEXT = "Remaison uses the camera when you take a new photo of your home or garden for a design.";
 const PHOTOS_TEXT = "Remaison opens the photo you choose, to redesign it.";
 const SAVE_TEXT = "Remaison adds the designs you save to your photo library.";
 const FACE_ID_TEXT = "Remaison uses Face ID to sign you in with your passkey.";

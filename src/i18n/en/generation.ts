@@ -24,7 +24,7 @@ export const generation = {
   progress: "Progress",
   photo: "Your photo",
   keepBrowsing: "Keep browsing",
-  keepBrowsingHint: "You can leave. The design keeps going.",
+  keepBrowsingHint: "No need to wait here. It lands in Recents.",
   failures: {
     model_error: {
       title: "That one didn't work out",
@@ -48,7 +48,7 @@ export const generation = {
     },
   },
   toast: {
-    succeeded: "Your design is ready",
+    succeeded: "Your new design is here",
     failed: "Your design couldn't be made",
     view: "View",
     details: "Details",

@@ -4,7 +4,7 @@ export const photo = {
     tools: {
       interior: {
         heading: "Show us your room",
-        tip: "Stand in a corner in daylight, with the floor and two walls in view.",
+        tip: "Shoot from a corner in daylight, with the floor and two walls in view.",
       },
       exterior: {
         heading: "Show us your home",

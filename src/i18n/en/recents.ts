@@ -7,12 +7,12 @@ export const recents = {
   syncFailed: "We couldn't update your designs.",
   empty: {
     title: "No designs yet",
-    message: "Start with a photo of a room, your house or your garden. Every design is kept here.",
+    message: "Pick a room, your house or your garden to redesign. Every design is kept here.",
     action: "Create a design",
   },
   signedOut: {
     title: "Your designs live here",
-    message: "Sign in to keep every design and see it on all your devices.",
+    message: "Once you sign in, your designs appear on all your devices.",
   },
   loadFailed: {
     title: "We couldn't load your designs",
