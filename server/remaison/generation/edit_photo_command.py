@@ -5,8 +5,6 @@ import sys
 import time
 from pathlib import Path
 
-from pydantic import ValidationError
-
 from remaison.designs.options import DesignOptions, Tool, validate_tool_options
 from remaison.generation.http_image_model import HttpImageModel
 from remaison.generation.image_model import EditRequest, ImageModelError
@@ -15,6 +13,7 @@ from remaison.generation.instructions import build_instruction
 from remaison.imaging.errors import ImageInputError
 from remaison.imaging.masks import decode_mask, validate_coverage
 from remaison.imaging.photos import normalize_photo
+from remaison.settings import require_settings
 
 OPTION_FIELDS = ("room_type", "style", "palette", "replacement_text")
 
@@ -54,10 +53,8 @@ def build_request(arguments: argparse.Namespace) -> EditRequest:
 
 def main(argv: list[str]) -> None:
     arguments = parse_arguments(argv)
-    try:
-        model = HttpImageModel(ImageModelSettings())
-    except ValidationError as error:
-        sys.exit("\n".join(f"IMAGE_MODEL_{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()))
+    require_settings(ImageModelSettings)
+    model = HttpImageModel(ImageModelSettings())
     try:
         request = build_request(arguments)
         print(f"Instruction: {request.instruction}")

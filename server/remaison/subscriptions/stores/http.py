@@ -8,7 +8,7 @@ from pydantic import ValidationError
 
 from remaison.errors import ServiceUnavailableError
 
-# A sync makes up to three calls, and the app gives up after 15 s.
+# A sync makes up to three calls, and the app's request times out after 15 s.
 REQUEST_TIMEOUT_SECONDS = 4
 
 
