@@ -3,7 +3,7 @@ import { createRunningDesign } from "@test/designServer";
 import { createDesign } from "@test/factories";
 import { pressControl } from "@test/pressControl";
 import { advanceTime, renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { POLL_INTERVAL_MS } from "@/hooks/useDesign";

@@ -4,7 +4,7 @@ import { createOriginalPhoto, releaseNativeObject, saveImage } from "@test/mockI
 import { pressControl } from "@test/pressControl";
 import { renderApp } from "@test/renderApp";
 import { createTestServices } from "@test/testServices";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import * as ImagePicker from "expo-image-picker";
 
