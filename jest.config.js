@@ -31,7 +31,8 @@ function createProject(platform, testFilePattern) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first screen test of a run transforms every route while the cache is cold.
+  testTimeout: 240_000,
   // Screens (.tsx) run under both presets. Logic (.ts) does not depend on the platform and runs once.
   projects: [createProject("ios", "**/*.test.{ts,tsx}"), createProject("android", "**/*.test.tsx")],
 };

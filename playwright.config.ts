@@ -8,12 +8,14 @@ import {
   findChromium,
   SERVER_ENVIRONMENT,
 } from "./e2e/support/environment";
+import type { CaptureOptions } from "./e2e/support/fixtures";
 
 const PHONE_VIEWPORT = { width: 393, height: 852 };
 const SCREENSHOT_VIEWPORTS = [{ width: 320, height: 568 }, PHONE_VIEWPORT, { width: 430, height: 932 }];
+const CAPTURES = { testDir: "e2e/screenshots", testMatch: "*.capture.ts" };
 const STARTUP_TIMEOUT_MS = 600_000;
 
-export default defineConfig({
+export default defineConfig<CaptureOptions>({
   // The tint model's delay and failure are one setting for the whole server.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
@@ -34,10 +36,10 @@ export default defineConfig({
     { name: "browser", testDir: "e2e", testMatch: "*.spec.ts" },
     ...SCREENSHOT_VIEWPORTS.map((viewport) => ({
       name: `screenshots-${viewport.width}x${viewport.height}`,
-      testDir: "e2e/screenshots",
-      testMatch: "*.capture.ts",
       use: { viewport, deviceScaleFactor: 2 },
+      ...CAPTURES,
     })),
+    { name: "screenshots-large-text", use: { textScale: 1.3 }, ...CAPTURES },
   ],
   webServer: [
     {

@@ -33,3 +33,13 @@ test("Not found", async ({ page, capture }) => {
   await getButton(page, "Go to Create").waitFor();
   await capture("not-found");
 });
+
+test("Error boundary", async ({ page, signIn, capture }) => {
+  await signIn("active");
+  await page.route("**/designs/malformed", (route) =>
+    route.fulfill({ json: { id: "malformed", status: "running", options: null } }),
+  );
+  await page.goto("/generating/malformed");
+  await page.getByText("Something went wrong", { exact: true }).waitFor();
+  await capture("error-boundary");
+});

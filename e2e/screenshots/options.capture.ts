@@ -1,8 +1,24 @@
-import type { Route } from "@playwright/test";
+import type { Locator, Page, Route } from "@playwright/test";
 
 import { test } from "../support/fixtures";
 import { acceptConsent, chooseOptions } from "../support/optionsSteps";
-import { brushArea, chooseExample, chooseLibraryFile, getButton, openTool } from "../support/photoSteps";
+import {
+  brushArea,
+  chooseExample,
+  chooseLibraryFile,
+  getButton,
+  getPhotoPosition,
+  openTool,
+} from "../support/photoSteps";
+
+const KEYBOARD_HEIGHT_FRACTION = 0.4;
+
+/** A browser shows no keyboard, so the page shrinks to the space above one. */
+async function imitateKeyboard(page: Page, field: Locator): Promise<void> {
+  const { width, height } = page.viewportSize()!;
+  await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)) });
+  await field.evaluate((element) => element.scrollIntoView({ block: "center" }));
+}
 
 test("Interior options for a visitor", async ({ page, capture }) => {
   await openTool(page, "Interior");
@@ -28,17 +44,21 @@ for (const [toolName, ...choices] of [
 test("Paint options", async ({ page, capture }) => {
   await openTool(page, "Paint");
   await chooseExample(page);
-  await brushArea(page);
+  const wallPosition = await getPhotoPosition(page, { x: 0.2, y: 0.3 });
+  await page.mouse.click(wallPosition.x, wallPosition.y);
   await getButton(page, "Continue").click();
   await chooseOptions(page, "Forest");
   await capture("options-paint");
-  await page.getByLabel("Or enter a hex value").fill("#12345");
+  const field = page.getByLabel("Or enter a hex value");
+  await field.fill("#12345");
   await chooseOptions(page, "Satin");
   await capture("options-paint-invalid-hex");
+  await field.fill("#A1B2C3");
+  await imitateKeyboard(page, field);
+  await capture("options-paint-keyboard");
 });
 
-test("Replace options", async ({ page, capture, viewport }) => {
-  const KEYBOARD_HEIGHT_FRACTION = 0.4;
+test("Replace options", async ({ page, capture }) => {
   await openTool(page, "Replace");
   await chooseExample(page);
   await brushArea(page, { x: 0.3, y: 0.6 }, { x: 0.7, y: 0.6 });
@@ -51,14 +71,8 @@ test("Replace options", async ({ page, capture, viewport }) => {
   await capture("options-replace-too-short");
   await field.fill("a deep green velvet sofa ".repeat(9));
   await capture("options-replace-too-long");
-
-  // A browser shows no keyboard, so the page shrinks to the space above one.
   await field.fill("A green velvet sofa");
-  await page.setViewportSize({
-    ...viewport!,
-    height: Math.round(viewport!.height * (1 - KEYBOARD_HEIGHT_FRACTION)),
-  });
-  await field.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await imitateKeyboard(page, field);
   await capture("options-replace-keyboard");
 });
 

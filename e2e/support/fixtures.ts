@@ -4,8 +4,14 @@ import type { SubscriptionStatus } from "@/types/api";
 
 import { DevApi } from "./DevApi";
 import { API_URL } from "./environment";
+import { scaleText } from "./scaleText";
 
-interface Fixtures {
+export interface CaptureOptions {
+  /** The system text size to imitate in captures, where 1 is the default. */
+  textScale: number;
+}
+
+interface Fixtures extends CaptureOptions {
   api: DevApi;
   /** Makes the next page load start signed in as `api`'s user. */
   signIn: (subscriptionStatus: SubscriptionStatus | null) => Promise<void>;
@@ -16,6 +22,8 @@ interface Fixtures {
 const ANIMATION_SETTLE_MS = 700;
 
 export const test = base.extend<Fixtures>({
+  textScale: [1, { option: true }],
+
   page: async ({ page, viewport }, provide) => {
     await page.addInitScript((apiUrl) => {
       globalThis.devConfigOverrides = { apiUrl, isPanelVisible: false };
@@ -48,10 +56,11 @@ export const test = base.extend<Fixtures>({
     });
   },
 
-  capture: async ({ page, viewport }, provide) => {
+  capture: async ({ page, textScale }, provide, { project }) => {
     await provide(async (name) => {
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
-      await page.screenshot({ path: `screenshots/${viewport!.width}x${viewport!.height}/${name}.png` });
+      if (textScale !== 1) await scaleText(page, textScale);
+      await page.screenshot({ path: `screenshots/${project.name.replace("screenshots-", "")}/${name}.png` });
     });
   },
 });

@@ -29,7 +29,7 @@ PALETTE_HUES = {
     Palette.MONOCHROME: 0.67,
     Palette.JEWEL: 0.8,
 }
-CAPTION = "Preview tint: no model server is configured"
+CAPTION = "Preview tint: no model\nserver is configured"
 MODEL_ERRORS = {
     "model_error": ImageModelError,
     "timeout": ImageModelTimeoutError,
@@ -78,11 +78,12 @@ def _draw_caption(image: Image.Image) -> None:
     font_size = max(image.width // 44, 12)
     font = ImageFont.load_default(font_size)
     draw = ImageDraw.Draw(image, "RGBA")
-    center = (image.width // 2, image.height - 3 * font_size)
-    left, top, right, bottom = draw.textbbox(center, CAPTION, font, anchor="mm")
+    # In the right half, which the slider shows first, and above its zoom button.
+    center = (image.width * 7 // 10, image.height * 3 // 4)
+    left, top, right, bottom = draw.textbbox(center, CAPTION, font, anchor="mm", align="center")
     draw.rounded_rectangle(
         (left - font_size, top - font_size // 2, right + font_size, bottom + font_size // 2),
         radius=font_size,
         fill=(21, 32, 28, 158),
     )
-    draw.text(center, CAPTION, "white", font, anchor="mm")
+    draw.text(center, CAPTION, "white", font, anchor="mm", align="center")

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { BrandHeader } from "@/components/create/BrandHeader";
 import { ToolCard } from "@/components/create/ToolCard";
@@ -29,12 +29,10 @@ export default function CreateScreen(): ReactNode {
     <Screen>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + spacing.lg }]}>
         <BrandHeader />
-        <View style={styles.headings}>
-          <AppText variant="display" role="heading">
-            {t("create.heading")}
-          </AppText>
-          <AppText color="textSecondary">{t("create.subheading")}</AppText>
-        </View>
+
+        <AppText variant="display" role="heading">
+          {t("create.heading")}
+        </AppText>
         <ActiveDesignCard />
         <Grid columnCount={2} gap={spacing.md}>
           {getKeys(TOOLS).map((tool) => (
@@ -48,5 +46,4 @@ export default function CreateScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, gap: spacing.lg },
-  headings: { gap: spacing.xs },
 });

@@ -13,7 +13,7 @@ import type { Tool } from "@/types/api";
 import type { DraftPhoto } from "@/types/draft";
 import { parseColorHex } from "@/utils/optionsSchema";
 
-const MAX_PHOTO_HEIGHT_FRACTION = 0.31;
+const MAX_PHOTO_HEIGHT_FRACTION = 0.38;
 
 /** Scrolls `children` below the whole photo, so that no part of the marked area is cropped. */
 export function MaskedPhotoLayout({

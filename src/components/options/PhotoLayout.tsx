@@ -18,7 +18,7 @@ import { colors, gradients, sizes, spacing } from "@/config/theme";
 import type { DraftPhoto } from "@/types/draft";
 import { navigateBack } from "@/utils/navigation";
 
-const PHOTO_HEIGHT_FRACTION = 0.27;
+const PHOTO_HEIGHT_FRACTION = 0.29;
 const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 /** Scrolls `children` below the photo, which extends under the status bar. */

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-
 import { AppText } from "./AppText";
 import type { Action } from "./Button";
 import { Icon } from "./Icon";
@@ -63,7 +62,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: "35%",
+    maxWidth: "27%",
     justifyContent: "center",
   },
 });

@@ -19,7 +19,7 @@ export const common = {
     "A visualization only. Check measurements, materials and safety with a professional before you start.",
   tabs: { create: "Create", recents: "Recents", settings: "Settings" },
   notFound: {
-    title: "This page has moved out",
+    title: "Page not found",
     message: "The link doesn't lead anywhere in Remaison.",
     action: "Go to Create",
   },
