@@ -14,7 +14,14 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: { project: "./tsconfig.json" } } },
     rules: {
       "import/no-named-as-default-member": "off",
-      "import/order": ["error", { "newlines-between": "always", alphabetize: { order: "asc" } }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
+          "newlines-between": "always",
+          alphabetize: { order: "asc" },
+        },
+      ],
     },
   },
   {

@@ -1,8 +1,7 @@
 import "@expo/metro-runtime";
 
-import { registerRootComponent } from "expo";
-
 import { registerApp } from "@/registerApp";
+import { registerRootComponent } from "expo";
 
 import { isDesktopBrowser, PhoneFrame } from "./browser/PhoneFrame";
 import { getDevConfig } from "./devConfig";

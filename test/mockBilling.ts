@@ -1,7 +1,7 @@
-import { USER_ID } from "./factories";
-
 import type { BillingService } from "@/services/billing/billingService";
 import type { PlanOffer, StorePurchase } from "@/types/billing";
+
+import { USER_ID } from "./factories";
 
 export const YEARLY_OFFER: PlanOffer = {
   plan: "yearly",

@@ -4,4 +4,5 @@ export const CryptoDigestAlgorithm = { SHA256: "SHA-256" };
 
 export const randomUUID = () => webcrypto.randomUUID();
 
-export const digest = (algorithm: string, data: Uint8Array<ArrayBuffer>) => webcrypto.subtle.digest(algorithm, data);
+export const digest = (algorithm: string, data: Uint8Array<ArrayBuffer>) =>
+  webcrypto.subtle.digest(algorithm, data);

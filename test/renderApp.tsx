@@ -1,11 +1,11 @@
 import { renderRouter, screen, waitFor } from "expo-router/testing-library";
 import type { PropsWithChildren } from "react";
 
+import { AppProviders } from "@/components/layout/AppProviders";
+
 import { createAccount, createSubscription } from "./factories";
 import { storeSession } from "./storeSession";
 import { createTestServices } from "./testServices";
-
-import { AppProviders } from "@/components/layout/AppProviders";
 
 const SUBSCRIPTIONS = {
   free: null,

@@ -1,11 +1,11 @@
 import MockAdapter from "axios-mock-adapter";
 
+import { createAppServices, type PlatformServices } from "@/services/appServices";
+
 import { createFakeWebSockets } from "./fakeWebSockets";
 import { createMemoryFileStore } from "./memoryFileStore";
 import { createMockBilling } from "./mockBilling";
 import { createMockPasskeys } from "./mockPasskeys";
-
-import { createAppServices, type PlatformServices } from "@/services/appServices";
 
 function createMemoryStorage() {
   const values = new Map<string, string>();

@@ -1,7 +1,6 @@
+import { colors, shadows } from "@/config/theme";
 import type { CSSProperties, ReactNode } from "react";
 import { Platform } from "react-native";
-
-import { colors, shadows } from "@/config/theme";
 
 const PHONE_SIZE = { width: 393, height: 852 };
 const MIN_DESKTOP_WIDTH = 600;

@@ -1,7 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-
 import type { deviceAdapters } from "@/services/deviceAdapters";
 import { showToast } from "@/stores/toastStore";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { browserPhotoLibrary, browserShareSheet } from "./browserExports";
 import { browserFileStore } from "./browserFileStore";

@@ -1,6 +1,5 @@
-import axios from "axios";
-
 import type { FileStore, LocalFile } from "@/services/files/fileStore";
+import axios from "axios";
 
 const CACHE_NAME = "pictures-v1";
 

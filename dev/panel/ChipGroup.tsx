@@ -1,9 +1,8 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
 import { Chip } from "@/components/ui/Chip";
 import { spacing } from "@/config/theme";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 interface ChipGroupProps<Name extends string> {
   title: string;

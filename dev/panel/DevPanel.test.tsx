@@ -1,9 +1,8 @@
+import { AppProviders } from "@/components/layout/AppProviders";
+import { useSessionStore } from "@/stores/sessionStore";
 import { createTokens, USER_ID } from "@test/factories";
 import { createTestServices } from "@test/testServices";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-
-import { AppProviders } from "@/components/layout/AppProviders";
-import { useSessionStore } from "@/stores/sessionStore";
 
 import { useFakeBillingStore } from "../billing/fakeBillingStore";
 

@@ -1,8 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 
-import type { DevApi } from "./DevApi";
-
 import type { FakeBillingMode } from "@dev/billing/fakeBillingStore";
+
+import type { DevApi } from "./DevApi";
 
 export async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByRole("textbox", { name: "E-mail" }).fill(email);

@@ -2,8 +2,8 @@ import { getKeys } from "@/utils/getKeys";
 import { decodeMaskPng } from "@/utils/mask/png";
 import { hasMinimumCoverage } from "@/utils/mask/raster";
 
-import { EXAMPLE_SIZE } from "./examples";
 import { EXAMPLE_SURFACES } from "./exampleSelections";
+import { EXAMPLE_SIZE } from "./examples";
 
 test.each(getKeys(EXAMPLE_SURFACES))(
   "each bundled surface of %s fits the photo and is enough to continue",

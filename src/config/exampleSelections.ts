@@ -1,8 +1,7 @@
+import type { ExampleKey } from "@/types/api";
 import paint1 from "@assets/selections/paint-1.json";
 import paint2 from "@assets/selections/paint-2.json";
 import paint3 from "@assets/selections/paint-3.json";
-
-import type { ExampleKey } from "@/types/api";
 
 /** Each example's surfaces as base64 1-bit PNGs, so that Select works on them without an account or a network. */
 export const EXAMPLE_SURFACES: Partial<Record<ExampleKey, string[]>> = {

@@ -1,3 +1,4 @@
+import type { ExampleKey, Tool } from "@/types/api";
 import exterior1 from "@assets/examples/exterior-1.jpg";
 import exterior2 from "@assets/examples/exterior-2.jpg";
 import exterior3 from "@assets/examples/exterior-3.jpg";
@@ -16,8 +17,6 @@ import paint3 from "@assets/examples/paint-3.jpg";
 import replace1 from "@assets/examples/replace-1.jpg";
 import replace2 from "@assets/examples/replace-2.jpg";
 import replace3 from "@assets/examples/replace-3.jpg";
-
-import type { ExampleKey, Tool } from "@/types/api";
 
 export const EXAMPLE_SIZE = { width: 1280, height: 960 };
 

@@ -1,11 +1,10 @@
+import type { Tool } from "@/types/api";
 import exterior from "@assets/showcase/exterior.jpg";
 import furnish from "@assets/showcase/furnish.jpg";
 import garden from "@assets/showcase/garden.jpg";
 import interior from "@assets/showcase/interior.jpg";
 import paint from "@assets/showcase/paint.jpg";
 import replace from "@assets/showcase/replace.jpg";
-
-import type { Tool } from "@/types/api";
 
 import { EXAMPLE_IMAGES } from "./examples";
 

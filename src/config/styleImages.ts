@@ -1,3 +1,4 @@
+import type { ExteriorStyle, GardenStyle, InteriorStyle } from "@/types/api";
 import exteriorColonial from "@assets/styles/exterior-colonial.jpg";
 import exteriorCraftsman from "@assets/styles/exterior-craftsman.jpg";
 import exteriorFarmhouse from "@assets/styles/exterior-farmhouse.jpg";
@@ -22,8 +23,6 @@ import interiorMinimalist from "@assets/styles/interior-minimalist.jpg";
 import interiorModern from "@assets/styles/interior-modern.jpg";
 import interiorScandinavian from "@assets/styles/interior-scandinavian.jpg";
 import interiorTraditional from "@assets/styles/interior-traditional.jpg";
-
-import type { ExteriorStyle, GardenStyle, InteriorStyle } from "@/types/api";
 
 export const INTERIOR_STYLE_IMAGES: Record<InteriorStyle, number> = {
   scandinavian: interiorScandinavian,

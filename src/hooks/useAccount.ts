@@ -1,10 +1,10 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { useServices } from "./useServices";
-
 import { getAccount } from "@/services/api/account";
 import { useSessionStore } from "@/stores/sessionStore";
 import type { AccountResponse } from "@/types/api";
+
+import { useServices } from "./useServices";
 
 const ACCOUNT_QUERY_KEY = ["account"];
 

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { useServices } from "./useServices";
-
 import { deleteAccount } from "@/services/api/account";
 import { deleteAllDesigns } from "@/services/api/designs";
 import { removeAllLocalDesigns } from "@/services/designs/designUpdates";
 import { endSession, signOut } from "@/services/session/session";
 import { clearDraft } from "@/stores/draftStore";
 import { showToast } from "@/stores/toastStore";
+
+import { useServices } from "./useServices";
 
 type AccountActions = Record<"signOut" | "deleteAllDesigns" | "deleteAccount", () => Promise<void>>;
 

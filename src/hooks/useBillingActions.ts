@@ -1,14 +1,14 @@
 import { useState } from "react";
 
-import { useRefreshAccount } from "./useAccount";
-import { useExclusiveAction } from "./useExclusiveAction";
-import { PURCHASE_SYNC_QUERY_KEY, usePurchaseSync } from "./usePurchaseSync";
-import { useServices } from "./useServices";
-
 import { purchasePlan, restorePurchase } from "@/services/billing/purchases";
 import { useSessionStore } from "@/stores/sessionStore";
 import type { Plan } from "@/types/api";
 import type { BillingOutcome } from "@/types/billing";
+
+import { useRefreshAccount } from "./useAccount";
+import { useExclusiveAction } from "./useExclusiveAction";
+import { PURCHASE_SYNC_QUERY_KEY, usePurchaseSync } from "./usePurchaseSync";
+import { useServices } from "./useServices";
 
 type BillingAction = "purchase" | "restore";
 

@@ -2,12 +2,12 @@ import { useFocusEffect } from "expo-router";
 import { t } from "i18next";
 import { useCallback } from "react";
 
-import { useAccount } from "./useAccount";
-
 import { showToast } from "@/stores/toastStore";
 import type { BillingOutcome } from "@/types/billing";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { navigateBack } from "@/utils/navigation";
+
+import { useAccount } from "./useAccount";
 
 /** Returns to the screen that opened the Paywall once PRO is active, however it became so. */
 export function useCloseWhenSubscribed(outcome: BillingOutcome | null): void {

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useExclusiveMutation } from "./useExclusiveMutation";
-import { useServices } from "./useServices";
-
 import { hasErrorCode, parseApiError } from "@/services/api/apiError";
 import { verifySignInCode } from "@/services/api/auth";
 import { startSession } from "@/services/session/session";
 import { CODE_LENGTH, normalizeCode } from "@/utils/signInInput";
+
+import { useExclusiveMutation } from "./useExclusiveMutation";
+import { useServices } from "./useServices";
 
 interface CodeEntry {
   code: string;

@@ -6,13 +6,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from "react-native-gesture-handler";
-import {
-  Easing,
-  type SharedValue,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from "react-native-reanimated";
+import { Easing, type SharedValue, useSharedValue, withDelay, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { durations, spacing } from "@/config/theme";

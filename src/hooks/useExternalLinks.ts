@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
-import { useServices } from "./useServices";
-
 import { showToast } from "@/stores/toastStore";
+
+import { useServices } from "./useServices";
 
 interface ExternalLinks {
   openTerms: () => void;

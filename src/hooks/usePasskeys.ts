@@ -1,14 +1,14 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { type ExclusiveMutation, useExclusiveMutation } from "./useExclusiveMutation";
-import { useServices } from "./useServices";
-
 import { deletePasskey, listPasskeys } from "@/services/api/passkeys";
 import { addPasskey } from "@/services/passkeys/passkeyCeremonies";
 import { useSessionStore } from "@/stores/sessionStore";
 import { showToast } from "@/stores/toastStore";
 import type { PasskeyResponse } from "@/types/api";
+
+import { type ExclusiveMutation, useExclusiveMutation } from "./useExclusiveMutation";
+import { useServices } from "./useServices";
 
 const PASSKEYS_QUERY_KEY = ["passkeys"];
 

@@ -1,11 +1,11 @@
 import type { ImageProps } from "expo-image";
 
-import { useDraftPhotoSource } from "./useDraftPhotoSource";
-import { useStoredImage } from "./useStoredImage";
-
 import { SHOWCASES } from "@/config/showcases";
 import { useDesignIndexStore } from "@/stores/designIndexStore";
 import { useDraftStore } from "@/stores/draftStore";
+
+import { useDraftPhotoSource } from "./useDraftPhotoSource";
+import { useStoredImage } from "./useStoredImage";
 
 /** The draft's photo, else the last design, else a showcase picture. */
 export function usePaywallPicture(): ImageProps["source"] {

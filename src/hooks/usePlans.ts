@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { useServices } from "./useServices";
-
 import type { PlanOffer } from "@/types/billing";
+
+import { useServices } from "./useServices";
 
 export function usePlans(): UseQueryResult<PlanOffer[]> {
   const { billing } = useServices();

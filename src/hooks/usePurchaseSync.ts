@@ -1,12 +1,12 @@
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { useRefreshAccount } from "./useAccount";
-import { useServices } from "./useServices";
-
 import { syncStorePurchase } from "@/services/billing/purchases";
 import { useSessionStore } from "@/stores/sessionStore";
 import type { BillingOutcome } from "@/types/billing";
+
+import { useRefreshAccount } from "./useAccount";
+import { useServices } from "./useServices";
 
 export const PURCHASE_SYNC_QUERY_KEY = ["purchaseSync"];
 

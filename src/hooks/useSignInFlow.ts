@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import { useState } from "react";
 
-import { useFetchAccount } from "./useAccount";
-import { useServices } from "./useServices";
-
 import { requestSignInCode } from "@/services/api/auth";
 import { navigateBack } from "@/utils/navigation";
+
+import { useFetchAccount } from "./useAccount";
+import { useServices } from "./useServices";
 
 type SignInStep =
   | { name: "email"; email: string }

@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { createTestServices } from "@test/testServices";
 import { AppState, type AppStateStatus } from "react-native";
 
 import { useConnectionStore } from "@/stores/connectionStore";
+import { createTestServices } from "@test/testServices";
 
 import { CONFIRMATION_DELAY_MS, RECOVERY_INTERVAL_MS, startConnectionMonitor } from "./connectionMonitor";
 

@@ -1,7 +1,6 @@
+import type { DraftPhoto } from "@/types/draft";
 import { createDesign, createSourcePhoto } from "@test/factories";
 import { createTestServices } from "@test/testServices";
-
-import type { DraftPhoto } from "@/types/draft";
 
 import { createDesignFromDraft, resolveSourcePhotoId } from "./draftUpload";
 

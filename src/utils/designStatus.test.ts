@@ -1,5 +1,6 @@
-import { createDesign } from "@test/factories";
 import * as fc from "fast-check";
+
+import { createDesign } from "@test/factories";
 
 import { selectLatestDesign } from "./designStatus";
 

@@ -1,6 +1,6 @@
-import { addPeriod, computeSavingsPercent } from "./plans";
-
 import { WEEKLY_OFFER, YEARLY_OFFER } from "@test/mockBilling";
+
+import { addPeriod, computeSavingsPercent } from "./plans";
 
 test.each([
   [{ count: 3, unit: "day" }, new Date(2027, 1, 3)],

@@ -1,6 +1,6 @@
-import { getSubscriptionLabels } from "./subscriptionLabels";
-
 import { createSubscription } from "@test/factories";
+
+import { getSubscriptionLabels } from "./subscriptionLabels";
 
 test.each([
   [{}, "PRO · Yearly", /^Renews on/],

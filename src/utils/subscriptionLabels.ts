@@ -1,8 +1,8 @@
 import { t } from "i18next";
 
-import { formatLongDate } from "./formatLongDate";
-
 import type { SubscriptionResponse } from "@/types/api";
+
+import { formatLongDate } from "./formatLongDate";
 
 interface SubscriptionLabels {
   title: string;

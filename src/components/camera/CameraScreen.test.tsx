@@ -1,10 +1,10 @@
-import { createOriginalPhoto } from "@test/mockImageManipulator";
-import { renderApp } from "@test/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
 import { AppState } from "react-native";
 
 import { useDraftStore } from "@/stores/draftStore";
+import { createOriginalPhoto } from "@test/mockImageManipulator";
+import { renderApp } from "@test/renderApp";
 
 const mockTakePicture = jest.fn();
 const refreshPermission = jest.fn();

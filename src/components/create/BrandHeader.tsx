@@ -1,4 +1,3 @@
-import mark from "@assets/brand/mark.png";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { iconSizes, sizes, spacing } from "@/config/theme";
+import mark from "@assets/brand/mark.png";
 
 import { ProBadge } from "./ProBadge";
 

@@ -1,7 +1,7 @@
-import { renderApp } from "@test/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { useDraftStore } from "@/stores/draftStore";
+import { renderApp } from "@test/renderApp";
 
 test("tapping a card opens Photo Source for its tool", async () => {
   const { getPathname } = await renderApp("/");

@@ -1,12 +1,12 @@
 import { focusManager } from "@tanstack/react-query";
-import { createRunningDesign } from "@test/designServer";
-import { createDesign } from "@test/factories";
-import { pressControl } from "@test/pressControl";
-import { advanceTime, renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { POLL_INTERVAL_MS } from "@/hooks/useDesign";
+import { createRunningDesign } from "@test/designServer";
+import { createDesign } from "@test/factories";
+import { pressControl } from "@test/pressControl";
+import { advanceTime, renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
 
 const DESIGN_URL = "/designs/design-1";
 

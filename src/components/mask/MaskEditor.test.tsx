@@ -1,3 +1,10 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { setDraftMask, useDraftStore } from "@/stores/draftStore";
+import { encodeMaskPng } from "@/utils/mask/png";
+import { applyOperation, createEmptyRaster, isPixelMarked } from "@/utils/mask/raster";
+import * as svgPaths from "@/utils/mask/svgPaths";
 import { FILE_PHOTO, startFileDraft } from "@test/draftFixtures";
 import {
   actOnGesture,
@@ -10,13 +17,6 @@ import {
   tapCanvas,
 } from "@test/maskEditorDriver";
 import { pressControl } from "@test/pressControl";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { router } from "expo-router";
-
-import { setDraftMask, useDraftStore } from "@/stores/draftStore";
-import { encodeMaskPng } from "@/utils/mask/png";
-import { applyOperation, createEmptyRaster, isPixelMarked } from "@/utils/mask/raster";
-import * as svgPaths from "@/utils/mask/svgPaths";
 
 async function renderEditor() {
   return renderMaskEditor({ context: await startFileDraft("replace") });

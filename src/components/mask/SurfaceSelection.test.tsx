@@ -1,3 +1,13 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { EXAMPLE_SURFACES } from "@/config/exampleSelections";
+import { EXAMPLE_SIZE } from "@/config/examples";
+import { startDraft } from "@/stores/draftStore";
+import { grantUploadConsent } from "@/stores/preferencesStore";
+import type { Size } from "@/types/draft";
+import type { Point } from "@/types/mask";
+import { encodeMaskPng } from "@/utils/mask/png";
+import { applyOperation, createEmptyRaster } from "@/utils/mask/raster";
 import { FILE_PHOTO, startFileDraft } from "@test/draftFixtures";
 import { createSourcePhoto } from "@test/factories";
 import {
@@ -9,16 +19,6 @@ import {
 } from "@test/maskEditorDriver";
 import { setNetworkConnected } from "@test/mockNetwork";
 import { pressControl } from "@test/pressControl";
-import { screen, waitFor } from "@testing-library/react-native";
-
-import { EXAMPLE_SIZE } from "@/config/examples";
-import { EXAMPLE_SURFACES } from "@/config/exampleSelections";
-import { startDraft } from "@/stores/draftStore";
-import { grantUploadConsent } from "@/stores/preferencesStore";
-import type { Size } from "@/types/draft";
-import type { Point } from "@/types/mask";
-import { encodeMaskPng } from "@/utils/mask/png";
-import { applyOperation, createEmptyRaster } from "@/utils/mask/raster";
 
 const SELECTION_PATH = "/photos/photo-1/selection";
 

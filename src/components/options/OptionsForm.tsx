@@ -13,17 +13,17 @@ import { type ReadyDraft, useGenerateDesign } from "@/hooks/useGenerateDesign";
 import { useOptionsForm } from "@/hooks/useOptionsForm";
 
 import { ColorPicker } from "./ColorPicker";
-import { UploadConsentSheet } from "./UploadConsentSheet";
 import { FinishPicker } from "./FinishPicker";
 import { GenerateFooter } from "./GenerateFooter";
 import { GenerateNotice } from "./GenerateNotice";
 import { MaskedPhotoLayout } from "./MaskedPhotoLayout";
 import { PalettePicker } from "./PalettePicker";
 import { PhotoLayout } from "./PhotoLayout";
-import type { PickerProps } from "./pickerProps";
 import { ReplacementField } from "./ReplacementField";
 import { RoomTypePicker } from "./RoomTypePicker";
 import { StylePicker } from "./StylePicker";
+import { UploadConsentSheet } from "./UploadConsentSheet";
+import type { PickerProps } from "./pickerProps";
 
 const PICKERS: Record<OptionName, ComponentType<PickerProps>> = {
   roomType: RoomTypePicker,

@@ -1,11 +1,11 @@
-import { createDesign, createSourcePhoto } from "@test/factories";
-import { setNetworkConnected } from "@test/mockNetwork";
-import { renderApp } from "@test/renderApp";
-import { createTestServices } from "@test/testServices";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { type Draft, startDraft, useDraftStore } from "@/stores/draftStore";
 import { grantUploadConsent, usePreferencesStore } from "@/stores/preferencesStore";
+import { createDesign, createSourcePhoto } from "@test/factories";
+import { setNetworkConnected } from "@test/mockNetwork";
+import { renderApp } from "@test/renderApp";
+import { createTestServices } from "@test/testServices";
 
 const SIZE = { width: 1280, height: 960 };
 const COMPLETE_DRAFT: Partial<Draft> = {

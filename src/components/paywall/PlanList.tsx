@@ -3,14 +3,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PLAN_ROW_HEIGHT, PlanRow } from "./PlanRow";
-
 import { Notice } from "@/components/ui/Notice";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { spacing } from "@/config/theme";
 import type { Plan } from "@/types/api";
 import type { PlanOffer } from "@/types/billing";
 import { computeSavingsPercent } from "@/utils/plans";
+
+import { PLAN_ROW_HEIGHT, PlanRow } from "./PlanRow";
 
 interface PlanListProps {
   plans: UseQueryResult<PlanOffer[]>;

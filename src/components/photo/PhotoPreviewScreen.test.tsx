@@ -1,8 +1,8 @@
-import { FILE_PHOTO, startFileDraft } from "@test/draftFixtures";
-import { renderApp } from "@test/renderApp";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { setDraftMask, useDraftStore } from "@/stores/draftStore";
+import { FILE_PHOTO, startFileDraft } from "@test/draftFixtures";
+import { renderApp } from "@test/renderApp";
 
 async function replaceWithExample() {
   await fireEvent.press(screen.getByRole("button", { name: "Replace photo" }));

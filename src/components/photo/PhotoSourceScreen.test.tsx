@@ -1,14 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createSourcePhoto } from "@test/factories";
-import { createOriginalPhoto, releaseNativeObject, saveImage } from "@test/mockImageManipulator";
-import { pressControl } from "@test/pressControl";
-import { renderApp } from "@test/renderApp";
-import { createTestServices } from "@test/testServices";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import * as ImagePicker from "expo-image-picker";
 
 import { startDraft, useDraftStore } from "@/stores/draftStore";
+import { createSourcePhoto } from "@test/factories";
+import { createOriginalPhoto, releaseNativeObject, saveImage } from "@test/mockImageManipulator";
+import { pressControl } from "@test/pressControl";
+import { renderApp } from "@test/renderApp";
+import { createTestServices } from "@test/testServices";
 
 jest.mock("expo-image-manipulator", () => jest.requireActual("@test/mockImageManipulator"));
 jest.mock("expo-image-picker", () => ({

@@ -9,9 +9,9 @@ import { useTabBarHeight } from "@/hooks/useTabBarHeight";
 import type { DesignResponse } from "@/types/api";
 
 import { DesignCard } from "./DesignCard";
-import { CELL_PADDING, COLUMN_COUNT } from "./gridLayout";
 import { RecentsHeader } from "./RecentsHeader";
 import { RecentsPlaceholder } from "./RecentsPlaceholder";
+import { CELL_PADDING, COLUMN_COUNT } from "./gridLayout";
 
 // A new design must come into view at the top, where FlashList would by default keep the old first row.
 const NO_SCROLL_ANCHORING = { disabled: true };

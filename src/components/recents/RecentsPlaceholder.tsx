@@ -9,8 +9,8 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { radii } from "@/config/theme";
 import type { RecentsState } from "@/hooks/useRecents";
 
-import { CARD_ASPECT_RATIO, CELL_PADDING, COLUMN_COUNT } from "./gridLayout";
 import { ShowcaseFan } from "./ShowcaseFan";
+import { CARD_ASPECT_RATIO, CELL_PADDING, COLUMN_COUNT } from "./gridLayout";
 
 const SKELETON_COUNT = 6;
 

@@ -1,10 +1,10 @@
-import { createDatedDesign } from "@test/designServer";
-import { renderApp } from "@test/renderApp";
-import { renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { PAGE_SIZE } from "@/services/designs/indexSync";
 import { addIndexedDesigns, useDesignIndexStore } from "@/stores/designIndexStore";
+import { createDatedDesign } from "@test/designServer";
+import { renderApp } from "@test/renderApp";
+import { renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
 
 // Without a native layout pass, FlashList would measure nothing and render no cell.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({

@@ -10,8 +10,8 @@ import { useDeleteDesign } from "@/hooks/useDeleteDesign";
 import { getErrorMessage } from "@/services/api/errorMessage";
 import { getToolAndDate } from "@/utils/resultLabels";
 
-import type { DesignSheetProps } from "./designSheetProps";
 import { DesignTitle } from "./DesignTitle";
+import type { DesignSheetProps } from "./designSheetProps";
 
 export function DeleteDesignSheet({
   design,

@@ -1,6 +1,3 @@
-import { createDatedDesign, createRunningDesign } from "@test/designServer";
-import { pressControl } from "@test/pressControl";
-import { advanceTime, renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -8,6 +5,9 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { POLL_INTERVAL_MS } from "@/hooks/useDesign";
 import { useDraftStore } from "@/stores/draftStore";
 import type { DesignResponse } from "@/types/api";
+import { createDatedDesign, createRunningDesign } from "@test/designServer";
+import { pressControl } from "@test/pressControl";
+import { advanceTime, renderWithDesigns, switchNetwork } from "@test/renderWithDesigns";
 
 const JAPANDI = createDatedDesign(1);
 const COASTAL = createDatedDesign(2, {

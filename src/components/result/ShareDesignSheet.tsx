@@ -13,9 +13,9 @@ import { useSharePicture } from "@/hooks/useSharePicture";
 import { readResultPicture } from "@/services/files/storedFiles";
 import { composeBeforeAfter } from "@/utils/composition";
 
-import type { DesignSheetProps } from "./designSheetProps";
 import { OffscreenComposition } from "./OffscreenComposition";
 import { ShareErrorNotice } from "./ShareErrorNotice";
+import type { DesignSheetProps } from "./designSheetProps";
 
 /** Stays open under the system's share sheet, which iOS would drop while a modal is closing. */
 export function ShareDesignSheet({

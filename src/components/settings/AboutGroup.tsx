@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { RowGroup } from "./RowGroup";
-import { ActionRow } from "./ActionRow";
-
 import { AppText } from "@/components/ui/AppText";
 import { spacing } from "@/config/theme";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
+
+import { ActionRow } from "./ActionRow";
+import { RowGroup } from "./RowGroup";
 
 export function AboutGroup(): ReactNode {
   const { t } = useTranslation();

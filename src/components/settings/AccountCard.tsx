@@ -2,15 +2,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PictureCard } from "./PictureCard";
-import { PlanSummary } from "./PlanSummary";
-
 import { RequestErrorNotice } from "@/components/account/RequestErrorNotice";
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { borderWidths, colors, radii, sizes, spacing } from "@/config/theme";
 import { useAccount } from "@/hooks/useAccount";
+
+import { PictureCard } from "./PictureCard";
+import { PlanSummary } from "./PlanSummary";
 
 const SKELETON_HEIGHT = 120;
 

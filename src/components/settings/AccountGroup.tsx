@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmedRow } from "./ConfirmedRow";
-import { RowGroup } from "./RowGroup";
-
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { useAccountActions } from "@/hooks/useAccountActions";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
+
+import { ConfirmedRow } from "./ConfirmedRow";
+import { RowGroup } from "./RowGroup";
 
 export function AccountGroup(): ReactNode {
   const { t } = useTranslation();

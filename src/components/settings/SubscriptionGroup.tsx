@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RowGroup } from "./RowGroup";
-import { ActionRow } from "./ActionRow";
-
 import { BillingNotice } from "@/components/account/BillingNotice";
 import { useAccessLevel } from "@/hooks/useAccount";
 import { useBillingActions } from "@/hooks/useBillingActions";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
+
+import { ActionRow } from "./ActionRow";
+import { RowGroup } from "./RowGroup";
 
 export function SubscriptionGroup(): ReactNode {
   const { t } = useTranslation();

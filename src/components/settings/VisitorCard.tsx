@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { PictureCard } from "./PictureCard";
-
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+
+import { PictureCard } from "./PictureCard";
 
 export function VisitorCard(): ReactNode {
   const { t } = useTranslation();

@@ -2,8 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CodeField } from "./CodeField";
-
 import { FormHeading } from "@/components/account/FormHeading";
 import { RequestErrorNotice } from "@/components/account/RequestErrorNotice";
 import { AppText } from "@/components/ui/AppText";
@@ -13,6 +11,8 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCodeEntry } from "@/hooks/useCodeEntry";
 import { useCountdown } from "@/hooks/useCountdown";
 import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
+
+import { CodeField } from "./CodeField";
 
 const RESEND_DELAY_MS = 30_000;
 

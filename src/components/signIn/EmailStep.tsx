@@ -4,8 +4,6 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PasskeySignInButton } from "./PasskeySignInButton";
-
 import { FormHeading } from "@/components/account/FormHeading";
 import { LinkRow } from "@/components/account/LinkRow";
 import { RequestErrorNotice } from "@/components/account/RequestErrorNotice";
@@ -17,6 +15,8 @@ import { spacing } from "@/config/theme";
 import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
 import { emailFormSchema } from "@/utils/signInInput";
+
+import { PasskeySignInButton } from "./PasskeySignInButton";
 
 interface EmailStepProps {
   initialEmail: string;

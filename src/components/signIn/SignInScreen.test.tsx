@@ -1,10 +1,10 @@
-import { pressControl } from "@test/pressControl";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { useSessionStore } from "@/stores/sessionStore";
 import { createAccount, createSubscription, createTokens, USER_ID } from "@test/factories";
 import { createMockPasskeys, CREDENTIAL } from "@test/mockPasskeys";
+import { pressControl } from "@test/pressControl";
 import { renderApp } from "@test/renderApp";
 import { createTestServices } from "@test/testServices";
 

@@ -2,10 +2,9 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
-import { KeyboardAvoidingContainer } from "./KeyboardAvoidingContainer";
-
 import { spacing } from "@/config/theme";
 
+import { KeyboardAvoidingContainer } from "./KeyboardAvoidingContainer";
 
 const WINDOW_HEIGHT = 852;
 const KEYBOARD_HEIGHT = 336;

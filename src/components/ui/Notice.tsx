@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { colors, radii, sizes, spacing } from "@/config/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { IconName } from "@/types/icon";
+
 import { AppText } from "./AppText";
 import type { Action } from "./Button";
 import { Icon } from "./Icon";
 import { PressableScale } from "./PressableScale";
-
-import { colors, radii, sizes, spacing } from "@/config/theme";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
-import type { IconName } from "@/types/icon";
 
 const TONES = {
   info: { icon: "information-circle-outline", accent: "primary", fill: "surfaceVariant" },

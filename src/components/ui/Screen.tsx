@@ -2,10 +2,9 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { KeyboardAvoidingContainer } from "./KeyboardAvoidingContainer";
-
 import { colors } from "@/config/theme";
 
+import { KeyboardAvoidingContainer } from "./KeyboardAvoidingContainer";
 
 interface ScreenProps extends PropsWithChildren {
   /** Lets the content extend under the status bar. */

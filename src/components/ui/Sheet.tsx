@@ -5,15 +5,14 @@ import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-ha
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { colors, radii, spacing } from "@/config/theme";
+import { useSheetMotion } from "@/hooks/useSheetMotion";
+import type { IconName } from "@/types/icon";
 
 import { AppText } from "./AppText";
 import { Emblem } from "./Emblem";
 import { FormScrollView } from "./FormScrollView";
 import { KeyboardAvoidingContainer } from "./KeyboardAvoidingContainer";
-
-import { colors, radii, spacing } from "@/config/theme";
-import { useSheetMotion } from "@/hooks/useSheetMotion";
-import type { IconName } from "@/types/icon";
 
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;

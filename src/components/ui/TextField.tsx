@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
-import { AppText } from "./AppText";
-
 import { borderWidths, colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from "@/config/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
+import { AppText } from "./AppText";
 
 interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;

@@ -1,8 +1,8 @@
 import type { AxiosInstance } from "axios";
 
-import type { PasskeyCreationOptions, PasskeyRequestOptions } from "../passkeys/passkeyService";
-
 import type { PasskeyResponse, TokensResponse } from "@/types/api";
+
+import type { PasskeyCreationOptions, PasskeyRequestOptions } from "../passkeys/passkeyService";
 
 export async function getPasskeyCreationOptions(http: AxiosInstance): Promise<PasskeyCreationOptions> {
   return (await http.post("/auth/passkey/registration/options")).data;

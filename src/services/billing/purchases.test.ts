@@ -1,8 +1,8 @@
-import { purchasePlan, restorePurchase, syncStorePurchase } from "./purchases";
-
 import { createSubscription, USER_ID } from "@test/factories";
 import { createMockBilling, STORE_PURCHASE } from "@test/mockBilling";
 import { createTestServices } from "@test/testServices";
+
+import { purchasePlan, restorePurchase, syncStorePurchase } from "./purchases";
 
 function createContext(status: number, body: object) {
   const billing = createMockBilling();

@@ -1,10 +1,10 @@
-import { type ApiErrorCode, parseApiError } from "../api/apiError";
-import { syncSubscription } from "../api/subscriptions";
-import type { AppServices } from "../appServices";
-
 import type { Plan } from "@/types/api";
 import type { BillingOutcome, StorePurchase } from "@/types/billing";
 import { isPurchaseRunning } from "@/utils/plans";
+
+import { type ApiErrorCode, parseApiError } from "../api/apiError";
+import { syncSubscription } from "../api/subscriptions";
+import type { AppServices } from "../appServices";
 
 const OUTCOMES_BY_ERROR_CODE: Partial<Record<ApiErrorCode, BillingOutcome>> = {
   subscription_in_use: "inUse",

@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createDatedDesign, serveDesigns } from "@test/designServer";
-import { createTokens } from "@test/factories";
-import { createTestServices } from "@test/testServices";
 import * as fc from "fast-check";
 
 import { addIndexedDesigns, INDEX_STORAGE_KEY, useDesignIndexStore } from "@/stores/designIndexStore";
 import { setSessionTokens } from "@/stores/sessionStore";
 import type { DesignResponse } from "@/types/api";
+import { createDatedDesign, serveDesigns } from "@test/designServer";
+import { createTokens } from "@test/factories";
+import { createTestServices } from "@test/testServices";
 
 import { removeLocalDesigns } from "./designUpdates";
 import { loadNextIndexPage, PAGE_SIZE, syncDesignIndex } from "./indexSync";

@@ -1,6 +1,5 @@
-import { createMemoryFileStore } from "@test/memoryFileStore";
-
 import { STALL_TIMEOUT_MS } from "@/utils/withStallTimeout";
+import { createMemoryFileStore } from "@test/memoryFileStore";
 
 import { createDownloadQueue, MAX_ACTIVE_DOWNLOADS } from "./downloadQueue";
 import type { DownloadRequest } from "./fileStore";

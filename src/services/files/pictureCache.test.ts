@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createTokens } from "@test/factories";
-import { createMemoryFileStore } from "@test/memoryFileStore";
 import * as fc from "fast-check";
 
 import { setSessionTokens } from "@/stores/sessionStore";
+import { createTokens } from "@test/factories";
+import { createMemoryFileStore } from "@test/memoryFileStore";
 
 import { CACHE_FILE_PREFIX, USAGE_STORAGE_KEY } from "./cacheUsage";
 import { createPictureCache } from "./pictureCache";

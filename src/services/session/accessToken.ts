@@ -1,16 +1,16 @@
 import { t } from "i18next";
 import { jwtDecode } from "jwt-decode";
 
+import { setSessionTokens, useSessionStore } from "@/stores/sessionStore";
+import { showToast } from "@/stores/toastStore";
+import type { TokensResponse } from "@/types/api";
+
 import { hasErrorCode } from "../api/apiError";
 import { exchangeRefreshToken } from "../api/auth";
 import type { AppServices } from "../appServices";
 
 import { endSession } from "./session";
 import { saveTokens } from "./tokenStorage";
-
-import { setSessionTokens, useSessionStore } from "@/stores/sessionStore";
-import { showToast } from "@/stores/toastStore";
-import type { TokensResponse } from "@/types/api";
 
 // A 401 that arrives while an upload is still being sent looks like a network error, so refresh early.
 const EXPIRY_MARGIN_SECONDS = 60;

@@ -1,14 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import type { AppServices } from "../appServices";
-
-import { restoreSession, signOut, startSession } from "./session";
-
 import { startDraft, useDraftStore } from "@/stores/draftStore";
 import { setSessionTokens, useSessionStore } from "@/stores/sessionStore";
 import { createTokens, USER_ID } from "@test/factories";
 import { storeSession } from "@test/storeSession";
 import { createTestServices } from "@test/testServices";
+
+import type { AppServices } from "../appServices";
+
+import { restoreSession, signOut, startSession } from "./session";
 
 async function createUserData(services: AppServices) {
   startDraft({ tool: "garden" });

@@ -1,11 +1,11 @@
+import { getUserId, setSessionTokens, useSessionStore } from "@/stores/sessionStore";
+import type { TokensResponse } from "@/types/api";
+
 import { revokeRefreshToken } from "../api/auth";
 import type { AppServices } from "../appServices";
 
 import { deleteTokens, loadTokens, saveTokens } from "./tokenStorage";
 import { claimUserData, clearUserData } from "./userData";
-
-import { getUserId, setSessionTokens, useSessionStore } from "@/stores/sessionStore";
-import type { TokensResponse } from "@/types/api";
 
 export async function restoreSession(services: AppServices): Promise<void> {
   const tokens = await loadTokens(services.secureStorage);

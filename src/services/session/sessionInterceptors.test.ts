@@ -1,14 +1,14 @@
 import { CanceledError } from "axios";
 
-import { parseApiError } from "../api/apiError";
-
-import { signOut } from "./session";
-import { loadTokens } from "./tokenStorage";
-
 import { useSessionStore } from "@/stores/sessionStore";
 import { createTokens } from "@test/factories";
 import { storeSession } from "@test/storeSession";
 import { createTestServices } from "@test/testServices";
+
+import { parseApiError } from "../api/apiError";
+
+import { signOut } from "./session";
+import { loadTokens } from "./tokenStorage";
 
 const UNAUTHORIZED = { code: "unauthorized" };
 const NEW_TOKENS = { ...createTokens({ lifetimeSeconds: 3600 }), refreshToken: "new-refresh-token" };

@@ -7,11 +7,11 @@ import {
   isAxiosError,
 } from "axios";
 
+import { useSessionStore } from "@/stores/sessionStore";
+
 import type { AppServices } from "../appServices";
 
 import { getFreshAccessToken, refreshTokens } from "./accessToken";
-
-import { useSessionStore } from "@/stores/sessionStore";
 
 /** Keeps one user's request, or its late response, from reaching the next user's session. */
 function assertSameUser({ userId, url }: AxiosRequestConfig): void {

@@ -2,9 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { jwtDecode } from "jwt-decode";
 import { object, string } from "yup";
 
-import type { SecureStorage } from "../secureStorage";
-
 import type { TokensResponse } from "@/types/api";
+
+import type { SecureStorage } from "../secureStorage";
 
 const TOKENS_KEY = "session-v1";
 export const HAS_LAUNCHED_KEY = "has-launched";

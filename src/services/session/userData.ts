@@ -1,14 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { StoreApi } from "zustand";
 
-import type { AppServices } from "../appServices";
-
-import { HAS_LAUNCHED_KEY } from "./tokenStorage";
-
 import { useDesignIndexStore } from "@/stores/designIndexStore";
 import { useDraftStore } from "@/stores/draftStore";
 import { usePreferencesStore } from "@/stores/preferencesStore";
 import { useUploadStore } from "@/stores/uploadStore";
+
+import type { AppServices } from "../appServices";
+
+import { HAS_LAUNCHED_KEY } from "./tokenStorage";
 
 const OWNER_KEY = "data-owner";
 

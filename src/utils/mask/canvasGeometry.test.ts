@@ -1,5 +1,6 @@
-import { createNumberArbitrary, PROPERTY_OPTIONS } from "@test/maskArbitraries";
 import * as fc from "fast-check";
+
+import { createNumberArbitrary, PROPERTY_OPTIONS } from "@test/maskArbitraries";
 
 import {
   findPixel,

@@ -1,7 +1,7 @@
-import { operationArbitrary, PROPERTY_OPTIONS, RASTER_SIZE } from "@test/maskArbitraries";
 import * as fc from "fast-check";
 
 import type { MaskOperation } from "@/types/mask";
+import { operationArbitrary, PROPERTY_OPTIONS, RASTER_SIZE } from "@test/maskArbitraries";
 
 import { createHistory, type HistoryAction, reduceHistory } from "./history";
 import { applyOperation, createEmptyRaster } from "./raster";

@@ -1,6 +1,7 @@
-import { listPixels, PROPERTY_OPTIONS, RASTER_SIZE, rasterArbitrary } from "@test/maskArbitraries";
 import * as fc from "fast-check";
 import { decode, encode } from "fast-png";
+
+import { listPixels, PROPERTY_OPTIONS, RASTER_SIZE, rasterArbitrary } from "@test/maskArbitraries";
 
 import { decodeMaskPng, encodeMaskPng } from "./png";
 import { createEmptyRaster } from "./raster";

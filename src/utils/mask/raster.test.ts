@@ -1,3 +1,6 @@
+import * as fc from "fast-check";
+
+import type { MaskRaster, Point, Stroke } from "@/types/mask";
 import {
   listPixels,
   operationArbitrary,
@@ -6,9 +9,6 @@ import {
   rasterArbitrary,
   strokeArbitrary,
 } from "@test/maskArbitraries";
-import * as fc from "fast-check";
-
-import type { MaskRaster, Point, Stroke } from "@/types/mask";
 
 import { applyOperation, createEmptyRaster, hasMinimumCoverage } from "./raster";
 

@@ -1,5 +1,6 @@
-import { listPixels, PROPERTY_OPTIONS, RASTER_SIZE, rasterArbitrary } from "@test/maskArbitraries";
 import * as fc from "fast-check";
+
+import { listPixels, PROPERTY_OPTIONS, RASTER_SIZE, rasterArbitrary } from "@test/maskArbitraries";
 
 import { createRasterPath } from "./svgPaths";
 
