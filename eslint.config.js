@@ -10,6 +10,7 @@ function createZone(target, forbiddenDirectories) {
 module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "server/", "artwork/", "ios/", "android/", "src/types/api.ts"]),
   expoConfig,
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     settings: { "import/resolver": { typescript: { project: "./tsconfig.json" } } },
     rules: {

@@ -6,7 +6,7 @@ export async function scaleText(page: Page, textScale: number): Promise<void> {
     const unscaledElements = document.querySelectorAll<HTMLElement>(
       ":is([dir=auto], input, textarea):not([aria-hidden], [data-scaled])",
     );
-    for (const element of unscaledElements) {
+    for (const element of Array.from(unscaledElements)) {
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.style.fontSize = `calc(${fontSize} * ${scale})`;
       element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
