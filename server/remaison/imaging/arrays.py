@@ -70,6 +70,14 @@ def label_components(mask: BoolArray) -> IndexArray:
     return cv2.connectedComponents(mask.view(np.uint8))[1]
 
 
+def find_connected(mask: BoolArray, seeds: BoolArray) -> BoolArray:
+    """Return the connected components of `mask` that contain a pixel of `seeds`."""
+    components = label_components(mask)
+    is_seeded = np.zeros(components.max() + 1, np.bool_)
+    is_seeded[components[seeds & mask]] = True
+    return np.asarray(is_seeded.take(components))
+
+
 def fill_unknown(values: FloatArray, known: BoolArray) -> FloatArray:
     """Replace values outside known by an average of the nearest known values (push-pull)."""
     weights: FloatArray = known.astype(np.float32)

@@ -16,11 +16,12 @@ from remaison.imaging.arrays import (
     erode_mask,
     fill_convex_hull,
     fill_unknown,
+    find_connected,
     get_size,
-    label_components,
     upsample,
     upsample_mask,
 )
+from remaison.imaging.selection.hue import complete_by_hue
 from remaison.imaging.selection.region_graph import CELL_SIZE
 from remaison.imaging.selection.straightening import straighten_outline
 
@@ -47,6 +48,8 @@ CONTRAST_KERNEL = np.ones((5, 5), np.uint8)
 MAX_FAINT_CONTRAST = 0.15
 MIN_OUTLINE_CONTRAST = 0.1
 MAX_MIXED_SHARE = 0.75
+MAX_BRIGHT_MIXED_SHARE = 0.96
+MIN_BRIGHT_OBJECT_STEP = 0.4
 
 
 @dataclass(frozen=True)
@@ -57,6 +60,7 @@ class Comparison:
     is_similar: BoolArray
     is_object: BoolArray
     is_green: BoolArray
+    is_brighter: BoolArray
 
 
 def refine_surface(colors: FloatArray, labels: IndexArray, mask: BoolArray, pictures: BoolArray) -> BoolArray:
@@ -71,7 +75,10 @@ def refine_surface(colors: FloatArray, labels: IndexArray, mask: BoolArray, pict
     contrast = cv2.dilate(comparison.distance, CONTRAST_KERNEL)
     mask = straighten_outline(mask, contrast < MAX_FAINT_CONTRAST)
     mask = (mask | _find_foliage_gaps(comparison, labels, mask, pictures)) & ~comparison.is_object
-    is_mixed = (contrast > MIN_OUTLINE_CONTRAST) & (comparison.distance < MAX_MIXED_SHARE * contrast)
+    mask = complete_by_hue(colors, mask, pictures)
+    # On a log scale, a pixel that is half dark wall and half bright object lies close to the object.
+    max_mixed_shares = np.where(comparison.is_brighter, np.float32(MAX_BRIGHT_MIXED_SHARE), np.float32(MAX_MIXED_SHARE))
+    is_mixed = (contrast > MIN_OUTLINE_CONTRAST) & (comparison.distance < max_mixed_shares * contrast)
     return np.asarray(mask | (is_mixed & dilate_mask(mask, 1)))
 
 
@@ -95,7 +102,13 @@ def _compare_with_surface(colors: FloatArray, cells: BoolArray) -> Comparison:
         & (brightness < MAX_GAP_BRIGHTNESS)
         & (chroma_distance < MAX_GAP_CHROMA * (1 + saturation))
     )
-    return Comparison(distance, is_similar, is_object & ~is_seam, is_green=colors[..., 2] > MIN_LEAF_GREEN)
+    return Comparison(
+        distance,
+        is_similar,
+        is_object & ~is_seam,
+        is_green=colors[..., 2] > MIN_LEAF_GREEN,
+        is_brighter=brightness > MIN_BRIGHT_OBJECT_STEP,
+    )
 
 
 def _find_foliage_gaps(comparison: Comparison, labels: IndexArray, mask: BoolArray, pictures: BoolArray) -> BoolArray:
@@ -105,9 +118,7 @@ def _find_foliage_gaps(comparison: Comparison, labels: IndexArray, mask: BoolArr
     foliage = (density > 255 * MIN_FOLIAGE_DENSITY) & dilate_mask(fill_convex_hull(mask), HULL_MARGIN) & ~pictures
     gaps = foliage & comparison.is_similar & ~mask
 
-    components = label_components(gaps | (foliage & dilate_mask(leaves, 1)))
-    touches_mask = np.bincount(components[dilate_mask(mask, 1) & foliage], minlength=components.max() + 1) > 0
-    gaps &= touches_mask.take(components)
+    gaps &= find_connected(gaps | (foliage & dilate_mask(leaves, 1)), dilate_mask(mask, 1))
 
     areas = np.bincount(labels.ravel())
     is_adopted = (np.bincount(labels[gaps], minlength=len(areas)) > MIN_ADOPTED_SHARE * areas) & (
