@@ -59,7 +59,7 @@ def create_celery_app(settings: Settings) -> Celery:
             "global_keyprefix": settings.redis_key_prefix,
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
             "socket_timeout": BROKER_TIMEOUT_SECONDS,
-            # A publisher gives up at once, so that a request does not wait for Redis to return.
+            # A publisher fails at once, so that a request does not wait for Redis to return.
             "max_retries": 0,
         },
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0},

@@ -14,7 +14,7 @@ from tests.support.concurrency import run_concurrently
 from tests.support.database import advance_time, count_rows
 
 
-def refresh(client, tokens):
+def post_refresh(client, tokens):
     return client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 
 
@@ -23,29 +23,29 @@ def get_account(client, access_token):
 
 
 def test_refresh_returns_a_working_access_token(client, user):
-    tokens = read_json(refresh(client, user.tokens))
+    tokens = read_json(post_refresh(client, user.tokens))
 
     assert read_json(get_account(client, tokens["accessToken"]))["email"] == user.email
 
 
 def test_refresh_token_stays_valid_when_its_response_is_lost(client, user):
-    refresh(client, user.tokens)
+    post_refresh(client, user.tokens)
 
-    assert refresh(client, user.tokens).status_code == 200
+    assert post_refresh(client, user.tokens).status_code == 200
 
 
 def test_using_a_successor_revokes_its_predecessor_and_siblings(client, user):
-    sibling = read_json(refresh(client, user.tokens))
-    successor = read_json(refresh(client, user.tokens))
+    sibling = read_json(post_refresh(client, user.tokens))
+    successor = read_json(post_refresh(client, user.tokens))
 
-    read_json(refresh(client, successor))
+    read_json(post_refresh(client, successor))
 
-    assert read_error(refresh(client, user.tokens)) == (401, "unauthorized")
-    assert read_error(refresh(client, sibling)) == (401, "unauthorized")
+    assert read_error(post_refresh(client, user.tokens)) == (401, "unauthorized")
+    assert read_error(post_refresh(client, sibling)) == (401, "unauthorized")
 
 
 def test_concurrent_refreshes_of_one_token_all_succeed(client, user):
-    responses = run_concurrently(*[lambda: refresh(client, user.tokens)] * 4)
+    responses = run_concurrently(*[lambda: post_refresh(client, user.tokens)] * 4)
 
     assert {response.status_code for response in responses} == {200}
 
@@ -57,16 +57,16 @@ def test_refresh_token_is_stored_hashed(user, services):
 
 def test_refresh_extends_the_session(client, user, services):
     advance_time(services, days=170)
-    tokens = read_json(refresh(client, user.tokens))
+    tokens = read_json(post_refresh(client, user.tokens))
     advance_time(services, days=170)
 
-    assert refresh(client, tokens).status_code == 200
+    assert post_refresh(client, tokens).status_code == 200
 
 
 def test_idle_session_expires(client, user, services):
     advance_time(services, days=180)
 
-    assert read_error(refresh(client, user.tokens)) == (401, "unauthorized")
+    assert read_error(post_refresh(client, user.tokens)) == (401, "unauthorized")
 
 
 def test_purge_removes_only_expired_sessions(client, user, services):
@@ -82,7 +82,7 @@ def test_logout_revokes_both_tokens_at_once(client, user):
     user.log_out()
 
     assert read_error(user.get("/account")) == (401, "unauthorized")
-    assert read_error(refresh(client, user.tokens)) == (401, "unauthorized")
+    assert read_error(post_refresh(client, user.tokens)) == (401, "unauthorized")
 
 
 def test_design_cannot_be_polled_after_logout(user):

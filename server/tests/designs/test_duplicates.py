@@ -10,7 +10,7 @@ def body(user):
     return user.build_request()
 
 
-def regenerate(user, design, **options):
+def post_regenerate(user, design, **options):
     return user.post(f"/designs/{design['id']}/regenerate", **options)
 
 
@@ -80,7 +80,7 @@ def test_idempotency_key_does_not_match_other_inputs(user, services, body):
 def test_regenerate_creates_a_design_with_the_same_inputs_at_once(user, services):
     design = user.generate_design(services, user.build_request("replace"))
 
-    new_design = read_json(regenerate(user, design), 201)
+    new_design = read_json(post_regenerate(user, design), 201)
 
     assert new_design["id"] != design["id"]
     assert all(new_design[name] == design[name] for name in ("tool", "options", "sourcePhotoId", "maskId"))
@@ -89,19 +89,19 @@ def test_regenerate_creates_a_design_with_the_same_inputs_at_once(user, services
 def test_double_tap_on_regenerate_creates_one_design(user, services):
     design = user.generate_design(services)
 
-    responses = run_concurrently(*[lambda: regenerate(user, design)] * 2)
+    responses = run_concurrently(*[lambda: post_regenerate(user, design)] * 2)
 
     assert sorted(response.status_code for response in responses) == [200, 201]
 
 
 def test_regenerate_honors_the_idempotency_key(user, services):
     design = user.generate_design(services)
-    new_design = read_json(regenerate(user, design, json={"idempotencyKey": "again"}), 201)
+    new_design = read_json(post_regenerate(user, design, json={"idempotencyKey": "again"}), 201)
     services.queue.run_all(services)
     advance_time(services, hours=1)
 
-    assert read_json(regenerate(user, design, json={"idempotencyKey": "again"}))["id"] == new_design["id"]
+    assert read_json(post_regenerate(user, design, json={"idempotencyKey": "again"}))["id"] == new_design["id"]
 
 
 def test_regenerating_a_design_in_progress_is_busy(user):
-    assert read_error(regenerate(user, user.create_design())) == (409, "busy")
+    assert read_error(post_regenerate(user, user.create_design())) == (409, "busy")
