@@ -12,12 +12,10 @@ from artwork.rooms.plan import WALL_THICKNESS, Room
 VIEW_RADIUS = 11
 
 
-def _add_view(room: Room, strength: float, has_buildings: bool) -> None:
+def _add_view(room: Room, strength: float) -> None:
     graph = ShaderGraph()
     graph.material.cycles.emission_sampling = "NONE"
-    emission = graph.add_node(
-        "Emission", {"Color": add_image_texture(graph, draw_view(has_buildings)), "Strength": strength}
-    )
+    emission = graph.add_node("Emission", {"Color": add_image_texture(graph, draw_view()), "Strength": strength})
     view = add_surface(
         lambda u, v: (VIEW_RADIUS * sin(u * tau), -VIEW_RADIUS * cos(u * tau) - room.depth / 2, 20 * v - 7),
         (48, 1),
@@ -26,12 +24,10 @@ def _add_view(room: Room, strength: float, has_buildings: bool) -> None:
     view.visible_shadow = view.visible_diffuse = view.visible_glossy = view.visible_transmission = False
 
 
-def add_daylight(
-    room: Room, window_watts: float = 24, fill_watts: float = 12, color: str = "#F6F8FF", has_buildings: bool = False
-) -> None:
+def add_daylight(room: Room, window_watts: float = 24, fill_watts: float = 12, color: str = "#F6F8FF") -> None:
     """Light each window with `window_watts` per square meter, and add a photographer's fill from the front wall."""
     set_uniform_sky("#000000", 0)
-    _add_view(room, window_watts / 14, has_buildings)
+    _add_view(room, window_watts / 12)
     for opening in room.openings:
         if opening.kind == "window":
             height = opening.top - opening.bottom

@@ -7,7 +7,7 @@ from bpy.types import Material
 from artwork.geometry.curves import add_tube, build_arc, smooth_path
 from artwork.geometry.poses import Pose
 from artwork.geometry.solids import add_box, add_prism
-from artwork.geometry.transforms import Point2D
+from artwork.geometry.transforms import Point2D, use_frame
 from artwork.materials.surfaces import create_metal, create_paint
 from artwork.rooms.moldings import add_rectangular_frame
 from artwork.rooms.plan import Opening
@@ -56,7 +56,9 @@ def add_window(opening: Opening) -> None:
 
 def add_door(opening: Opening) -> None:
     paint = create_paint(opening.frame_color, 0.35)
-    _add_casing(opening, paint)
+    # The casing stands proud of the baseboards and rails that end at the door.
+    with use_frame((0, -0.02, 0)):
+        _add_casing(opening, paint)
     add_box((0, 0.06, opening.top / 2), (opening.width - 0.014, 0.04, opening.top - 0.014), paint)
     for bottom, top in ((0.2, 0.85), (1.05, opening.top - 0.15)):
         add_rectangular_frame(Pose(0, 0.04, (bottom + top) / 2), (opening.width - 0.26, top - bottom), paint)

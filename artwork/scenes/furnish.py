@@ -40,7 +40,7 @@ def build_empty_apartment() -> None:
     for window in ARCHED_WINDOWS:
         add_radiator(Pose(window.position), 0.85, height=0.33)
     add_outlet(Pose(-2.0, 0, 0.32))
-    add_daylight(room, fill_watts=22, has_buildings=True)
+    add_daylight(room, fill_watts=22)
     add_sun(158, 33, 20)
     add_camera((1.25, -5.2, 1.3), (-0.55, 0, 1.15), 30)
 
@@ -87,8 +87,8 @@ def build_empty_loft() -> None:
     room = Room(5.6, 7, 3.25, windows)
     add_shell(room, create_wall_paint("#E4E1DA"), create_mineral("#ADA496"))
     add_cladding(room, "back", (0.225, 0.075), create_brick())
-    add_plain_floor(room, create_mineral("#9F9B93", 0.5, 1.3, 0.3, relief=0))
-    add_tube([(-2.8, -1.3, 2.95), (2.8, -1.3, 2.95)], 0.15, create_metal("#B5B5B2", 0.35), side_count=24)
+    add_plain_floor(room, create_mineral("#85817A", 1, 2.2, 0.42, relief=0))
+    add_tube([(-2.8, -0.3, 3.04), (2.8, -0.3, 3.04)], 0.13, create_metal("#B5B5B2", 0.35), side_count=24)
     steel = create_metal("#9C9C9A", 0.4)
     add_tube(
         smooth_path(
@@ -101,7 +101,7 @@ def build_empty_loft() -> None:
     with room.use_wall("right"):
         for window in windows:
             add_radiator(Pose(window.center), 1.2, "#3A3A3A", 0.4)
-    add_daylight(room, has_buildings=True)
+    add_daylight(room)
     add_sun(62, 30, 14)
     add_camera((-1.5, -5.9, 1.4), (1.0, 0, 1.3), 27)
 
@@ -124,8 +124,8 @@ def build_empty_cottage() -> None:
 
 
 PICTURES = [
-    Picture("examples/furnish-1", build_empty_apartment, Grade(key=0.42), sample_count=10),
+    Picture("examples/furnish-1", build_empty_apartment, Grade(key=0.56, white_balance=0.5), sample_count=10),
     Picture("examples/furnish-2", build_empty_loft, Grade(key=0.25), sample_count=10),
-    Picture("examples/furnish-3", build_empty_cottage, Grade(key=0.38), sample_count=10),
+    Picture("examples/furnish-3", build_empty_cottage, Grade(key=0.44, white_balance=0.45), sample_count=10),
     Picture("showcase/furnish", build_furnished_apartment, Grade(key=0.38), sample_count=24),
 ]

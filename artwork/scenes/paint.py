@@ -7,7 +7,6 @@ from artwork.furniture.decor import (
     add_bowl,
     add_candles,
     add_framed_print,
-    add_round_mirror,
     add_rug,
     add_vase,
 )
@@ -20,7 +19,7 @@ from artwork.furniture.tables import add_pedestal_table, add_round_table, add_ta
 from artwork.geometry.poses import Pose
 from artwork.materials.surfaces import create_paint
 from artwork.materials.textiles import create_fabric, create_leather, create_velvet
-from artwork.patterns.prints import draw_botanical, draw_shapes
+from artwork.patterns.prints import draw_botanical, draw_landscape, draw_shapes
 from artwork.patterns.textiles import draw_check, draw_jute, draw_kilim, draw_lattice
 from artwork.rendering.camera import add_camera
 from artwork.rendering.grading import Grade
@@ -103,7 +102,7 @@ def build_dining_room() -> None:
     add_herringbone_floor(room, "#A57C52")
     add_baseboard(room, height=0.16)
     add_cornice(room)
-    add_outlet(Pose(-0.68, 0, 1.1))
+    add_outlet(Pose(-0.62, 0, 0.32))
     add_rug(Pose(0.45, -1.5), (2.7, 2.0), draw_kilim(["#CFC2AA", "#B9A88E", "#CFC2AA", "#8F8B80"], 2), has_fringe=True)
     add_fig_tree(Pose(2.05, -0.4), "#D9CDB8")
     add_table(Pose(0.55, -1.45), (1.7, 0.9, 0.75), oak)
@@ -115,7 +114,9 @@ def build_dining_room() -> None:
     add_dome_pendant(Pose(0.55, -1.45, 1.85), 0.24, create_paint("#33473F", 0.3))
     with room.use_wall("right"):
         add_cabinet(Pose(1.6, -0.03), (1.4, 0.42, 0.78), create_walnut("z"), (4, 1), "reeded", 0.18)
-        add_round_mirror(Pose(1.5, 0, 1.55), 0.38, create_brass())
+        add_framed_print(
+            Pose(1.5, 0, 1.6), (0.85, 0.7), draw_landscape(["#DDD9CC", "#A9B5B0", "#6C8280", "#3B4B48"]), oak
+        )
         add_vase(Pose(1.15, -0.24, 0.78), "moon", 0.26, "#B5714F")
         add_candles(Pose(1.9, -0.24, 0.78), create_brass())
     add_daylight(room, 18, 4)
@@ -126,5 +127,5 @@ def build_dining_room() -> None:
 PICTURES = [
     Picture("examples/paint-1", build_living_room, Grade(key=0.5), sample_count=20, has_selections=True),
     Picture("examples/paint-2", build_bedroom, Grade(key=0.42), sample_count=10, has_selections=True),
-    Picture("examples/paint-3", build_dining_room, Grade(key=0.42), sample_count=10, has_selections=True),
+    Picture("examples/paint-3", build_dining_room, Grade(key=0.48), sample_count=10, has_selections=True),
 ]
