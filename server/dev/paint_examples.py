@@ -39,10 +39,10 @@ class PaintExample:
         return np.asarray(np.any(masks, axis=0))
 
 
-SHOWCASE_EXAMPLE = PaintExample(ExampleKey.PAINT_1, "#2F4A3C", Finish.MATTE, surface_count=1)
+SHOWCASE_EXAMPLE = PaintExample(ExampleKey.PAINT_1, "#24384F", Finish.MATTE, surface_count=1)
 PAINT_EXAMPLES = (
     PaintExample(ExampleKey.PAINT_3, "#D0A19A", Finish.MATTE, surface_count=2),
-    PaintExample(ExampleKey.PAINT_2, "#24384F", Finish.SATIN, surface_count=1),
+    PaintExample(ExampleKey.PAINT_2, "#2F4A3C", Finish.SATIN, surface_count=1),
     SHOWCASE_EXAMPLE,
 )
 
