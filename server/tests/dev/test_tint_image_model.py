@@ -28,8 +28,8 @@ def test_masked_tint_covers_exactly_the_mask():
     assert np.array_equal((tint_photo(mask=mask) != np.asarray(PHOTO)).any(axis=2), mask)
 
 
-def test_unmasked_result_has_a_caption():
-    assert tint_photo()[440:].min(axis=2).max() > 240
+def test_unmasked_result_has_a_caption_in_its_right_half():
+    assert tint_photo()[:, 320:].min(axis=2).max() > 240
 
 
 @pytest.mark.parametrize("error_code", MODEL_ERRORS)
