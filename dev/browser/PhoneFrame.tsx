@@ -27,10 +27,9 @@ const pageStyle: CSSProperties = {
 
 const phoneStyle: CSSProperties = {
   ...PHONE_SIZE,
-  maxHeight: "calc(100vh - 72px)",
-  paddingBlock: 14,
+  maxHeight: "calc(100vh - 48px)",
   border: `10px solid ${colors.textPrimary}`,
-  borderRadius: 48,
+  borderRadius: 34,
   background: colors.background,
   boxShadow: shadows.raised,
 };
