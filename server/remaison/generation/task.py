@@ -15,7 +15,7 @@ from remaison.files.service import read_file, store_files
 from remaison.generation.image_model import ContentRefusedError, EditRequest, ImageModelTimeoutError
 from remaison.generation.instructions import build_instruction
 from remaison.imaging.compositing import composite_masked, restore_size
-from remaison.imaging.encoding import decode_image, encode_jpeg, encode_png, encode_thumbnail
+from remaison.imaging.encoding import decode_image, encode_jpeg, encode_photo_png, encode_thumbnail
 from remaison.imaging.masks import decode_mask
 from remaison.services import Services
 
@@ -67,7 +67,7 @@ def _edit_photo(services: Services, design: Design) -> Image.Image:
 
 def _store_result(services: Services, design: Design, result: Image.Image) -> None:
     # JPEG would change pixels outside the mask.
-    suffix, encode_result = (".png", encode_png) if design.mask_key else (".jpg", encode_jpeg)
+    suffix, encode_result = (".png", encode_photo_png) if design.mask_key else (".jpg", encode_jpeg)
     result_key, thumbnail_key = f"result-{design.id}{suffix}", f"result-{design.id}-thumbnail.jpg"
     contents_by_key = {result_key: encode_result(result), thumbnail_key: encode_thumbnail(result)}
     with store_files(services, design.user_id, contents_by_key) as session:

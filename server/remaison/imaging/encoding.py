@@ -3,6 +3,8 @@
 import io
 import tempfile
 
+import cv2
+import numpy as np
 from PIL import Image
 
 from remaison.imaging.errors import ImageTooLargeError
@@ -42,6 +44,11 @@ def encode_png(image: Image.Image) -> bytes:
     buffer = io.BytesIO()
     image.save(buffer, "PNG", compress_level=PNG_COMPRESS_LEVEL)
     return buffer.getvalue()
+
+
+def encode_photo_png(image: Image.Image) -> bytes:
+    """Encode an RGB photo. OpenCV's default settings are faster than Pillow's level 1, and give a smaller file."""
+    return cv2.imencode(".png", cv2.cvtColor(np.asarray(image), cv2.COLOR_RGB2BGR))[1].tobytes()
 
 
 def encode_thumbnail(image: Image.Image) -> bytes:
