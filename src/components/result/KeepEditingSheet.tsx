@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,12 +18,16 @@ import type { DesignSheetProps } from "./designSheetProps";
 
 export function KeepEditingSheet({ design, isOpen, onClose }: DesignSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
 
   function openTool(tool: Tool): void {
     onClose();
     startDraft(createDraftFromResult(design, tool));
     router.navigate(getRouteAfterPhoto(tool));
   }
+
+  // During its exit animation, the sheet would take the first stroke in the mask editor.
+  if (!isFocused) return null;
 
   return (
     <Sheet isOpen={isOpen} title={t("result.keepEditing")} onClose={onClose}>
