@@ -89,7 +89,7 @@ test.describe("has no accessibility violation:", () => {
 
   test("Generating", async ({ page, api, signIn }) => {
     await signIn("active");
-    await api.setModel(10);
+    await api.holdModel();
     const design = await api.startDesign();
     await page.goto(`/generating/${design.id}`);
     await getButton(page, "Cancel").waitFor();

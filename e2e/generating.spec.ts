@@ -5,19 +5,20 @@ import { getButton } from "./support/photoSteps";
 import { getSlider, getVisibleText, openResult } from "./support/resultSteps";
 
 const RUNNING_TITLE = "Redesigning your bedroom";
-const MODEL_DELAY_SECONDS = 6;
 const SOCKET_URL = /\/ws\/designs$/;
 
 test.beforeEach(({ signIn }) => signIn("active"));
 
 test("a reload in mid-generation comes back to the design", async ({ page, api }) => {
   await page.goto("/");
-  await api.setModel(MODEL_DELAY_SECONDS);
+  await api.holdModel();
   const design = await api.startDesign();
   await page.goto(`/generating/${design.id}`);
   await expect(getVisibleText(page, RUNNING_TITLE)).toBeVisible();
 
   await page.reload();
+  await expect(getVisibleText(page, RUNNING_TITLE)).toBeVisible();
+  await api.releaseModel();
 
   await expect(getSlider(page)).toBeVisible();
 });
@@ -26,11 +27,12 @@ test("a design that finished while the app was closed is announced at the next s
   page,
   api,
 }) => {
-  await api.setModel(MODEL_DELAY_SECONDS);
+  await api.holdModel();
   const design = await api.startDesign();
   await page.goto("/");
   await expect(getButton(page, RUNNING_TITLE)).toBeVisible();
   await page.goto("about:blank");
+  await api.releaseModel();
   await api.waitForDesign(design);
 
   await page.goto("/");
@@ -42,11 +44,12 @@ test("a design that finished while the app was closed is announced at the next s
 test("polling delivers the result while the WebSocket keeps dropping", async ({ page, api }) => {
   await page.routeWebSocket(SOCKET_URL, (socket) => socket.close());
   await page.goto("/");
-  await api.setModel(MODEL_DELAY_SECONDS);
-
+  await api.holdModel();
   await page.goto(`/generating/${(await api.startDesign()).id}`);
-
   await expect(getVisibleText(page, RUNNING_TITLE)).toBeVisible();
+
+  await api.releaseModel();
+
   await expect(getSlider(page)).toBeVisible();
 });
 
@@ -63,11 +66,12 @@ test("a dropped WebSocket reconnects and delivers the result while polls hang", 
   await readySockets[0]!.close();
   await expect.poll(() => readySockets).toHaveLength(2);
   await page.route(/\/designs\/[\w-]{36}$/, () => undefined);
-  await api.setModel(2);
-
+  await api.holdModel();
   await getButton(page, "Regenerate").click();
-
   await page.waitForURL(/\/generating\//);
+
+  await api.releaseModel();
+
   await expect(page).toHaveURL(/\/result\//);
 });
 
@@ -83,7 +87,7 @@ test("Retry after a failure ends on a Result", async ({ page, api }) => {
 
 test("Cancel ends the design on the server", async ({ page, api }) => {
   await openResult(page, await api.generateDesign());
-  await api.setModel(MODEL_DELAY_SECONDS);
+  await api.holdModel();
   await getButton(page, "Regenerate").click();
   await page.waitForURL(/\/generating\//);
   const designId = page.url().split("/").at(-1);

@@ -70,7 +70,7 @@ test("acceptance 7: a request while another device's design runs is busy and sho
   api,
 }) => {
   await openCompleteOptions(page);
-  await api.setModel(15);
+  await api.holdModel();
   const runningDesign = await api.startDesign();
 
   const response = page.waitForResponse(

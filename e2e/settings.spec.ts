@@ -42,7 +42,7 @@ test("Delete all designs empties Recents and the server's list", async ({ page, 
 });
 
 test("Delete account removes the account while a design is running", async ({ page, api }) => {
-  await api.setModel(5);
+  await api.holdModel();
   await api.startDesign({ style: "zen" }, "garden-1");
 
   await confirmSettingsAction(page, "Delete account", "Delete my account");

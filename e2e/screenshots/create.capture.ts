@@ -20,7 +20,7 @@ test("Create for a subscriber", async ({ page, api, signIn, capture }) => {
   await page.getByLabel("PRO is active").waitFor();
   await capture("create-pro");
 
-  await api.setModel(30);
+  await api.holdModel();
   const design = await api.startDesign();
   await page.reload();
   await page.getByRole("progressbar").waitFor();

@@ -14,6 +14,8 @@ import type {
 import { API_URL } from "./environment";
 
 const INTERIOR_OPTIONS: DesignOptions = { roomType: "bedroom", style: "japandi", palette: "sage" };
+// Longer than a test's timeout.
+const HOLD_DELAY_SECONDS = 100;
 
 /** One new user's view of the dev API, as from a second device. */
 export class DevApi {
@@ -54,6 +56,15 @@ export class DevApi {
       data: { delaySeconds, errorCode },
       failOnStatusCode: true,
     });
+  }
+
+  /** Keeps designs running until `releaseModel`, or until the next test starts. */
+  holdModel(): Promise<void> {
+    return this.setModel(HOLD_DELAY_SECONDS);
+  }
+
+  releaseModel(): Promise<void> {
+    return this.setModel(0);
   }
 
   async startDesign(

@@ -37,7 +37,7 @@ export const test = base.extend<Fixtures>({
   api: [
     async ({ request }, provide) => {
       const api = new DevApi(request);
-      await api.setModel(0);
+      await api.releaseModel();
       await provide(api);
     },
     { auto: true },

@@ -18,6 +18,7 @@ from remaison.generation.image_model import (
 from remaison.imaging.compositing import composite_masked
 from remaison.schemas import Schema
 
+BEHAVIOR_POLL_INTERVAL_SECONDS = 0.1
 TINT_OPACITY = 0.08
 PALETTE_HUES = {
     Palette.WARM_NEUTRAL: 0.09,
@@ -47,12 +48,7 @@ class TintImageModel:
         self._get_behavior = get_behavior
 
     def edit_photo(self, request: EditRequest) -> Image.Image:
-        behavior = self._get_behavior()
-        time.sleep(max(0, min(behavior.delay_seconds, request.timeout_seconds)))
-        if behavior.delay_seconds > request.timeout_seconds:
-            raise ImageModelTimeoutError(
-                f"delay_seconds={behavior.delay_seconds} exceeds timeout_seconds={request.timeout_seconds}"
-            )
+        behavior = self._wait_for_delay(request.timeout_seconds)
         if behavior.error_code in MODEL_ERRORS:
             raise MODEL_ERRORS[behavior.error_code](f"simulated error_code={behavior.error_code}")
 
@@ -63,6 +59,22 @@ class TintImageModel:
             return composite_masked(request.photo, tinted_photo, request.mask)
         _draw_caption(tinted_photo)
         return tinted_photo
+
+    def _wait_for_delay(self, timeout_seconds: float) -> TintBehavior:
+        """Reads the behavior until its delay has passed, so that a new delay also applies to a running edit."""
+        start_time = time.monotonic()
+        while True:
+            behavior = self._get_behavior()
+            elapsed_seconds = time.monotonic() - start_time
+            remaining_seconds = min(behavior.delay_seconds, timeout_seconds) - elapsed_seconds
+            if remaining_seconds <= 0:
+                break
+            time.sleep(min(remaining_seconds, BEHAVIOR_POLL_INTERVAL_SECONDS))
+        if behavior.delay_seconds > timeout_seconds:
+            raise ImageModelTimeoutError(
+                f"delay_seconds={behavior.delay_seconds} exceeds timeout_seconds={timeout_seconds}"
+            )
+        return behavior
 
 
 def _choose_tint(options: DesignOptions) -> tuple[int, ...]:

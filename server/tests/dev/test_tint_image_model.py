@@ -9,13 +9,16 @@ from remaison.generation.image_model import EditRequest, ImageModelTimeoutError
 PHOTO = Image.new("RGB", (600, 512), (150, 150, 150))
 
 
-def tint_photo(style="zen", mask=None, timeout_seconds=10, delay_seconds=0, error_code=None):
-    model = TintImageModel(lambda: TintBehavior(delay_seconds=delay_seconds, error_code=error_code))
+def build_request(style="zen", mask=None, timeout_seconds=10):
     options = DesignOptions(style=style)
-    request = EditRequest(
+    return EditRequest(
         tool=Tool.GARDEN, photo=PHOTO, instruction="", options=options, mask=mask, timeout_seconds=timeout_seconds
     )
-    return np.asarray(model.edit_photo(request))
+
+
+def tint_photo(style="zen", mask=None, timeout_seconds=10, delay_seconds=0, error_code=None):
+    model = TintImageModel(lambda: TintBehavior(delay_seconds=delay_seconds, error_code=error_code))
+    return np.asarray(model.edit_photo(build_request(style, mask, timeout_seconds)))
 
 
 def test_tint_depends_on_the_options():
@@ -36,6 +39,14 @@ def test_unmasked_result_has_a_caption_in_its_right_half():
 def test_configured_failure_is_raised(error_code):
     with pytest.raises(MODEL_ERRORS[error_code]):
         tint_photo(error_code=error_code)
+
+
+def test_shorter_delay_applies_to_a_running_edit():
+    behaviors = iter([TintBehavior(delay_seconds=600), TintBehavior(delay_seconds=0)])
+
+    result = TintImageModel(lambda: next(behaviors)).edit_photo(build_request())
+
+    assert result.size == PHOTO.size
 
 
 def test_delay_beyond_the_remaining_time_is_a_timeout():
