@@ -22,12 +22,14 @@ UNUSED_LIFETIME = timedelta(hours=24)
 def delete_design(services: Services, user_id: UUID, design_id: UUID) -> None:
     with _open_deletion(services, user_id) as (session, released_keys):
         design = get_user_design(session, user_id, design_id)
+        # Read first, because deleting the design sets parent_design_id to NULL.
+        result_copy_ids = session.scalars(select(SourcePhoto.id).filter_by(parent_design_id=design_id)).all()
         session.execute(delete(Design).where(Design.id == design_id))
         released_keys += release_files(session, [key for key in (design.result_key, design.thumbnail_key) if key])
         released_keys += _delete_masks(session, Mask.id == design.mask_id, _is_mask_unused(~IS_FAILED_OR_CANCELED))
         released_keys += _delete_photos(
             session,
-            SourcePhoto.id.in_([design.source_photo_id, design.original_photo_id]),
+            SourcePhoto.id.in_([design.source_photo_id, design.original_photo_id, *result_copy_ids]),
             _is_photo_unused(~IS_FAILED_OR_CANCELED),
         )
 

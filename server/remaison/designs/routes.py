@@ -99,7 +99,7 @@ def report_design(design_id: UUID, body: ReportRequest, services: ServicesDepend
 
 @router.delete("/{design_id}", status_code=204, responses=NOT_FOUND_RESPONSE)
 def delete_design(design_id: UUID, services: ServicesDependency, user: CurrentUser) -> None:
-    """Also deletes the design's photo and mask, unless another design retains them."""
+    """Also deletes the design's photo, its mask and the copy of its result, unless another design retains them."""
     deletion.delete_design(services, user.user_id, design_id)
 
 

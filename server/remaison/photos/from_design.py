@@ -15,7 +15,7 @@ from remaison.services import Services
 
 
 def get_or_create_design_photo(services: Services, user_id: UUID, design_id: UUID) -> SourcePhoto:
-    """Copy the result's files, so that the photo outlives the design and loses no quality."""
+    """Copy the result's files, so that the photo loses no quality and the next design can outlive this one."""
     existing_photo_query = select(SourcePhoto).filter_by(user_id=user_id, parent_design_id=design_id)
     with services.database() as session:
         design = get_user_design(session, user_id, design_id)

@@ -68,15 +68,43 @@ def test_example_survives_the_deletion_of_its_designs(user, services):
     assert is_readable(user, design["sourcePhotoKey"])
 
 
-def test_design_photo_stays_usable_after_its_parent_is_deleted(user, services):
+def test_unused_copy_of_a_result_is_deleted_with_its_design(user, services):
+    design = user.generate_design(services)
+    photo = user.create_design_photo(design)
+    user.post_mask(photo)
+
+    user.delete_design(design)
+
+    assert read_error(user.get(f"/files/{photo['storageKey']}")) == (404, "not_found")
+    assert has_no_content(services)
+
+
+def test_canceled_design_does_not_retain_the_copy_of_a_result(user, services):
     parent = user.generate_design(services)
-    photo = user.create_design_photo(parent)
+    user.cancel_design(user.create_design(user.build_request(photo=user.create_design_photo(parent))))
 
     user.delete_design(parent)
-    design = user.generate_design(services, user.build_request(photo=photo))
 
-    assert (design["status"], design["parentDesignId"]) == ("succeeded", None)
-    assert design["originalPhotoKey"] == photo["storageKey"]
+    assert has_no_content(services)
+
+
+def test_unused_copy_of_another_result_is_kept(user, services):
+    photo = user.create_design_photo(user.generate_design(services))
+
+    user.delete_design(user.generate_design(services))
+
+    assert is_readable(user, photo["storageKey"])
+
+
+def test_copy_of_a_result_stays_while_a_queued_design_uses_it(user, services):
+    parent = user.generate_design(services)
+    child = user.create_design(user.build_request(photo=user.create_design_photo(parent)))
+
+    user.delete_design(parent)
+    services.queue.run_all(services)
+
+    child = user.get_design(child)
+    assert (child["status"], child["parentDesignId"]) == ("succeeded", None)
 
 
 def test_original_photo_stays_until_the_last_design_of_its_chain_is_deleted(user, services):
