@@ -16,6 +16,9 @@ import httpx
 from dev.settings import SERVER_DIRECTORY
 from remaison.settings import Settings
 
+# Bounds a wait for an event, so that a hang fails. Long enough for processes to start on an overloaded machine.
+WAIT_TIMEOUT_SECONDS = 300
+
 Result = TypeVar("Result")
 
 

@@ -26,23 +26,23 @@ class HttpImageModel:
 
     def edit_photo(self, request: EditRequest) -> Image.Image:
         if request.mask is None:
-            return self._edit_image(request.photo, None, request.instruction, request.timeout_seconds)
+            return self._edit_image(request.photo, None, request.instruction, request)
 
         # Most models ignore the mask, so the crop and the stated position identify the object.
         left, top, right, bottom = box = compute_context_box(request.mask)
         crop, crop_mask = request.photo.crop(box), request.mask[top:bottom, left:right]
         prompt = f"{request.instruction} The marked object is in the {_describe_position(crop_mask)} of the picture."
-        edited_crop = self._edit_image(crop, crop_mask, prompt, request.timeout_seconds)
+        edited_crop = self._edit_image(crop, crop_mask, prompt, request)
         result = request.photo.copy()
         result.paste(blend_edit(crop, edited_crop, crop_mask), box)
         return result
 
-    def _edit_image(
-        self, image: Image.Image, mask: MaskArray | None, prompt: str, timeout_seconds: float
-    ) -> Image.Image:
+    def _edit_image(self, image: Image.Image, mask: MaskArray | None, prompt: str, request: EditRequest) -> Image.Image:
         size = compute_model_size(image.size, self._settings.pixel_count)
         mask_image = None if mask is None else Image.fromarray(mask).resize(size).convert("L")
-        edited = request_edit(self._settings, image.resize(size), mask_image, prompt, timeout_seconds)
+        edited = request_edit(
+            self._settings, image.resize(size), mask_image, prompt, request.timeout_seconds, request.is_canceled
+        )
         return restore_size(edited, image.size)
 
 

@@ -6,16 +6,23 @@ import io
 import json
 import re
 import secrets
+from collections.abc import Awaitable, Callable
 
 import httpx
 from PIL import Image
 from pydantic import BaseModel, Field
 
-from remaison.generation.image_model import ContentRefusedError, ImageModelError, ImageModelTimeoutError
+from remaison.generation.image_model import (
+    ContentRefusedError,
+    EditCanceledError,
+    ImageModelError,
+    ImageModelTimeoutError,
+)
 from remaison.generation.image_model_settings import ImageModelSettings
 from remaison.imaging.encoding import DECODE_ERRORS, encode_png
 
 CONNECT_TIMEOUT_SECONDS = 10
+CANCEL_POLL_INTERVAL_SECONDS = 1
 MAX_RESPONSE_BYTES = 32 * 1024 * 1024
 MAX_RESULT_PIXEL_COUNT = 4096 * 4096
 MAX_QUOTED_LENGTH = 300
@@ -32,7 +39,12 @@ class EditResponse(BaseModel):
 
 
 def request_edit(
-    settings: ImageModelSettings, image: Image.Image, mask: Image.Image | None, prompt: str, timeout_seconds: float
+    settings: ImageModelSettings,
+    image: Image.Image,
+    mask: Image.Image | None,
+    prompt: str,
+    timeout_seconds: float,
+    is_canceled: Callable[[], bool],
 ) -> Image.Image:
     files = {"image": ("image.png", encode_png(image), "image/png")}
     if mask is not None and settings.mask_field:
@@ -41,7 +53,7 @@ def request_edit(
     # httpx times each read separately. Only cancellation bounds a response that arrives slowly.
     call = asyncio.wait_for(_post_form(settings, fields, files), timeout_seconds)
     try:
-        status_code, body = asyncio.run(call)
+        status_code, body = asyncio.run(_wait_unless_canceled(call, is_canceled))
     except TimeoutError as error:
         raise ImageModelTimeoutError(f"model server exceeded timeout_seconds={timeout_seconds:.1f}") from error
     except httpx.HTTPError as error:
@@ -69,6 +81,19 @@ def _build_fields(settings: ImageModelSettings, prompt: str, size: tuple[int, in
         "response_format": "b64_json",
         "output_format": "png",
     }
+
+
+async def _wait_unless_canceled(
+    call: Awaitable[tuple[int, bytes]], is_canceled: Callable[[], bool]
+) -> tuple[int, bytes]:
+    task = asyncio.ensure_future(call)
+    while True:
+        await asyncio.wait([task], timeout=CANCEL_POLL_INTERVAL_SECONDS)
+        if task.done():
+            return task.result()
+        if is_canceled():
+            # asyncio.run then cancels the task, which closes its connection.
+            raise EditCanceledError("request to the model server was aborted")
 
 
 async def _post_form(

@@ -1,5 +1,6 @@
 """The interface between the generation task and whatever edits the photo."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Protocol
 
@@ -21,6 +22,10 @@ class ContentRefusedError(ImageModelError):
     """The replacement text check or the model refused the request."""
 
 
+class EditCanceledError(ImageModelError):
+    """The edit was aborted because `EditRequest.is_canceled` returned True."""
+
+
 @dataclass(frozen=True, kw_only=True)
 class EditRequest:
     tool: Tool
@@ -29,6 +34,8 @@ class EditRequest:
     options: DesignOptions
     mask: MaskArray | None
     timeout_seconds: float
+    # A slow model polls this, so that it stops working on a result that would be discarded.
+    is_canceled: Callable[[], bool] = lambda: False
 
 
 class ImageModel(Protocol):

@@ -4,15 +4,16 @@ from uuid import UUID
 
 import structlog
 from PIL import Image
+from sqlalchemy import exists, select
 from sqlalchemy.exc import SQLAlchemyError
 
 from remaison.clock import get_current_time
 from remaison.designs import transitions
-from remaison.designs.models import Design, DesignErrorCode
+from remaison.designs.models import IS_ACTIVE, Design, DesignErrorCode
 from remaison.designs.options import DesignOptions, Tool
 from remaison.errors import StorageError, UnauthorizedError
 from remaison.files.service import read_file, store_files
-from remaison.generation.image_model import ContentRefusedError, EditRequest, ImageModelTimeoutError
+from remaison.generation.image_model import ContentRefusedError, EditCanceledError, EditRequest, ImageModelTimeoutError
 from remaison.generation.instructions import build_instruction
 from remaison.imaging.compositing import composite_masked, restore_size
 from remaison.imaging.encoding import decode_image, encode_jpeg, encode_photo_png, encode_thumbnail
@@ -36,7 +37,7 @@ def generate_design(services: Services, design_id: UUID) -> None:
 def run_started_design(services: Services, design: Design) -> None:
     try:
         _store_result(services, design, _edit_photo(services, design))
-    except (DesignEndedError, UnauthorizedError):
+    except (DesignEndedError, EditCanceledError, UnauthorizedError):
         logger.info("result_discarded")
     except Exception as error:
         logger.warning("generation_failed", exc_info=True)
@@ -60,9 +61,19 @@ def _edit_photo(services: Services, design: Design) -> Image.Image:
             options=options,
             mask=mask,
             timeout_seconds=(design.deadline_at - get_current_time()).total_seconds(),
+            is_canceled=lambda: _has_design_ended(services, design.id),
         )
     )
     return restore_size(edited_photo, photo.size) if mask is None else composite_masked(photo, edited_photo, mask)
+
+
+def _has_design_ended(services: Services, design_id: UUID) -> bool:
+    try:
+        with services.database() as session:
+            return not session.scalar(select(exists().where(Design.id == design_id, IS_ACTIVE)))
+    except SQLAlchemyError:
+        # PostgreSQL may be available again by the time the model responds.
+        return False
 
 
 def _store_result(services: Services, design: Design, result: Image.Image) -> None:

@@ -49,6 +49,14 @@ def test_deletion_that_races_the_finish_leaves_no_row_or_file(cluster, path, mom
     assert not has_result_file(cluster, design)
 
 
+def test_cancel_frees_the_worker_before_the_model_responds(cluster, user):
+    with cluster.pause_model():
+        user.cancel_design(cluster.start_model_job(user))
+        next_design = cluster.start_model_job(user)
+
+    assert cluster.wait_for_outcome(next_design) == "succeeded"
+
+
 def test_two_api_processes_accept_one_of_two_simultaneous_requests(cluster, user):
     other_device = cluster.sign_in(cluster.short_timeout_api, user.email)
     bodies = [user.build_request(), user.build_request()]

@@ -1,5 +1,6 @@
 import asyncio
 import math
+import select
 import socket
 
 import numpy as np
@@ -9,10 +10,17 @@ from hypothesis import given
 from hypothesis import strategies as st
 from PIL import Image
 
+from dev.stack import WAIT_TIMEOUT_SECONDS
 from remaison.designs.options import DesignOptions, Tool
 from remaison.generation.http_image_model import HttpImageModel, compute_model_size
 from remaison.generation.image_edits_api import MAX_RESPONSE_BYTES
-from remaison.generation.image_model import ContentRefusedError, EditRequest, ImageModelError, ImageModelTimeoutError
+from remaison.generation.image_model import (
+    ContentRefusedError,
+    EditCanceledError,
+    EditRequest,
+    ImageModelError,
+    ImageModelTimeoutError,
+)
 from remaison.generation.image_model_settings import ImageModelSettings
 from remaison.generation.instructions import build_instruction
 from remaison.imaging.encoding import encode_png
@@ -24,7 +32,15 @@ MASK = np.zeros((600, 900), bool)
 MASK[450:590, 20:160] = True
 
 
-def edit_photo(url, mask=None, text="a green sofa", timeout_seconds=60, pixel_count=256 * 256, **model_settings):
+def edit_photo(
+    url,
+    mask=None,
+    text="a green sofa",
+    timeout_seconds=WAIT_TIMEOUT_SECONDS,
+    is_canceled=lambda: False,
+    pixel_count=256 * 256,
+    **model_settings,
+):
     tool = Tool.GARDEN if mask is None else Tool.REPLACE
     options = DesignOptions(style="zen") if mask is None else DesignOptions(replacement_text=text)
     request = EditRequest(
@@ -34,6 +50,7 @@ def edit_photo(url, mask=None, text="a green sofa", timeout_seconds=60, pixel_co
         options=options,
         mask=mask,
         timeout_seconds=timeout_seconds,
+        is_canceled=is_canceled,
     )
     return HttpImageModel(ImageModelSettings(url=url, pixel_count=pixel_count, **model_settings)).edit_photo(request)
 
@@ -155,6 +172,22 @@ def test_response_that_arrives_byte_by_byte_times_out(model_server):
 def test_server_that_never_answers_times_out():
     with socket.create_server(("127.0.0.1", 0)) as listener, pytest.raises(ImageModelTimeoutError):
         edit_photo(f"http://127.0.0.1:{listener.getsockname()[1]}", timeout_seconds=0.2)
+
+
+def test_canceled_edit_closes_its_connection():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+
+        def has_pending_connection():
+            return bool(select.select([listener], [], [], 0)[0])
+
+        with pytest.raises(EditCanceledError):
+            edit_photo(f"http://127.0.0.1:{listener.getsockname()[1]}", is_canceled=has_pending_connection)
+
+        with listener.accept()[0] as connection:
+            connection.settimeout(WAIT_TIMEOUT_SECONDS)
+            # Raises TimeoutError unless the client has closed the connection.
+            while connection.recv(65536):
+                pass
 
 
 def test_refused_connection_is_a_model_error():

@@ -3,12 +3,14 @@ from uuid import UUID
 import numpy as np
 import pytest
 from PIL import Image
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
 
 from dev.state import DevState
 from dev.tint_image_model import TintBehavior
 from remaison.generation.image_model import ContentRefusedError, ImageModelError, ImageModelTimeoutError
 from remaison.generation.task import generate_design
-from tests.support.api_user import OPTIONS_BY_TOOL
+from tests.support.api_user import OPTIONS_BY_TOOL, ApiUser
 from tests.support.images import PHOTO_SIZE
 
 
@@ -54,6 +56,37 @@ def test_design_is_running_while_the_model_works(user, services):
     services.queue.run_all(services)
 
     assert [design["status"], *statuses] == ["queued", "running"]
+
+
+@pytest.mark.parametrize("end_design", [ApiUser.cancel_design, ApiUser.delete_design])
+def test_edit_is_canceled_once_its_design_has_ended(user, services, end_design):
+    design = user.create_design()
+    canceled_states = []
+
+    def end_design_during_edit(request):
+        canceled_states.append(request.is_canceled())
+        end_design(user, design)
+        canceled_states.append(request.is_canceled())
+
+    services.image_model.on_edit = end_design_during_edit
+
+    services.queue.run_all(services)
+
+    assert canceled_states == [False, True]
+
+
+def test_database_outage_does_not_cancel_an_edit(user, services, monkeypatch):
+    def raise_outage(*arguments):
+        raise OperationalError(None, None, ConnectionError())
+
+    def poll_during_outage(request):
+        with monkeypatch.context() as patch:
+            patch.setattr(Session, "scalar", raise_outage)
+            assert not request.is_canceled()
+
+    services.image_model.on_edit = poll_during_outage
+
+    assert user.generate_design(services)["status"] == "succeeded"
 
 
 @pytest.mark.parametrize(
