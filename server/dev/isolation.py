@@ -7,6 +7,7 @@ from uuid import uuid4
 
 from dev.database import drop_database, prepare_database
 from dev.settings import DevSettings
+from dev.stack import WAIT_TIMEOUT_SECONDS
 from remaison.database import parse_database_url
 from remaison.services import create_redis_client
 from remaison.settings import Settings
@@ -19,6 +20,7 @@ def create_isolated_settings(storage_directory: Path) -> Iterator[DevSettings]:
     settings = DevSettings(
         database_url=database_url.render_as_string(hide_password=False),
         redis_key_prefix=f"{name}:",
+        redis_timeout_seconds=WAIT_TIMEOUT_SECONDS,
         storage_url=str(storage_directory),
     )
     try:

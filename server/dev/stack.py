@@ -22,13 +22,13 @@ WAIT_TIMEOUT_SECONDS = 300
 Result = TypeVar("Result")
 
 
-def wait_until(get_result: Callable[[], Result | None], timeout_seconds: float = 60) -> Result:
+def wait_until(get_result: Callable[[], Result | None], interval_seconds: float = 0.05) -> Result:
     """Return the first truthy result of `get_result`."""
-    deadline = time.monotonic() + timeout_seconds
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
     while not (result := get_result()):
         if time.monotonic() > deadline:
-            raise TimeoutError(f"condition was not met within timeout_seconds={timeout_seconds}")
-        time.sleep(0.05)
+            raise TimeoutError(f"condition was not met within {WAIT_TIMEOUT_SECONDS} s")
+        time.sleep(interval_seconds)
     return result
 
 
@@ -39,8 +39,8 @@ def find_free_port() -> int:
 
 def build_environment(settings: Settings) -> dict[str, str]:
     """Return the variables that point a process at the database, Redis keys and storage of `settings`."""
-    names = ("database_url", "redis_url", "redis_key_prefix", "storage_url")
-    return {name.upper(): getattr(settings, name) for name in names}
+    names = ("database_url", "redis_url", "redis_key_prefix", "redis_timeout_seconds", "storage_url")
+    return {name.upper(): str(getattr(settings, name)) for name in names}
 
 
 class ServerProcess:
@@ -66,24 +66,37 @@ class ServerProcess:
 
 
 class ApiProcess(ServerProcess):
-    def __init__(self, environment: Mapping[str, str], log_path: Path, app_path: str = "dev.main:app") -> None:
-        port = find_free_port()
+    """A ServerProcess that listens on the loopback `port`."""
+
+    def __init__(self, arguments: Sequence[str], environment: Mapping[str, str], log_path: Path, port: int) -> None:
+        self.port = port
         self.url = f"http://127.0.0.1:{port}"
         self.websocket_url = f"ws://127.0.0.1:{port}/ws/designs"
-        # The WebSocket option is that of remaison.main.
-        arguments = ["uvicorn", app_path, f"--port={port}", "--no-access-log", "--ws-per-message-deflate=false"]
-        super().__init__([*arguments, "--timeout-keep-alive=600"], environment, log_path)
+        super().__init__(arguments, environment, log_path)
 
-    def wait_until_healthy(self) -> None:
-        wait_until(self._is_healthy)
+    def create_client(self) -> httpx.Client:
+        # Without keep-alive, since a request can race the server's closing of an idle connection.
+        limits = httpx.Limits(max_keepalive_connections=0)
+        return httpx.Client(base_url=self.url, timeout=WAIT_TIMEOUT_SECONDS, limits=limits)
 
-    def _is_healthy(self) -> bool:
-        if self.process.poll() is not None:
-            raise RuntimeError(f"API exited with code {self.process.returncode}:\n{self.log_path.read_text()}")
+    def is_healthy(self) -> bool:
         try:
-            return httpx.get(f"{self.url}/health", timeout=15).is_success
+            with self.create_client() as client:
+                return client.get("/health").is_success
         except httpx.TransportError:
             return False
+
+    def wait_until_healthy(self) -> None:
+        wait_until(lambda: self.process.poll() is not None or self.is_healthy())
+        if self.process.returncode is not None:
+            raise RuntimeError(f"API exited with code {self.process.returncode}:\n{self.log_path.read_text()}")
+
+
+def start_api(environment: Mapping[str, str], log_path: Path, app_path: str = "dev.main:app") -> ApiProcess:
+    port = find_free_port()
+    # The WebSocket option is that of remaison.main.
+    arguments = ["uvicorn", app_path, f"--port={port}", "--no-access-log", "--ws-per-message-deflate=false"]
+    return ApiProcess([*arguments, "--timeout-keep-alive=600"], environment, log_path, port)
 
 
 def start_workers(environment: Mapping[str, str], log_path: Path, *queue_names: str) -> ServerProcess:

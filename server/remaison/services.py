@@ -18,8 +18,6 @@ from remaison.passkeys.settings import PasskeySettings
 from remaison.settings import Settings
 from remaison.subscriptions.stores.verifier import StoreVerifiers
 
-REDIS_TIMEOUT_SECONDS = 2
-
 
 @dataclass(frozen=True, kw_only=True)
 class Services:
@@ -40,7 +38,9 @@ class Services:
 
 def create_redis_client(settings: Settings) -> Redis:
     return Redis.from_url(
-        settings.redis_url, socket_connect_timeout=REDIS_TIMEOUT_SECONDS, socket_timeout=REDIS_TIMEOUT_SECONDS
+        settings.redis_url,
+        socket_connect_timeout=settings.redis_timeout_seconds,
+        socket_timeout=settings.redis_timeout_seconds,
     )
 
 

@@ -18,6 +18,7 @@ class Settings(DatabaseSettings):
 
     redis_url: str = Field(pattern=r"^rediss?://")
     redis_key_prefix: str = "remaison:"
+    redis_timeout_seconds: float = Field(default=2, gt=0)
     storage_url: str = Field(default=".data/files", min_length=1)
     secret_key: SecretStr = Field(min_length=32)
 

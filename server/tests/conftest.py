@@ -5,6 +5,7 @@ from dataclasses import replace
 import pytest
 import structlog
 from fastapi.testclient import TestClient
+from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 
 from dev.app import create_dev_app
@@ -19,7 +20,9 @@ pytest_plugins = ["tests.support.production", "tests.support.stub_servers"]
 # The default renderer takes seconds to print a traceback with its local variables.
 structlog.configure(processors=[structlog.processors.format_exc_info, structlog.processors.KeyValueRenderer()])
 
-hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.register_profile(
+    "seeded", derandomize=True, deadline=None, database=None, suppress_health_check=[HealthCheck.too_slow]
+)
 hypothesis_settings.load_profile("seeded")
 
 

@@ -5,18 +5,17 @@ import re
 import shutil
 import subprocess
 import sys
-from contextlib import ExitStack, suppress
 from uuid import uuid4
 
-import httpx
 import numpy as np
 import pytest
 from PIL import ImageChops
 
 from dev.settings import SERVER_DIRECTORY
-from dev.stack import ServerProcess, wait_until
+from dev.stack import WAIT_TIMEOUT_SECONDS, ServerProcess, wait_until
 from tests.support.api_user import ApiUser, read_error, read_json
 from tests.support.images import MASK_BOX
+from tests.support.production import run_production_api
 
 
 class EmailUser(ApiUser):
@@ -37,7 +36,7 @@ class EmailUser(ApiUser):
 
     def wait_for_design(self, request):
         design = self.create_design(request)
-        wait_until(lambda: self.get_design(design)["finishedAt"], timeout_seconds=130)
+        wait_until(lambda: self.get_design(design)["finishedAt"])
         return self.get_design(design)
 
 
@@ -56,21 +55,12 @@ def log_path(tmp_path_factory):
 
 @pytest.fixture(scope="module")
 def client(release_environment, log_path):
-    with ExitStack() as stack:
-        api = ServerProcess(["remaison.main"], release_environment, log_path)
-        stack.callback(api.kill)
-        stack.callback(ServerProcess(["remaison.worker"], release_environment, log_path).kill)
-        client = stack.enter_context(
-            httpx.Client(base_url=f"http://127.0.0.1:{release_environment['API_PORT']}", timeout=60)
-        )
-
-        def check_health():
-            assert api.process.poll() is None, log_path.read_text()
-            with suppress(httpx.TransportError):
-                return client.get("/health").is_success
-
-        wait_until(check_health)
-        yield client
+    workers = ServerProcess(["remaison.worker"], release_environment, log_path)
+    try:
+        with run_production_api(release_environment, log_path) as api, api.create_client() as client:
+            yield client
+    finally:
+        workers.kill()
 
 
 @pytest.fixture
@@ -132,7 +122,12 @@ def test_entry_refuses_to_start_without_a_store_address(production_environment, 
     environment = {name: value for name, value in (os.environ | production_environment).items() if name != variable}
 
     process = subprocess.run(
-        [sys.executable, "-m", entry], cwd=SERVER_DIRECTORY, env=environment, capture_output=True, text=True, timeout=60
+        [sys.executable, "-m", entry],
+        cwd=SERVER_DIRECTORY,
+        env=environment,
+        capture_output=True,
+        text=True,
+        timeout=WAIT_TIMEOUT_SECONDS,
     )
 
     assert process.returncode == 1

@@ -13,7 +13,6 @@ from redis.backoff import NoBackoff
 from remaison.errors import ServiceUnavailableError
 from remaison.events.publishing import get_event_channel
 from remaison.events.schemas import UserEvent
-from remaison.services import REDIS_TIMEOUT_SECONDS
 from remaison.settings import Settings
 
 RECONNECT_DELAY_SECONDS = 0.5
@@ -43,7 +42,7 @@ class EventHub:
 
     async def wait_until_subscribed(self) -> None:
         try:
-            await asyncio.wait_for(self._is_subscribed.wait(), REDIS_TIMEOUT_SECONDS)
+            await asyncio.wait_for(self._is_subscribed.wait(), self._settings.redis_timeout_seconds)
         except TimeoutError as error:
             raise ServiceUnavailableError("Redis is unreachable") from error
 
@@ -74,7 +73,9 @@ class EventHub:
     async def _receive_events(self) -> None:
         # The client's own retries would reconnect silently and hide the gap.
         client = Redis.from_url(
-            self._settings.redis_url, socket_connect_timeout=REDIS_TIMEOUT_SECONDS, retry=Retry(NoBackoff(), 0)
+            self._settings.redis_url,
+            socket_connect_timeout=self._settings.redis_timeout_seconds,
+            retry=Retry(NoBackoff(), 0),
         )
         async with client, client.pubsub() as pubsub:
             await pubsub.subscribe(get_event_channel(self._settings))

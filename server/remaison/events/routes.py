@@ -1,5 +1,4 @@
 import asyncio
-import time
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
@@ -8,6 +7,7 @@ from pydantic import ValidationError
 
 from remaison.auth.access_tokens import AccessClaims, decode_access_token
 from remaison.auth.sessions import verify_session
+from remaison.clock import get_current_time
 from remaison.dependencies import ServicesDependency
 from remaison.errors import ServiceUnavailableError, UnauthorizedError
 from remaison.events.hub import EventHub, EventQueue
@@ -49,7 +49,7 @@ async def _serve_connection(websocket: WebSocket, services: Services) -> None:
             asyncio.create_task(_wait_for_disconnect(websocket)),
         ]
         try:
-            async with asyncio.timeout(claims.expiry_timestamp - time.time()):
+            async with asyncio.timeout(claims.expiry_timestamp - get_current_time().timestamp()):
                 await next(asyncio.as_completed(tasks))
         finally:
             for task in tasks:

@@ -13,7 +13,6 @@ from remaison.designs.options import Tool
 from remaison.settings import Settings
 
 GENERATE_TASK_NAME = "generate_design"
-BROKER_TIMEOUT_SECONDS = 2
 # The task ends itself at the deadline. Celery kills one that is stuck this much longer.
 TIME_LIMIT_MARGIN_SECONDS = 5
 
@@ -57,8 +56,8 @@ def create_celery_app(settings: Settings) -> Celery:
     celery_app.conf.update(
         broker_transport_options={
             "global_keyprefix": settings.redis_key_prefix,
-            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
-            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_connect_timeout": settings.redis_timeout_seconds,
+            "socket_timeout": settings.redis_timeout_seconds,
             # A publisher fails at once, so that a request does not wait for Redis to return.
             "max_retries": 0,
         },

@@ -5,7 +5,7 @@ import pytest
 import trustme
 from aiosmtpd.smtp import AuthResult
 
-from dev.stack import find_free_port
+from dev.stack import WAIT_TIMEOUT_SECONDS, find_free_port
 from remaison.auth.mailer import SmtpMailer, SmtpSettings
 from remaison.errors import ServiceUnavailableError
 from tests.stubs.smtp_server import run_smtp_server
@@ -16,6 +16,11 @@ RECIPIENT = "home@example.com"
 
 def create_mailer(port, **options):
     return SmtpMailer(SmtpSettings(host="127.0.0.1", port=port, sender="Remaison <codes@example.com>", **options))
+
+
+@pytest.fixture(autouse=True)
+def extend_smtp_timeout(monkeypatch):
+    monkeypatch.setattr("remaison.auth.mailer.SMTP_TIMEOUT_SECONDS", WAIT_TIMEOUT_SECONDS)
 
 
 @pytest.fixture

@@ -121,6 +121,8 @@ def test_flag_raises_the_number_of_designs_in_progress(user, services, body):
 
 
 def test_request_31_is_rate_limited_although_29_were_duplicates(user, services, body):
+    services.flags.set_value(Flag.DUPLICATE_WINDOW_SECONDS, 600)
+
     statuses = [user.post("/designs", json=body).status_code for _ in range(31)]
 
     assert statuses == [201] + [200] * 29 + [429]

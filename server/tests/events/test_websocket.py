@@ -1,9 +1,10 @@
 from contextlib import contextmanager
-from datetime import timedelta
 
 import pytest
 from fastapi import WebSocketDisconnect
 
+from remaison.auth.access_tokens import ACCESS_TOKEN_LIFETIME
+from remaison.clock import get_current_time
 from tests.support.api_user import ApiUser
 
 POLICY_VIOLATION = 1008
@@ -89,7 +90,8 @@ def test_account_deletion_closes_the_sockets_of_every_session(client, user):
 
 
 def test_socket_closes_when_its_access_token_expires(client, monkeypatch):
-    monkeypatch.setattr("remaison.auth.access_tokens.ACCESS_TOKEN_LIFETIME", timedelta(seconds=3))
+    # Only the route's clock advances, so the token is accepted and then has no time left.
+    monkeypatch.setattr("remaison.events.routes.get_current_time", lambda: get_current_time() + ACCESS_TOKEN_LIFETIME)
 
     with watch_designs(ApiUser(client)) as websocket:
         assert receive_close_code(websocket) == POLICY_VIOLATION

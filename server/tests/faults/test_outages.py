@@ -1,12 +1,10 @@
 from pathlib import Path
 
 import pytest
-from sqlalchemy import func, update
 from websockets import ConnectionClosed
 
 from dev.isolation import delete_redis_keys
-from dev.stack import wait_until
-from remaison.designs.models import Design
+from dev.stack import WAIT_TIMEOUT_SECONDS, wait_until
 from tests.support.api_user import read_error, read_json
 from tests.support.cluster import watch_designs
 from tests.support.database import load_design
@@ -14,24 +12,20 @@ from tests.support.database import load_design
 TRY_AGAIN_LATER = 1013
 
 
-def reach_deadline(cluster, design):
-    with cluster.services.database.begin() as session:
-        session.execute(update(Design).where(Design.id == design["id"]).values(deadline_at=func.now()))
-
-
 def test_design_of_a_killed_worker_times_out(cluster, user):
     with cluster.pause_model():
         design = cluster.start_model_job(user)
         cluster.model_worker.kill()
     cluster.model_worker.start()
-    reach_deadline(cluster, design)
+    cluster.reach_deadline(design)
 
     assert cluster.wait_for_outcome(design) == "timeout"
 
 
 def test_hung_model_times_out_and_frees_the_worker(cluster, user):
     with cluster.pause_model():
-        design = cluster.sign_in(cluster.short_timeout_api, user.email).create_design()
+        design = cluster.start_model_job(user)
+        cluster.reach_deadline(design)
         assert cluster.wait_for_outcome(design) == "timeout"
 
         next_design = cluster.start_model_job(user)
@@ -94,7 +88,7 @@ def test_design_that_finishes_while_postgres_is_down_times_out(cluster, user):
         with cluster.postgres_proxy.simulate_outage():
             cluster.model_server.may_respond.set()
             wait_until(lambda: b"raised unexpected" in cluster.model_worker.log_path.read_bytes()[log_offset:])
-    reach_deadline(cluster, design)
+    cluster.reach_deadline(design)
 
     assert cluster.wait_for_outcome(design) == "timeout"
 
@@ -131,7 +125,7 @@ def test_terminated_worker_finishes_its_design_before_exiting(cluster, user):
         design = cluster.start_model_job(user)
         cluster.model_worker.process.terminate()
         wait_until(lambda: "Warm shutdown" in cluster.model_worker.log_path.read_text())
-    exit_code = cluster.model_worker.process.wait(60)
+    exit_code = cluster.model_worker.process.wait(WAIT_TIMEOUT_SECONDS)
     status = load_design(cluster.services, design).status
     cluster.model_worker.start()
 

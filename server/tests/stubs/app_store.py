@@ -10,6 +10,7 @@ from appstoreserverlibrary.models.Status import Status
 from cryptography.hazmat.primitives.asymmetric import ec
 from fastapi import FastAPI, HTTPException, Request
 
+from dev.stack import WAIT_TIMEOUT_SECONDS
 from tests.stubs.apple_signing import CertificateChain, encode_private_key
 
 BUNDLE_ID = "com.example.remaison"
@@ -88,6 +89,7 @@ class AppStoreStub:
             "root_certificate_file": self.key_directory / "root.cer",
             "production_url": f"{self.url}/Production",
             "sandbox_url": f"{self.url}/Sandbox",
+            "timeout_seconds": WAIT_TIMEOUT_SECONDS,
         }
 
     def create_purchase(self, **fields):

@@ -10,6 +10,7 @@ import jwt
 from cryptography.hazmat.primitives.asymmetric import rsa
 from fastapi import APIRouter, Depends, FastAPI, Form, HTTPException, Query, Request
 
+from dev.stack import WAIT_TIMEOUT_SECONDS
 from tests.stubs.apple_signing import encode_private_key
 
 PACKAGE_NAME = "com.example.remaison"
@@ -80,7 +81,12 @@ class GooglePlayStub:
             "token_uri": f"{self.url}/token",
         }
         self.key_file.write_text(json.dumps(key))
-        return {"package_name": PACKAGE_NAME, "service_account_file": self.key_file, "api_url": self.url}
+        return {
+            "package_name": PACKAGE_NAME,
+            "service_account_file": self.key_file,
+            "api_url": self.url,
+            "timeout_seconds": WAIT_TIMEOUT_SECONDS,
+        }
 
     def create_purchase(self, **fields):
         purchase = PlayPurchase(**fields)

@@ -4,7 +4,7 @@ from contextlib import contextmanager
 
 from aiosmtpd.controller import Controller
 
-from dev.stack import find_free_port
+from dev.stack import WAIT_TIMEOUT_SECONDS, find_free_port
 
 
 class Inbox:
@@ -18,7 +18,14 @@ class Inbox:
 
 @contextmanager
 def run_smtp_server(**options):
-    controller = Controller(Inbox(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=30, **options)
+    controller = Controller(
+        Inbox(),
+        hostname="127.0.0.1",
+        port=find_free_port(),
+        server_hostname="localhost",
+        ready_timeout=WAIT_TIMEOUT_SECONDS,
+        **options,
+    )
     controller.start()
     try:
         yield controller

@@ -1,14 +1,27 @@
 """The environment of the production entries, with every external address pointing at a local stub."""
 
+from contextlib import contextmanager
+
 import pytest
 
 from dev.isolation import create_isolated_settings
-from dev.stack import build_environment, find_free_port
+from dev.stack import ApiProcess, build_environment, find_free_port
 from tests.stubs.smtp_server import run_smtp_server
 
 
 def prefix_settings(prefix, settings):
     return {f"{prefix}{name.upper()}": str(value) for name, value in settings.items()}
+
+
+@contextmanager
+def run_production_api(environment, log_path):
+    port = find_free_port()
+    api = ApiProcess(["remaison.main"], environment | {"API_PORT": str(port)}, log_path, port)
+    try:
+        api.wait_until_healthy()
+        yield api
+    finally:
+        api.kill()
 
 
 @pytest.fixture(scope="module")
@@ -25,7 +38,7 @@ def production_environment(tmp_path_factory, smtp_server, running_model_server, 
             **prefix_settings("APP_STORE_", running_app_store.build_settings()),
             **prefix_settings("GOOGLE_PLAY_", running_google_play.build_settings()),
             "SECRET_KEY": "a-secret-key-for-the-production-test",
-            "API_PORT": str(find_free_port()),
+            "DESIGN_TIMEOUT_SECONDS": "3600",
             "SMTP_HOST": "127.0.0.1",
             "SMTP_PORT": str(smtp_server.port),
             "SMTP_SECURITY": "none",

@@ -7,6 +7,7 @@ from hypothesis import settings as hypothesis_settings
 from hypothesis import strategies as st
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
+from dev.stack import WAIT_TIMEOUT_SECONDS
 from remaison.export_openapi import build_openapi_document
 
 SCHEMA = schemathesis.openapi.from_dict(build_openapi_document())
@@ -33,7 +34,7 @@ def test_generated_requests_cause_no_server_error(client, user, services, label)
     def send_request(case, has_real_ids):
         if has_real_ids:
             substitute_real_ids(case, design)
-        response = case.call(app=client.app, headers=user.headers)
+        response = case.call(app=client.app, headers=user.headers, timeout=WAIT_TIMEOUT_SECONDS)
 
         assert response.status_code < 500, response.text
         case.validate_response(response, checks=[response_schema_conformance])

@@ -2,42 +2,25 @@
 
 import json
 import socket
-from contextlib import contextmanager, suppress
 from uuid import uuid4
 
-import httpx
 import pytest
 
-from dev.stack import ServerProcess, find_free_port, wait_until
+from dev.stack import WAIT_TIMEOUT_SECONDS, wait_until
 from remaison.database import create_database_engine, create_session_factory
 from remaison.flags.service import DEFAULT_FLAG_VALUES, DatabaseFlagService, Flag
 from remaison.settings import DatabaseSettings
-
-
-@contextmanager
-def run_api(environment, log_path):
-    port = find_free_port()
-    api = ServerProcess(["remaison.main"], environment | {"API_PORT": str(port)}, log_path)
-    try:
-        with httpx.Client(base_url=f"http://127.0.0.1:{port}", timeout=60) as api.client:
-            wait_until(lambda: is_listening(api))
-            yield api
-    finally:
-        api.kill()
-
-
-def is_listening(api):
-    with suppress(httpx.TransportError):
-        return api.client.get("/health").is_success
+from tests.support.production import run_production_api
 
 
 def request_codes(api, forwarded_addresses):
-    return [
-        api.client.post(
-            "/auth/code/request", json={"email": f"{uuid4().hex}@example.com"}, headers={"X-Forwarded-For": address}
-        ).status_code
-        for address in forwarded_addresses
-    ]
+    with api.create_client() as client:
+        return [
+            client.post(
+                "/auth/code/request", json={"email": f"{uuid4().hex}@example.com"}, headers={"X-Forwarded-For": address}
+            ).status_code
+            for address in forwarded_addresses
+        ]
 
 
 @pytest.fixture(scope="module")
@@ -50,7 +33,7 @@ def environment(production_environment):
 
 @pytest.fixture(scope="module")
 def api(environment, tmp_path_factory):
-    with run_api(environment, tmp_path_factory.mktemp("logs") / "api.log") as api:
+    with run_production_api(environment, tmp_path_factory.mktemp("logs") / "api.log") as api:
         yield api
 
 
@@ -59,12 +42,13 @@ def test_forwarded_address_is_ignored_without_a_trusted_proxy(api):
 
 
 def test_client_is_the_address_that_the_trusted_proxy_appended(environment, tmp_path):
-    with run_api(environment | {"TRUSTED_PROXIES": "127.0.0.1"}, tmp_path / "api.log") as api:
+    with run_production_api(environment | {"TRUSTED_PROXIES": "127.0.0.1"}, tmp_path / "api.log") as api:
         assert request_codes(api, ["192.0.2.1", "192.0.2.2", "192.0.2.3, 192.0.2.1"]) == [204, 204, 429]
 
 
 def test_every_log_line_is_json_and_requests_have_their_id(api):
-    request_id = api.client.get("/unknown").headers["X-Request-ID"]
+    with api.create_client() as client:
+        request_id = client.get("/unknown").headers["X-Request-ID"]
     wait_until(lambda: request_id in api.log_path.read_text())
 
     records = [json.loads(line) for line in api.log_path.read_text().splitlines()]
@@ -81,13 +65,13 @@ def test_terminated_api_finishes_the_request_in_progress(environment, tmp_path):
         f"Content-Length: {len(body)}\r\nExpect: 100-continue\r\n\r\n"
     )
     with (
-        run_api(environment, tmp_path / "api.log") as api,
-        socket.create_connection(("127.0.0.1", api.client.base_url.port), timeout=60) as connection,
+        run_production_api(environment, tmp_path / "api.log") as api,
+        socket.create_connection(("127.0.0.1", api.port), timeout=WAIT_TIMEOUT_SECONDS) as connection,
     ):
         connection.sendall(head.encode())
         assert connection.recv(1024).startswith(b"HTTP/1.1 100")
         api.process.terminate()
-        wait_until(lambda: not is_listening(api))
+        wait_until(lambda: not api.is_healthy())
 
         connection.sendall(body)
 

@@ -9,7 +9,7 @@ from appstoreserverlibrary.models.Status import Status
 
 from remaison.errors import InvalidPurchaseError
 from remaison.schemas import Schema
-from remaison.subscriptions.stores.http import REQUEST_TIMEOUT_SECONDS, translate_store_failures
+from remaison.subscriptions.stores.http import translate_store_failures
 from remaison.subscriptions.stores.settings import AppStoreSettings
 
 TOKEN_LIFETIME_SECONDS = 300
@@ -35,7 +35,7 @@ class AppStoreApi:
         self._settings = settings
         self._private_key = jwt.Key.load(settings.private_key_file.read_bytes(), "ES256")
         self._urls = {Environment.PRODUCTION: settings.production_url, Environment.SANDBOX: settings.sandbox_url}
-        self._client = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
+        self._client = httpx.Client(timeout=settings.timeout_seconds)
 
     def fetch_last_transaction(self, environment: Environment, original_transaction_id: str) -> LastTransaction:
         url = f"{str(self._urls[environment]).rstrip('/')}/inApps/v1/subscriptions/{original_transaction_id}"

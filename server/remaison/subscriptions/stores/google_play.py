@@ -9,7 +9,7 @@ from remaison.errors import InvalidPurchaseError, PurchasePendingError
 from remaison.subscriptions.models import Store, SubscriptionStatus
 from remaison.subscriptions.stores.google_credentials import GoogleCredentials
 from remaison.subscriptions.stores.google_play_schemas import LineItem, SubscriptionPurchase, VoidedPurchasePage
-from remaison.subscriptions.stores.http import REQUEST_TIMEOUT_SECONDS, translate_store_failures
+from remaison.subscriptions.stores.http import translate_store_failures
 from remaison.subscriptions.stores.settings import GooglePlaySettings
 from remaison.subscriptions.stores.verifier import StoreSubscription, VoidedPurchase, parse_account_id
 
@@ -37,7 +37,7 @@ class GooglePlay:
         self._settings = settings
         self._client = httpx.Client(
             base_url=f"{str(settings.api_url).rstrip('/')}/androidpublisher/v3/applications/{settings.package_name}",
-            timeout=REQUEST_TIMEOUT_SECONDS,
+            timeout=settings.timeout_seconds,
         )
         self._credentials = GoogleCredentials(settings.service_account_file, self._client)
 

@@ -8,9 +8,6 @@ from pydantic import ValidationError
 
 from remaison.errors import ServiceUnavailableError
 
-# A sync makes up to three calls, and the app's request times out after 15 s.
-REQUEST_TIMEOUT_SECONDS = 4
-
 
 @contextmanager
 def translate_store_failures(store_name: str) -> Iterator[None]:

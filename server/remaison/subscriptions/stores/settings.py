@@ -1,12 +1,14 @@
-from pydantic import FilePath, HttpUrl
+from pydantic import Field, FilePath, HttpUrl
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from remaison.subscriptions.models import Plan
 
 
-class ProductSettings(BaseSettings):
+class StoreSettings(BaseSettings):
     weekly_product_id: str = "pro_weekly"
     yearly_product_id: str = "pro_yearly"
+    # A sync makes up to three calls, and the app's request times out after 15 s.
+    timeout_seconds: float = Field(default=4, gt=0)
 
     @property
     def product_ids(self) -> dict[Plan, str]:
@@ -17,7 +19,7 @@ class ProductSettings(BaseSettings):
         return {product_id: plan for plan, product_id in self.product_ids.items()}
 
 
-class AppStoreSettings(ProductSettings):
+class AppStoreSettings(StoreSettings):
     model_config = SettingsConfigDict(env_prefix="APP_STORE_")
 
     bundle_id: str
@@ -30,7 +32,7 @@ class AppStoreSettings(ProductSettings):
     sandbox_url: HttpUrl
 
 
-class GooglePlaySettings(ProductSettings):
+class GooglePlaySettings(StoreSettings):
     model_config = SettingsConfigDict(env_prefix="GOOGLE_PLAY_")
 
     package_name: str
