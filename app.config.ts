@@ -18,6 +18,12 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "USE_FINGERPRINT",
 ];
 
+export const SPLASH_SCREEN = {
+  image: "./assets/brand/splash-icon.png",
+  imageWidth: 200,
+  backgroundColor: BACKGROUND_COLOR,
+};
+
 // The domain that serves /.well-known/apple-app-site-association; the server reads the same variable.
 const passkeyDomain = process.env.PASSKEY_RP_ID;
 
@@ -48,10 +54,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-router",
-    [
-      "expo-splash-screen",
-      { image: "./assets/brand/splash-icon.png", imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
-    ],
+    ["expo-splash-screen", SPLASH_SCREEN],
     // The app is in English. Android would mirror its layout, but not its transforms, for a right-to-left locale.
     ["expo-localization", { supportsRTL: false }],
     [
