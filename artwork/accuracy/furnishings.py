@@ -1,14 +1,17 @@
 """Furniture along the back wall, with the frames, leaves and pale fabrics that make a wall hard to select."""
 
 from artwork.furniture.beds import add_bed, add_padded_headboard
+from artwork.furniture.books import add_book_stack
 from artwork.furniture.chairs import add_spindle_chair
-from artwork.furniture.decor import add_book_stack, add_framed_print, add_round_mirror, add_rug, add_vase
 from artwork.furniture.finishes import create_black_steel, create_brass, create_oak, create_walnut
 from artwork.furniture.houseplants import add_bouquet, add_fig_tree, add_olive_tree, add_palm
 from artwork.furniture.lamps import add_dome_pendant, add_floor_lamp, add_table_lamp
+from artwork.furniture.rugs import add_rug
 from artwork.furniture.sofas import add_lounge_chair, add_sofa
 from artwork.furniture.storage import add_bookcase, add_cabinet, add_shelves
 from artwork.furniture.tables import add_round_table, add_table
+from artwork.furniture.tableware import add_vase
+from artwork.furniture.wall_decor import add_framed_print, add_round_mirror
 from artwork.geometry.poses import Pose
 from artwork.materials.surfaces import create_paint
 from artwork.materials.textiles import create_fabric, create_leather

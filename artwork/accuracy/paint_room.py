@@ -5,14 +5,14 @@ from dataclasses import dataclass
 
 from bpy.types import Material
 
-from artwork.materials.graph import ShaderGraph
+from artwork.materials.graph import MaterialGraph
 from artwork.rendering.camera import add_camera
 from artwork.rendering.lights import add_sun
 from artwork.rooms.daylight import add_daylight
 from artwork.rooms.fixtures import add_curtains
 from artwork.rooms.floors import add_plank_floor
-from artwork.rooms.moldings import TRIM_COLOR, add_baseboard, add_cornice
-from artwork.rooms.plan import WALLS, Opening, Room, Wall
+from artwork.rooms.moldings import add_baseboard, add_cornice
+from artwork.rooms.plan import TRIM_COLOR, WALLS, Opening, Room, Wall
 from artwork.rooms.shell import add_shell
 
 ALL_WALLS = WALLS
@@ -57,8 +57,7 @@ class PaintRoom:
 
 def _create_matte_paint(color_hex: str) -> Material:
     """Return a Lambertian material, so that the hex value is exactly its reflectance."""
-    graph = ShaderGraph()
-    return graph.build_material(graph.add_node("BsdfDiffuse", {"Color": f"#{color_hex}"}).outputs[0])
+    return MaterialGraph().build_diffuse(f"#{color_hex}")
 
 
 def build_paint_room(paint_room: PaintRoom, color_hex: str) -> None:

@@ -1,6 +1,7 @@
 """Draw the icons in assets/brand."""
 
 from artwork.brand.icons import save_icons
-from artwork.rendering.outputs import ASSET_DIRECTORY
+from artwork.paths import ASSET_DIRECTORY
 
-save_icons(ASSET_DIRECTORY / "brand")
+if __name__ == "__main__":
+    save_icons(ASSET_DIRECTORY / "brand")

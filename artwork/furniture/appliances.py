@@ -2,12 +2,12 @@
 
 from itertools import product
 
+from artwork.geometry.borders import add_rectangular_frame
 from artwork.geometry.curves import add_tube, smooth_path
 from artwork.geometry.poses import Pose, accept_pose
 from artwork.geometry.solids import add_box, add_cylinder, add_lathe, add_sphere
 from artwork.geometry.transforms import use_frame
 from artwork.materials.surfaces import create_metal, create_paint
-from artwork.rooms.moldings import add_rectangular_frame
 
 ENAMEL_COLOR = "#E6E0CE"
 STEEL_COLOR = "#C4C4C2"

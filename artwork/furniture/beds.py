@@ -5,12 +5,13 @@ from random import uniform
 
 from bpy.types import Material
 
-from artwork.furniture.tables import add_legs
+from artwork.furniture.legs import add_legs
 from artwork.geometry.meshes import add_surface, thicken_surface
+from artwork.geometry.noise import sample_creases, sample_noise
 from artwork.geometry.poses import accept_pose
 from artwork.geometry.solids import add_box, add_boxes, add_cylinder, add_sphere
 from artwork.geometry.transforms import Point, Point2D, use_frame
-from artwork.geometry.upholstery import add_cushion, add_pillow, sample_creases, sample_noise
+from artwork.geometry.upholstery import add_cushion, add_pillow
 from artwork.materials.textiles import create_fabric
 
 WIDTH, LENGTH, MATTRESS_TOP = 1.6, 2.05, 0.5

@@ -4,7 +4,7 @@ from math import cos, radians, sin, tau
 
 from bpy.types import Material
 
-from artwork.furniture.tables import add_legs
+from artwork.furniture.legs import add_legs
 from artwork.geometry.curves import add_tube, build_arc, smooth_path
 from artwork.geometry.poses import accept_pose
 from artwork.geometry.solids import add_box, add_cylinder

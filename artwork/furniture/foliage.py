@@ -6,9 +6,9 @@ from random import gauss, uniform
 from bpy.types import Material
 from mathutils import Vector
 
-from artwork.geometry.meshes import Face, add_mesh, build_grid_faces, set_uv_map
+from artwork.geometry.meshes import Face, add_mesh, build_grid_faces, offset_faces, set_uv_map
 from artwork.geometry.transforms import Point, Point2D
-from artwork.materials.graph import ShaderGraph
+from artwork.materials.graph import MaterialGraph
 
 UP = Vector((0, 0, 1))
 VEIN_COLOR = "#9DAB62"
@@ -20,7 +20,7 @@ def create_random_vector(deviation: float) -> Vector:
 
 def _create_leaf_material(color: str, roughness: float) -> Material:
     """The UV map's u runs from the midrib to the margin, and v from the base to the tip."""
-    graph = ShaderGraph()
+    graph = MaterialGraph()
     across, along, _ = graph.add_node("SeparateXYZ", {0: graph.add_coordinates(space="UV")}).outputs
     side_veins = graph.add_math("PINGPONG", graph.add_math("MULTIPLY_ADD", across, -0.2, along), 0.085)
     vein_distance = graph.add_math("MINIMUM", graph.add_math("MULTIPLY", across, 0.22), side_veins)
@@ -29,9 +29,7 @@ def _create_leaf_material(color: str, roughness: float) -> Material:
     )
     base_color = graph.mix_colors(graph.add_range(vein_distance, (0, 0.016), (0.6, 0)), blade, VEIN_COLOR)
     normal = graph.add_bump(graph.add_math("SQRT", vein_distance), 0.012)
-    reflection = graph.add_node("BsdfPrincipled", {"Base Color": base_color, "Roughness": roughness, "Normal": normal})
-    transmission = graph.add_node("BsdfTranslucent", {"Color": base_color})
-    return graph.build_material(graph.mix_shaders(0.28, reflection.outputs[0], transmission.outputs[0]))
+    return graph.build_translucent({"Base Color": base_color, "Roughness": roughness, "Normal": normal}, 0.28)
 
 
 class Foliage:
@@ -48,7 +46,7 @@ class Foliage:
         direction = direction.normalized()
         across = direction.cross(UP + create_random_vector(0.55)).normalized()
         normal = across.cross(direction)
-        self.faces += [[len(self.vertices) + index for index in face] for face in build_grid_faces(row_count, 3)]
+        self.faces += offset_faces(build_grid_faces(row_count, 3), len(self.vertices))
         for row in range(row_count):
             fraction = (1 - cos(pi * row / (row_count - 1))) / 2
             center = base + (direction * fraction - UP * droop * fraction**2) * length

@@ -6,8 +6,8 @@ from random import uniform
 from bpy.types import Material
 from mathutils import Vector
 
-from artwork.furniture.decor import add_vase
 from artwork.furniture.foliage import UP, Foliage, create_random_vector
+from artwork.furniture.tableware import add_vase
 from artwork.geometry.curves import add_tube, smooth_path
 from artwork.geometry.poses import Pose, accept_pose
 from artwork.geometry.solids import add_cylinder, add_lathe
@@ -30,13 +30,17 @@ def _create_spread_direction(index: int, spread: float) -> Vector:
     return Vector((cos(index * 2.4) * spread, sin(index * 2.4) * spread, 1))
 
 
+def _sample_branch_direction(stem: list[Vector], node_index: int, deviation: float) -> Vector:
+    return (stem[node_index] - stem[node_index - 1]).normalized() + create_random_vector(deviation)
+
+
 def _add_twig(
     foliage: Foliage, stem: list[Vector], leaf_size: Point2D, bark: Material, leaves_per_node: int = 2
 ) -> None:
     add_tube(stem, 0.0035, bark, 0.0012, side_count=5)
     for index in range(3, len(stem)):
         for _ in range(leaves_per_node):
-            direction = (stem[index] - stem[index - 1]).normalized() + create_random_vector(0.75)
+            direction = _sample_branch_direction(stem, index, 0.75)
             scale = uniform(0.7, 1.15)
             foliage.add_leaf(stem[index], direction, (leaf_size[0] * scale, leaf_size[1] * scale))
 
@@ -60,7 +64,7 @@ def add_olive_tree(pot_color: str) -> None:
         )
         add_tube(branch, 0.008, bark, 0.003)
         for node in range(3, 11):
-            direction = (branch[node] - branch[node - 1]).normalized() + create_random_vector(0.7)
+            direction = _sample_branch_direction(branch, node, 0.7)
             _add_twig(foliage, _build_stem(branch[node], direction, uniform(0.18, 0.32)), (0.07, 0.018), bark)
     foliage.add_to_scene("#6F8550")
 
@@ -132,6 +136,6 @@ def add_bouquet(shape: str, height: float, vase_color: str, leaf_color: str = "#
         stem = _build_stem(UP * height * 0.88, _create_spread_direction(index, 0.35), length * uniform(0.65, 1), 0.04)
         _add_twig(foliage, stem, (0.055, 0.026), bark, leaves_per_node=1)
         for node in (4, 6, 8):
-            direction = (stem[node] - stem[node - 1]).normalized() + create_random_vector(0.5)
+            direction = _sample_branch_direction(stem, node, 0.5)
             _add_twig(foliage, _build_stem(stem[node], direction, length * 0.35), (0.04, 0.02), bark, leaves_per_node=1)
     foliage.add_to_scene(leaf_color)

@@ -4,7 +4,7 @@ from math import cos, pi, sin, tau
 
 from bpy.types import Material
 
-from artwork.furniture.decor import add_vase
+from artwork.furniture.tableware import add_vase
 from artwork.geometry.curves import add_tube, build_arc, smooth_path
 from artwork.geometry.poses import Pose, accept_pose
 from artwork.geometry.solids import add_cylinder, add_lathe, add_sphere
@@ -96,15 +96,13 @@ def add_woven_pendant(radius: float, cane: Material) -> None:
 
 
 @accept_pose
-def add_globe_chandelier(metal: Material, radius: float = 0.42, arm_count: int = 6) -> None:
+def add_globe_chandelier(metal: Material, radius: float = 0.42) -> None:
+    arm_count = 6
     glass = create_lampshade("#F2EEE6", 0.9)
     add_tube([(0, 0, -0.04), (0, 0, 2)], 0.009, metal)
     add_sphere((0, 0, 0), 0.035, metal)
     for index in range(arm_count):
-        tip = (
-            radius * cos(index * tau / arm_count + 0.3),
-            radius * sin(index * tau / arm_count + 0.3),
-            (-1) ** index * 0.09,
-        )
+        angle = index * tau / arm_count + 0.3
+        tip = (radius * cos(angle), radius * sin(angle), (-1) ** index * 0.09)
         add_tube([(0, 0, 0), tip], 0.007, metal)
         add_sphere(tip, 0.075, glass)

@@ -1,11 +1,11 @@
 """Upholstered seating. Seats are about 0.45 m high."""
 
-from math import cos, pi, radians, sin
+from math import copysign, cos, hypot, pi, radians, sin
 from typing import Literal
 
 from bpy.types import Material
 
-from artwork.furniture.tables import add_legs
+from artwork.furniture.legs import add_legs
 from artwork.geometry.curves import add_tube, build_arc, sample_path
 from artwork.geometry.meshes import add_surface
 from artwork.geometry.poses import accept_pose
@@ -59,7 +59,7 @@ def add_sofa(
     for index in range(seat_count):
         x = (index + 0.5) * seat_width - inner_width / 2
         add_cushion((x, -0.11, 0.365), (seat_width - 0.004, 0.74, 0.15), material, radius, 0.03, piping)
-        with use_frame((x, 0.21, 0.655), pitch=77, roll=0, yaw=(-1) ** index):
+        with use_frame((x, 0.21, 0.655), pitch=77, yaw=(-1) ** index):
             add_cushion((0, 0, 0), (seat_width - 0.01, 0.43, 0.15), material, radius + 0.01, 0.045, piping)
     if legs:
         add_legs((width - 0.18, SOFA_DEPTH - 0.16), bottom + 0.02, legs, 0.026, splay=0.02)
@@ -83,11 +83,11 @@ def add_curved_seat(
         along = (1 - cos(u * pi)) / 2 * 0.5 + u * 0.5
         x, y = sample_path(path, along)
         (x0, y0), (x1, y1) = sample_path(path, along - 0.02), sample_path(path, along + 0.02)
-        length = ((x1 - x0) ** 2 + (y1 - y0) ** 2) ** 0.5
+        length = hypot(x1 - x0, y1 - y0)
         cap = (1 - max(0, 1 - min(along, 1 - along) * (width + 0.6) / 0.1) ** 2) ** 0.5
         puff = 0.66 + 0.34 * abs(sin(along * pi * channel_count)) ** 0.55 if channel_count else 1
         angle = radians(v * 360 - 90)
-        across, upward = (abs(value) ** 0.55 * (1 if value > 0 else -1) for value in (cos(angle), sin(angle)))
+        across, upward = (copysign(abs(value) ** 0.55, value) for value in (cos(angle), sin(angle)))
         half_height = (0.52 + crest * sin(along * pi) ** 1.5 + 0.1 * (puff - 1)) / 2
         offset = 0.105 * across * cap * puff + 0.035 * upward
         z = 0.1 + half_height * (1 + upward * (0.8 + 0.2 * cap))

@@ -6,14 +6,15 @@ from typing import Literal
 
 from bpy.types import Material
 
-from artwork.furniture.decor import VASE_PROFILES, add_book_row, add_book_stack, add_vase
-from artwork.furniture.tables import add_legs
+from artwork.furniture.books import add_book_row, add_book_stack
+from artwork.furniture.legs import add_legs
+from artwork.furniture.tableware import VASE_PROFILES, add_vase
+from artwork.geometry.borders import add_rectangular_frame
 from artwork.geometry.curves import add_tube
 from artwork.geometry.poses import Pose, accept_pose
 from artwork.geometry.solids import add_box, add_boxes, add_sphere
 from artwork.geometry.transforms import Point, Point2D, use_frame
 from artwork.materials.surfaces import create_metal
-from artwork.rooms.moldings import add_rectangular_frame
 
 Front = Literal["flat", "paneled", "reeded"]
 CERAMIC_COLORS = ["#E6DFD2", "#B5714F", "#33322F", "#C9B79C", "#7C8570"]

@@ -1,18 +1,13 @@
+"""Tables, centered on the origin."""
+
 from itertools import product
 
 from bpy.types import Material
 
-from artwork.geometry.curves import add_tube
+from artwork.furniture.legs import add_legs
 from artwork.geometry.poses import accept_pose
 from artwork.geometry.solids import add_box, add_boxes, add_cylinder, add_lathe
-from artwork.geometry.transforms import Point, Point2D
-
-
-def add_legs(spacing: Point2D, height: float, material: Material, radius: float = 0.02, splay: float = 0) -> None:
-    """Add four tapered legs whose feet stand `splay` meters outside their tops."""
-    for i, j in product((-1, 1), repeat=2):
-        x, y = i * spacing[0] / 2, j * spacing[1] / 2
-        add_tube([(x, y, height), (x + i * splay, y + j * splay, 0)], radius, material, radius * 0.6)
+from artwork.geometry.transforms import Point
 
 
 @accept_pose

@@ -5,7 +5,7 @@ from math import cos, radians, sin, tau
 from typing import TypeVar, cast
 
 import numpy as np
-from bpy.types import Material, Object
+from bpy.types import Material
 from mathutils import Vector
 
 from artwork.geometry.meshes import add_mesh, build_grid_faces
@@ -38,7 +38,7 @@ def build_arc(radius: float, start: float = 0, end: float = 360, center: Point2D
 
 def add_tube(
     points: Sequence[Point], radius: float, material: Material, end_radius: float | None = None, side_count: int = 10
-) -> Object:
+) -> None:
     """Sweep a circle along `points`, tapering linearly to `end_radius`."""
     path = [Vector(point) for point in points]
     radii = np.linspace(radius, radius if end_radius is None else end_radius, len(path)).tolist()
@@ -51,4 +51,4 @@ def add_tube(
         binormal = tangent.cross(normal)
         vertices += [center + (normal * cos(angle) + binormal * sin(angle)) * radii[index] for angle in angles]
     caps = [range(side_count - 1, -1, -1), range(len(vertices) - side_count, len(vertices))]
-    return add_mesh(vertices, [*build_grid_faces(len(path), side_count, closed=True), *caps], material, smooth=True)
+    add_mesh(vertices, [*build_grid_faces(len(path), side_count, closed=True), *caps], material, smooth=True)

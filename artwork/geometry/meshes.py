@@ -4,7 +4,7 @@ from collections.abc import Callable, Sequence
 from math import radians
 
 import bpy
-from bpy.types import Material, Mesh, Object
+from bpy.types import Material, Object
 
 from artwork.geometry.transforms import ORIGIN, Point, Point2D, add_object
 
@@ -12,20 +12,15 @@ Face = Sequence[int]
 SMOOTH_ANGLE = radians(50)
 
 
-def create_mesh(vertices: Sequence[Point], faces: Sequence[Face], material: Material, smooth: bool = False) -> Mesh:
-    """Create unlinked mesh data, which `add_object` can instance many times."""
+def add_mesh(
+    vertices: Sequence[Point], faces: Sequence[Face], material: Material, smooth: bool = False, location: Point = ORIGIN
+) -> Object:
     mesh = bpy.data.meshes.new("mesh")
     mesh.from_pydata(vertices, [], faces, shade_flat=not smooth)
     if smooth:
         mesh.set_sharp_from_angle(angle=SMOOTH_ANGLE)
     mesh.materials.append(material)
-    return mesh
-
-
-def add_mesh(
-    vertices: Sequence[Point], faces: Sequence[Face], material: Material, smooth: bool = False, location: Point = ORIGIN
-) -> Object:
-    return add_object(create_mesh(vertices, faces, material, smooth), location)
+    return add_object(mesh, location)
 
 
 def build_grid_faces(row_count: int, column_count: int, closed: bool = False) -> list[Face]:
@@ -37,6 +32,10 @@ def build_grid_faces(row_count: int, column_count: int, closed: bool = False) ->
             current, following = start + column, start + (column + 1) % column_count
             faces.append((current, following, following + column_count, current + column_count))
     return faces
+
+
+def offset_faces(faces: Sequence[Face], vertex_offset: int) -> list[Face]:
+    return [[vertex_offset + index for index in face] for face in faces]
 
 
 def set_uv_map(scene_object: Object, vertex_coordinates: Sequence[Point2D]) -> None:

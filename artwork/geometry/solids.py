@@ -6,18 +6,20 @@ from math import cos, pi, sin, tau
 
 from bpy.types import Material, Object
 
-from artwork.geometry.meshes import Face, add_mesh, bevel_edges, build_grid_faces
+from artwork.geometry.meshes import Face, add_mesh, bevel_edges, build_grid_faces, offset_faces
 from artwork.geometry.transforms import ORIGIN, Point, Point2D
 
+Box = tuple[Point, Point]
+"""Center and size."""
 BOX_FACES = ((0, 1, 3, 2), (4, 6, 7, 5), (0, 4, 5, 1), (2, 3, 7, 6), (0, 2, 6, 4), (1, 5, 7, 3))
 
 
-def add_boxes(boxes: Sequence[tuple[Point, Point]], material: Material, bevel: float = 0) -> Object:
-    """Add (center, size) boxes as the islands of one mesh, so that materials tint each one separately."""
+def add_boxes(boxes: Sequence[Box], material: Material, bevel: float = 0) -> Object:
+    """Add `boxes` as the islands of one mesh, so that materials tint each one separately."""
     vertices: list[Point] = []
     faces: list[Face] = []
     for (x, y, z), (width, depth, height) in boxes:
-        faces += [[len(vertices) + index for index in face] for face in BOX_FACES]
+        faces += offset_faces(BOX_FACES, len(vertices))
         vertices += [(x + i * width, y + j * depth, z + k * height) for i, j, k in product((-0.5, 0.5), repeat=3)]
     return bevel_edges(add_mesh(vertices, faces, material), bevel, 5 if bevel > 0.012 else 2)
 
@@ -44,7 +46,8 @@ def add_lathe(profile: Sequence[Point2D], material: Material, location: Point = 
         for radius, z in profile
         for angle, factor in zip(angles, factors, strict=True)
     ]
-    return add_mesh(vertices, build_grid_faces(len(profile), segment_count, closed=True), material, True, location)
+    faces = build_grid_faces(len(profile), segment_count, closed=True)
+    return add_mesh(vertices, faces, material, smooth=True, location=location)
 
 
 def add_cylinder(base: Point, radius: float, height: float, material: Material, bevel: float = 0.003) -> Object:
@@ -54,6 +57,6 @@ def add_cylinder(base: Point, radius: float, height: float, material: Material, 
     return add_lathe([*lower, *((r, height - z) for r, z in reversed(lower))], material, base)
 
 
-def add_sphere(center: Point, radius: float, material: Material) -> Object:
+def add_sphere(center: Point, radius: float, material: Material) -> None:
     angles = [pi * index / 20 for index in range(21)]
-    return add_lathe([(radius * sin(angle), -radius * cos(angle)) for angle in angles], material, center)
+    add_lathe([(radius * sin(angle), -radius * cos(angle)) for angle in angles], material, center)

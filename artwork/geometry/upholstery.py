@@ -5,21 +5,12 @@ from math import copysign, pi, sin
 from random import uniform
 
 from bpy.types import Material
-from mathutils import Vector, noise
+from mathutils import Vector
 
 from artwork.geometry.curves import add_tube, build_arc, sample_path, smooth_path
 from artwork.geometry.meshes import Face, add_mesh, add_surface, thicken_surface
+from artwork.geometry.noise import sample_creases, sample_noise
 from artwork.geometry.transforms import Point, Point2D, use_frame
-
-
-def sample_noise(x: float, y: float, z: float) -> float:
-    return float(noise.noise((x, y, z)))
-
-
-def sample_creases(x: float, y: float, z: float) -> float:
-    """Return warped ridge noise in about [0, 1], which resembles wrinkled cloth."""
-    warp = 0.7 * sample_noise(x * 0.6, y * 0.6, z + 5)
-    return (1 - abs(sample_noise(x + warp, y - warp, z))) ** 3
 
 
 def _build_ticks(half_size: float, radius: float) -> list[float]:

@@ -1,4 +1,4 @@
-"""A builder for Cycles shader graphs."""
+"""Builders for the Cycles node graphs of materials and of the world."""
 
 from collections.abc import Mapping, Sequence
 
@@ -11,27 +11,21 @@ from artwork.materials.colors import parse_color
 Inputs = Mapping[str, object] | Mapping[int, object]
 
 
-def add_shader_node(tree: NodeTree, node_type: str, inputs: Inputs | None = None, **properties: object) -> Node:
-    """Add a `ShaderNode<node_type>`. An input is a socket, a hex color or a constant."""
-    node = tree.nodes.new(f"ShaderNode{node_type}")
-    for name, value in properties.items():
-        setattr(node, name, value)
-    for key, value in (inputs or {}).items():
-        if isinstance(value, NodeSocket):
-            tree.links.new(value, node.inputs[key])
-        else:
-            node.inputs[key].default_value = parse_color(value) if isinstance(value, str) else value
-    return node
-
-
 class ShaderGraph:
-    def __init__(self) -> None:
-        self.material = bpy.data.materials.new("material")
-        self.material.use_nodes = True
-        self.material.node_tree.nodes.clear()
+    def __init__(self, tree: NodeTree) -> None:
+        self.tree = tree
 
     def add_node(self, node_type: str, inputs: Inputs | None = None, **properties: object) -> Node:
-        return add_shader_node(self.material.node_tree, node_type, inputs, **properties)
+        """Add a `ShaderNode<node_type>`. An input is a socket, a hex color or a constant."""
+        node = self.tree.nodes.new(f"ShaderNode{node_type}")
+        for name, value in properties.items():
+            setattr(node, name, value)
+        for key, value in (inputs or {}).items():
+            if isinstance(value, NodeSocket):
+                self.tree.links.new(value, node.inputs[key])
+            else:
+                node.inputs[key].default_value = parse_color(value) if isinstance(value, str) else value
+        return node
 
     def add_math(self, operation: str, *operands: object) -> NodeSocket:
         return self.add_node("Math", dict(enumerate(operands)), operation=operation).outputs[0]
@@ -78,6 +72,29 @@ class ShaderGraph:
     def mix_shaders(self, factor: object, first: NodeSocket, second: NodeSocket) -> NodeSocket:
         return self.add_node("MixShader", {0: factor, 1: first, 2: second}).outputs[0]
 
+
+class WorldGraph(ShaderGraph):
+    def __init__(self) -> None:
+        super().__init__(bpy.context.scene.world.node_tree)
+
+    def add_background(self, color: object, strength: float) -> NodeSocket:
+        return self.add_node("Background", {"Color": color, "Strength": strength}).outputs[0]
+
+    def set_surface(self, shader: NodeSocket) -> None:
+        self.tree.links.new(shader, self.tree.nodes["World Output"].inputs["Surface"])
+
+
+class MaterialGraph(ShaderGraph):
+    def __init__(self) -> None:
+        self.material = bpy.data.materials.new("material")
+        self.material.use_nodes = True
+        self.material.node_tree.nodes.clear()
+        super().__init__(self.material.node_tree)
+
+    def disable_light_sampling(self) -> None:
+        """Exclude the material's emission from light sampling, which leaves the samples to the scene's lights."""
+        self.material.cycles.emission_sampling = "NONE"
+
     def build_material(self, shader: NodeSocket) -> Material:
         self.add_node("OutputMaterial", {"Surface": shader})
         return self.material
@@ -89,3 +106,16 @@ class ShaderGraph:
             flat_shader = self.add_node("BsdfDiffuse", {"Color": bounce_color}).outputs[0]
             shader = self.mix_shaders(self.add_node("LightPath").outputs["Is Diffuse Ray"], shader, flat_shader)
         return self.build_material(shader)
+
+    def build_diffuse(self, color: object) -> Material:
+        return self.build_material(self.add_node("BsdfDiffuse", {"Color": color}).outputs[0])
+
+    def build_translucent(self, inputs: Mapping[str, object], translucency: float) -> Material:
+        """Mix a principled shader of `inputs` with diffuse transmission of its base color."""
+        reflection = self.add_node("BsdfPrincipled", inputs).outputs[0]
+        transmission = self.add_node("BsdfTranslucent", {"Color": inputs["Base Color"]}).outputs[0]
+        return self.build_material(self.mix_shaders(translucency, reflection, transmission))
+
+    def build_emitter(self, inputs: Inputs) -> Material:
+        self.disable_light_sampling()
+        return self.build_material(self.add_node("Emission", inputs).outputs[0])

@@ -2,22 +2,22 @@
 
 from bpy.types import Material
 
-from artwork.materials.graph import ShaderGraph
+from artwork.materials.graph import MaterialGraph
 
 
 def create_paint(color: str, roughness: float = 0.5) -> Material:
-    return ShaderGraph().build_principled({"Base Color": color, "Roughness": roughness}, color)
+    return MaterialGraph().build_principled({"Base Color": color, "Roughness": roughness}, color)
 
 
 def create_metal(color: str, roughness: float = 0.3) -> Material:
-    return ShaderGraph().build_principled({"Base Color": color, "Roughness": roughness, "Metallic": 1})
+    return MaterialGraph().build_principled({"Base Color": color, "Roughness": roughness, "Metallic": 1})
 
 
 def create_mineral(
     color: str, mottle: float = 0.25, scale: float = 4, roughness: float = 0.85, relief: float = 0.002, tint: float = 0
 ) -> Material:
     """Plaster, concrete, clay, brick or stone. `tint` varies the brightness of each mesh island."""
-    graph = ShaderGraph()
+    graph = MaterialGraph()
     base_color = graph.vary_brightness(color, graph.add_noise(scale, detail=6), mottle)
     inputs = {"Base Color": graph.vary_brightness(base_color, graph.add_island_random(), tint), "Roughness": roughness}
     if relief:
@@ -27,7 +27,7 @@ def create_mineral(
 
 def create_wood(color: str, axis: str = "x", roughness: float = 0.42, tint: float = 0.12) -> Material:
     """The grain runs along the object's `axis`; `tint` varies the brightness of each board."""
-    graph = ShaderGraph()
+    graph = MaterialGraph()
     board = graph.add_island_random()
     x, y, z = (0.06 if name == axis else 1.0 for name in "xyz")
     coordinates = graph.add_coordinates((x, y, z), offset=graph.add_math("MULTIPLY", board, 37))
@@ -43,7 +43,7 @@ def create_wood(color: str, axis: str = "x", roughness: float = 0.42, tint: floa
 
 
 def create_marble(color: str, vein_color: str, scale: float = 2) -> Material:
-    graph = ShaderGraph()
+    graph = MaterialGraph()
     noise = graph.add_noise(scale, 5, graph.add_coordinates((0.6, 1.2, 0.8)), distortion=0.9)
     veins = graph.add_range(graph.add_math("ABSOLUTE", graph.add_math("SUBTRACT", noise, 0.5)), (0, 0.035), (0.7, 0))
     base_color = graph.vary_brightness(graph.mix_colors(veins, color, vein_color), noise, 0.2)
@@ -52,15 +52,11 @@ def create_marble(color: str, vein_color: str, scale: float = 2) -> Material:
 
 def create_translucent(color: str, translucency: float = 0.35, roughness: float = 0.45, tint: float = 0.4) -> Material:
     """Leaves, curtains and paper. `tint` varies the brightness of each mesh island."""
-    graph = ShaderGraph()
+    graph = MaterialGraph()
     base_color = graph.vary_brightness(color, graph.add_island_random(), tint)
-    reflection = graph.add_node("BsdfPrincipled", {"Base Color": base_color, "Roughness": roughness}).outputs[0]
-    transmission = graph.add_node("BsdfTranslucent", {"Color": base_color}).outputs[0]
-    return graph.build_material(graph.mix_shaders(translucency, reflection, transmission))
+    return graph.build_translucent({"Base Color": base_color, "Roughness": roughness}, translucency)
 
 
 def create_emitter(color: str, strength: float) -> Material:
     """A glowing surface. It is excluded from light sampling, so pair it with a light to illuminate a scene."""
-    graph = ShaderGraph()
-    graph.material.cycles.emission_sampling = "NONE"
-    return graph.build_material(graph.add_node("Emission", {"Color": color, "Strength": strength}).outputs[0])
+    return MaterialGraph().build_emitter({"Color": color, "Strength": strength})

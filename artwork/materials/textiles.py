@@ -1,32 +1,15 @@
-"""Fabric, leather and image-based materials."""
+"""Fabric, velvet, leather and lampshades."""
 
-import bpy
-import numpy as np
-from bpy.types import Material, NodeSocket
+from bpy.types import Material
 from PIL import Image
 
-from artwork.materials.graph import ShaderGraph
-
-
-def add_image_texture(graph: ShaderGraph, image: Image.Image, repeat_size: float | None = None) -> NodeSocket:
-    """Map `image` by UV, or tile it on all sides every `repeat_size` meters."""
-    texture = bpy.data.images.new("texture", image.width, image.height)
-    texture.pixels.foreach_set((np.asarray(image.convert("RGBA"), np.float32)[::-1] / 255).ravel())
-    texture.pack()
-    if repeat_size is None:
-        return graph.add_node("TexImage", image=texture).outputs["Color"]
-    coordinates = graph.add_coordinates((1 / repeat_size, 1 / repeat_size, 1 / repeat_size))
-    return graph.add_node("TexImage", {"Vector": coordinates}, image=texture, projection="BOX").outputs["Color"]
-
-
-def create_print(image: Image.Image, repeat_size: float | None = None) -> Material:
-    graph = ShaderGraph()
-    return graph.build_principled({"Base Color": add_image_texture(graph, image, repeat_size), "Roughness": 0.75})
+from artwork.materials.graph import MaterialGraph
+from artwork.materials.images import add_image_texture
 
 
 def create_fabric(color: str | Image.Image, yarn_scale: float = 170, repeat_size: float | None = None) -> Material:
     """A woven fabric of one color or a pattern. A `yarn_scale` near 80 gives boucle or carpet."""
-    graph = ShaderGraph()
+    graph = MaterialGraph()
     dye = color if isinstance(color, str) else add_image_texture(graph, color, repeat_size)
     yarn = graph.add_noise(yarn_scale, detail=1)
     inputs = {
@@ -39,7 +22,7 @@ def create_fabric(color: str | Image.Image, yarn_scale: float = 170, repeat_size
 
 
 def create_velvet(color: str) -> Material:
-    graph = ShaderGraph()
+    graph = MaterialGraph()
     pile = graph.vary_brightness(color, graph.add_noise(11, 6, distortion=1.2), 0.75)
     pile = graph.vary_brightness(pile, graph.add_noise(150, 1), 0.45)
     base_color = graph.vary_brightness(pile, graph.add_node("LayerWeight", {"Blend": 0.55}).outputs["Facing"], 0.55)
@@ -48,7 +31,7 @@ def create_velvet(color: str) -> Material:
 
 
 def create_leather(color: str) -> Material:
-    graph = ShaderGraph()
+    graph = MaterialGraph()
     patina = graph.add_noise(7, 5)
     inputs = {
         "Base Color": graph.vary_brightness(color, patina, 0.65),
@@ -60,8 +43,8 @@ def create_leather(color: str) -> Material:
 
 def create_lampshade(color: str, glow: float) -> Material:
     """A lit shade that dims toward its silhouette, so that it keeps its form instead of clipping to white."""
-    graph = ShaderGraph()
-    graph.material.cycles.emission_sampling = "NONE"
+    graph = MaterialGraph()
+    graph.disable_light_sampling()
     facing = graph.add_node("LayerWeight", {"Blend": 0.5}).outputs["Facing"]
     emission = graph.add_ramp(facing, [(0, "#FFDFAE"), (0.8, "#C98A48")])
     return graph.build_principled(

@@ -20,7 +20,6 @@ DAY = Grade(key=0.22, white_balance=0, contrast=1.3, saturation=0.88)
 BRIGHT = replace(DAY, key=0.3)
 SUNLIT = replace(BRIGHT, contrast=1.45)
 SHADED = replace(DAY, key=0.17)
-
 TWILIGHT = replace(DAY, key=0.13, saturation=0.92)
 
 SAMPLE_COUNTS = {"examples": 10, "showcase": 20, "styles": 10}

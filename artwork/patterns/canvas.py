@@ -1,24 +1,36 @@
 """Helpers for drawing textures with Pillow and NumPy."""
 
-from random import getrandbits
+from collections.abc import Sequence
+from math import cos, sin
 
 import cv2
 import numpy as np
 from numpy.typing import NDArray
 from PIL import Image, ImageColor, ImageDraw
 
+from artwork.geometry.transforms import Point2D
+from artwork.seeding import create_generator
+
 Field = NDArray[np.floating]
+CANVAS_SIZE = (512, 512)
 
 
-def create_canvas(color: str, size: tuple[int, int] = (512, 512)) -> tuple[Image.Image, ImageDraw.ImageDraw]:
-    image = Image.new("RGB", size, color)
+def create_canvas(color: str) -> tuple[Image.Image, ImageDraw.ImageDraw]:
+    image = Image.new("RGB", CANVAS_SIZE, color)
     return image, ImageDraw.Draw(image)
+
+
+def transform_points(points: Sequence[Point2D], origin: Point2D, angle: float) -> list[Point2D]:
+    """Rotate `points` by `angle` radians, then translate them by `origin`."""
+    return [
+        (origin[0] + x * cos(angle) - y * sin(angle), origin[1] + x * sin(angle) + y * cos(angle)) for x, y in points
+    ]
 
 
 def create_noise(size: tuple[int, int], cell_size: float) -> Field:
     """Return smooth noise with about unit variance and features of `cell_size` pixels."""
     shape = (int(size[1] / cell_size) + 2, int(size[0] / cell_size) + 2)
-    cells = np.random.default_rng(getrandbits(32)).normal(size=shape)
+    cells = create_generator().normal(size=shape)
     return np.asarray(cv2.resize(cells, size, interpolation=cv2.INTER_CUBIC), np.float32)
 
 

@@ -6,7 +6,14 @@ from random import gauss, randrange, uniform
 import numpy as np
 from PIL import Image, ImageDraw
 
-from artwork.patterns.canvas import create_canvas, create_grid, create_noise, map_colors, roughen_image
+from artwork.patterns.canvas import (
+    create_canvas,
+    create_grid,
+    create_noise,
+    map_colors,
+    roughen_image,
+    transform_points,
+)
 
 PAPER = "#E9E0CF"
 
@@ -66,14 +73,12 @@ def draw_botanical(ink: str, ground: str = PAPER) -> Image.Image:
         outline = [
             (step / 8 * length, side * 20 * sin(step / 8 * np.pi)) for side in (1, -1) for step in range(9)[::side]
         ]
-        draw.polygon(
-            [(x + a * cos(angle) - b * sin(angle), y + a * sin(angle) + b * cos(angle)) for a, b in outline], ink
-        )
+        draw.polygon(transform_points(outline, (x, y), angle), ink)
     return roughen_image(image, 1, 0.03)
 
 
-def draw_ink_circle(ink: str = "#26231F", ground: str = PAPER) -> Image.Image:
-    image, draw = create_canvas(ground)
+def draw_ink_circle() -> Image.Image:
+    image, draw = create_canvas(PAPER)
     for radius in range(120, 168, 2):
-        draw.arc((256 - radius, 256 - radius, 256 + radius, 256 + radius), 120, uniform(370, 460), ink, 3)
+        draw.arc((256 - radius, 256 - radius, 256 + radius, 256 + radius), 120, uniform(370, 460), "#26231F", 3)
     return roughen_image(image, 2.2, 0.02)

@@ -6,12 +6,19 @@ from random import choice, uniform
 import numpy as np
 from PIL import Image
 
-from artwork.patterns.canvas import create_canvas, create_grid, fold_coordinate, map_colors, roughen_image
+from artwork.patterns.canvas import (
+    create_canvas,
+    create_grid,
+    fold_coordinate,
+    map_colors,
+    roughen_image,
+    transform_points,
+)
 
 
-def draw_lattice(ground: str, line: str, repeat_count: float = 3) -> Image.Image:
+def draw_lattice(ground: str, line: str) -> Image.Image:
     x, y = create_grid()
-    distance = np.abs(fold_coordinate(x * repeat_count) - fold_coordinate(y * repeat_count * 0.7))
+    distance = np.abs(fold_coordinate(x * 3) - fold_coordinate(y * 3 * 0.7))
     return roughen_image(map_colors((distance < 0.04) * 1.0, [ground, line]), 1.6, 0.04)
 
 
@@ -63,10 +70,7 @@ def draw_floral(ground: str, petal_colors: list[str], leaf_color: str) -> Image.
             x, y = center_x + cos(angle) * length, center_y + sin(angle) * length
             draw.line((center_x, center_y, x, y), leaf_color, 2)
             leaf = [(0, 0), (-14, 8), (-34, 0), (-14, -8)]
-            draw.polygon(
-                [(x + a * cos(angle) - b * sin(angle), y + a * sin(angle) + b * cos(angle)) for a, b in leaf],
-                leaf_color,
-            )
+            draw.polygon(transform_points(leaf, (x, y), angle), leaf_color)
         for _ in range(spread // 12):
             x, y, color = center_x + uniform(-spread, spread), center_y + uniform(-spread, spread), choice(petal_colors)
             for petal in range(6):

@@ -1,3 +1,5 @@
+"""The scene's camera."""
+
 from math import atan2, degrees, hypot
 
 import bpy

@@ -12,9 +12,9 @@ FloatImage = NDArray[np.float32]
 Size = tuple[int, int]
 
 
-def reset_scene(seed: int = 0) -> None:
+def reset_scene() -> None:
     """Start an empty scene and seed `random`, so that a scene script builds the same geometry on every run."""
-    random.seed(seed)
+    random.seed(0)
     bpy.ops.wm.read_factory_settings(use_empty=True)
     scene = bpy.context.scene
     scene.world = bpy.data.worlds.new("world")

@@ -1,4 +1,4 @@
-"""Converts linear radiance to an sRGB photograph."""
+"""Converts linear radiance to an sRGB image."""
 
 from dataclasses import dataclass
 
@@ -6,6 +6,7 @@ import cv2
 import numpy as np
 from PIL import Image
 
+from artwork.materials.colors import encode_srgb
 from artwork.rendering.cycles import FloatImage
 
 LUMINANCE_WEIGHTS = np.array([0.2126, 0.7152, 0.0722], np.float32)
@@ -43,7 +44,7 @@ def _apply_tone_curve(exposed: FloatImage, contrast: float) -> FloatImage:
     shoulder = MIDDLE_GRAY**contrast * (1 / MIDDLE_GRAY - 1)
     powered = exposed**contrast
     display = np.clip(powered / (powered + shoulder) * (1 + shoulder / WHITE_LEVEL**contrast), 0, 1)
-    return np.asarray(np.where(display <= 0.0031308, display * 12.92, 1.055 * display ** (1 / 2.4) - 0.055), np.float32)
+    return encode_srgb(display)
 
 
 def apply_grade(linear: FloatImage, grade: Grade, gains: FloatImage) -> Image.Image:

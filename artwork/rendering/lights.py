@@ -1,11 +1,12 @@
+"""Sun, area and point lights."""
+
 from math import radians
 
 import bpy
-from bpy.types import Light, Object
+from bpy.types import Light
 
 from artwork.geometry.transforms import Point, Point2D, add_object, use_frame
 from artwork.materials.colors import parse_color
-from artwork.materials.graph import add_shader_node
 
 
 def _create_light(light_type: str, energy: float, color: str) -> Light:
@@ -14,32 +15,24 @@ def _create_light(light_type: str, energy: float, color: str) -> Light:
     return light
 
 
-def add_sun(azimuth: float, elevation: float, strength: float, color: str = "#FFEBD2", angle: float = 1) -> Object:
+def add_sun(azimuth: float, elevation: float, strength: float, color: str = "#FFEBD2", angle: float = 1) -> None:
     """At `azimuth` 0 the sun stands at -y, at 90 at +x, at 180 at +y and at -90 at -x. `angle` softens shadows."""
     light = _create_light("SUN", strength, color)
     light.angle = radians(angle)
     with use_frame(yaw=azimuth, pitch=90 - elevation):
-        return add_object(light)
+        add_object(light)
 
 
-def add_area_light(center: Point, size: Point2D, watts: float, color: str = "#FFFFFF") -> Object:
+def add_area_light(center: Point, size: Point2D, watts: float, color: str = "#FFFFFF") -> None:
     """Add an upright rectangle, invisible to the camera, that emits toward -y of the current frame."""
     light = _create_light("AREA", watts, color)
     light.shape = "RECTANGLE"
     light.size, light.size_y = size
     with use_frame(center, pitch=-90):
-        light_object = add_object(light)
-    light_object.visible_camera = False
-    return light_object
+        add_object(light).visible_camera = False
 
 
-def add_point_light(location: Point, watts: float, color: str = "#FFC890", radius: float = 0.04) -> Object:
+def add_point_light(location: Point, watts: float, color: str = "#FFC890", radius: float = 0.04) -> None:
     light = _create_light("POINT", watts, color)
     light.shadow_soft_size = radius
-    return add_object(light, location)
-
-
-def set_uniform_sky(color: str, strength: float) -> None:
-    tree = bpy.context.scene.world.node_tree
-    background = add_shader_node(tree, "Background", {"Color": color, "Strength": strength})
-    tree.links.new(background.outputs[0], tree.nodes["World Output"].inputs["Surface"])
+    add_object(light, location)

@@ -6,15 +6,12 @@ from pathlib import Path
 import numpy as np
 from PIL import Image
 
+from artwork.paths import ASSET_DIRECTORY, OUTPUT_DIRECTORY, SERVER_EXAMPLE_DIRECTORY
 from artwork.rendering.cycles import FloatImage, render_linear, reset_scene, use_fast_denoising
 from artwork.rendering.grading import apply_grade, measure_gains
 from artwork.rendering.picture import Picture
 from artwork.rendering.surface_masks import encode_selections, render_surface_coverage
 
-PROJECT_DIRECTORY = Path(__file__).parents[2]
-ASSET_DIRECTORY = PROJECT_DIRECTORY / "assets"
-SERVER_EXAMPLE_DIRECTORY = PROJECT_DIRECTORY / "server/remaison/photos/examples"
-OUTPUT_DIRECTORY = PROJECT_DIRECTORY / "artwork/output"
 PREVIEW_SCALE = 0.45
 PREVIEW_SAMPLE_COUNT = 5
 
@@ -42,9 +39,8 @@ def render_preview(picture: Picture) -> Path:
     use_fast_denoising()
     width, height = (round(side * PREVIEW_SCALE) for side in picture.render_size)
     path = _create_parent(OUTPUT_DIRECTORY / "previews" / f"{picture.name}.jpg")
-    _grade_picture(picture, render_linear((width, height), PREVIEW_SAMPLE_COUNT)).save(
-        path, quality=picture.jpeg_quality
-    )
+    image = _grade_picture(picture, render_linear((width, height), PREVIEW_SAMPLE_COUNT))
+    image.save(path, quality=picture.jpeg_quality)
     return path
 
 

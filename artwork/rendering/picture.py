@@ -15,7 +15,7 @@ THUMBNAIL_SUPERSAMPLING = 1.5
 class Picture:
     name: str
     """Path under assets/ without the extension, such as "examples/interior-1"."""
-    build_scene: Callable[[], object]
+    build_scene: Callable[[], None]
     grade: Grade = field(default_factory=Grade)
     sample_count: int = 16
     has_selections: bool = False

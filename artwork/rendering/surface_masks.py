@@ -10,7 +10,7 @@ import numpy as np
 from bpy.types import Object
 from PIL import Image
 
-from artwork.materials.graph import ShaderGraph
+from artwork.materials.graph import MaterialGraph
 from artwork.rendering.cycles import FloatImage, Size, render_linear
 
 SUPERSAMPLING = 2
@@ -25,10 +25,9 @@ def tag_surface(scene_object: Object, surface_index: int) -> None:
 def render_surface_coverage(size: Size) -> dict[int, FloatImage]:
     """Return each visible surface's per-pixel coverage in [0, 1]. This overrides the scene's materials: run it last."""
     scene = bpy.context.scene
-    graph = ShaderGraph()
-    graph.material.cycles.emission_sampling = "NONE"
-    emission = graph.add_node("Emission", {"Strength": graph.add_node("ObjectInfo").outputs["Object Index"]})
-    bpy.context.view_layer.material_override = graph.build_material(emission.outputs[0])
+    graph = MaterialGraph()
+    pass_index = graph.add_node("ObjectInfo").outputs["Object Index"]
+    bpy.context.view_layer.material_override = graph.build_emitter({"Strength": pass_index})
     scene.world = None
     scene.cycles.use_denoising, scene.cycles.filter_width = False, 0.01
     width, height = size

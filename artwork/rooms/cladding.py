@@ -4,23 +4,9 @@ from random import uniform
 
 from bpy.types import Material
 
-from artwork.geometry.solids import add_boxes
-from artwork.geometry.transforms import Point, Point2D
-from artwork.materials.graph import ShaderGraph
+from artwork.geometry.solids import Box, add_boxes
+from artwork.geometry.transforms import Point2D
 from artwork.rooms.plan import Room, Wall
-
-
-def create_brick() -> Material:
-    graph = ShaderGraph()
-    clay = graph.add_ramp(
-        graph.add_island_random(), [(0, "#5E3A2E"), (0.25, "#8F4E38"), (0.7, "#A8664A"), (1, "#BB8B6C")]
-    )
-    grit = graph.add_noise(45, 3)
-    lime = graph.add_range(graph.add_noise(3.5, 7), (0.5, 0.78), (0, 0.65))
-    color = graph.vary_brightness(graph.mix_colors(lime, clay, "#C4B5A3"), grit, 0.5)
-    return graph.build_principled(
-        {"Base Color": color, "Roughness": 0.9, "Normal": graph.add_bump(grit, 0.006)}, "#9A6450"
-    )
 
 
 def add_courses(
@@ -28,7 +14,7 @@ def add_courses(
 ) -> None:
     """Cover a rectangle of the wall at y = 0 with rows of `unit`-sized bricks, tiles or boards."""
     (start, end), (bottom, top), (width, height) = x_range, z_range, unit
-    boxes: list[tuple[Point, Point]] = []
+    boxes: list[Box] = []
     for row in range(int(bottom / height), int(top / height) + 1):
         lower, upper = max(bottom, row * height), min(top, (row + 1) * height - joint)
         for column in range(int(start / width) - 2, int(end / width) + 1):
@@ -46,9 +32,8 @@ def add_cladding(room: Room, wall: Wall, unit: Point2D, material: Material, join
         for span in room.get_solid_spans(wall, (0, room.height)):
             add_courses(span, (0, room.height), unit, material, joint)
         for opening in room.get_openings(wall):
-            span = (opening.center - opening.width / 2, opening.center + opening.width / 2)
             for z_range in ((0, opening.bottom), (opening.top, room.height)):
-                add_courses(span, z_range, unit, material, joint)
+                add_courses(opening.x_range, z_range, unit, material, joint)
 
 
 def add_slats(x_range: Point2D, height: float, material: Material, spacing: float = 0.06, gap: float = 0.02) -> None:

@@ -7,10 +7,10 @@ from bpy.types import Material
 
 from artwork.geometry.curves import add_tube
 from artwork.geometry.meshes import add_surface
+from artwork.geometry.noise import sample_noise
 from artwork.geometry.poses import Pose, accept_pose
 from artwork.geometry.solids import add_box, add_boxes, add_sphere
 from artwork.geometry.transforms import Point
-from artwork.geometry.upholstery import sample_noise
 from artwork.materials.surfaces import create_metal, create_mineral, create_paint, create_translucent, create_wood
 from artwork.rooms.plan import Opening, Room
 

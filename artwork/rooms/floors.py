@@ -6,8 +6,8 @@ from random import uniform
 
 from bpy.types import Material
 
-from artwork.geometry.solids import add_box, add_boxes
-from artwork.geometry.transforms import Point, use_frame
+from artwork.geometry.solids import Box, add_box, add_boxes
+from artwork.geometry.transforms import use_frame
 from artwork.materials.surfaces import create_paint, create_wood
 from artwork.rendering.surface_masks import tag_surface
 from artwork.rooms.plan import SURFACE_INDICES, Room
@@ -18,7 +18,7 @@ JOINT = 0.002
 
 def _add_pieces(rectangles: list[tuple[float, float, float, float]], material: Material, joint: float = JOINT) -> None:
     """Add (x, y, width, depth) rectangles, given by their minimum corner."""
-    boxes: list[tuple[Point, Point]] = [
+    boxes: list[Box] = [
         ((x + width / 2, y + depth / 2, -THICKNESS / 2), (width - joint, depth - joint, THICKNESS))
         for x, y, width, depth in rectangles
     ]

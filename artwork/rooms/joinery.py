@@ -4,12 +4,12 @@ from math import cos, radians, sin
 
 from bpy.types import Material
 
+from artwork.geometry.borders import add_rectangular_frame
 from artwork.geometry.curves import add_tube, build_arc, smooth_path
 from artwork.geometry.poses import Pose
 from artwork.geometry.solids import add_box, add_prism
 from artwork.geometry.transforms import Point2D, use_frame
 from artwork.materials.surfaces import create_metal, create_paint
-from artwork.rooms.moldings import add_rectangular_frame
 from artwork.rooms.plan import Opening
 
 SASH_Y = 0.13

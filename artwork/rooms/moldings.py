@@ -2,14 +2,13 @@
 
 from bpy.types import Material
 
+from artwork.geometry.borders import add_rectangular_frame
 from artwork.geometry.curves import build_arc
-from artwork.geometry.poses import Pose, accept_pose
+from artwork.geometry.poses import Pose
 from artwork.geometry.solids import add_boxes, add_prism
 from artwork.geometry.transforms import Point2D, use_frame
 from artwork.materials.surfaces import create_paint, create_wood
-from artwork.rooms.plan import WALLS, Room
-
-TRIM_COLOR = "#F0EEE8"
+from artwork.rooms.plan import TRIM_COLOR, WALLS, Room
 
 
 def add_molding(room: Room, profile: list[Point2D], material: Material) -> None:
@@ -41,15 +40,6 @@ def add_dado(room: Room, height: float, material: Material) -> None:
     add_molding(
         room, [(0.014, height - 0.05), (0.02, height - 0.015), (0.034, height), (0.034, height + 0.02)], material
     )
-
-
-@accept_pose
-def add_rectangular_frame(size: Point2D, material: Material, bar_width: float = 0.028, depth: float = 0.018) -> None:
-    """Add an upright frame of outer `size`, centered on the origin with its back at y = 0."""
-    (width, height), y = size, -depth / 2
-    stiles = [((side * (width - bar_width) / 2, y, 0.0), (bar_width, depth, height)) for side in (-1, 1)]
-    rails = [((0.0, y, side * (height - bar_width) / 2), (width - 2 * bar_width, depth, bar_width)) for side in (-1, 1)]
-    add_boxes(stiles + rails, material, bevel=min(bar_width, depth) * 0.25)
 
 
 def add_wall_panels(x_ranges: list[Point2D], z_ranges: list[Point2D], material: Material) -> None:

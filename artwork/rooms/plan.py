@@ -12,6 +12,7 @@ from artwork.geometry.transforms import Point2D, use_frame
 Wall = Literal["back", "left", "right", "front"]
 WALLS: tuple[Wall, ...] = ("back", "left", "right", "front")
 WALL_THICKNESS = 0.22
+TRIM_COLOR = "#F0EEE8"
 SURFACE_INDICES = {"back": 1, "left": 2, "right": 3, "front": 4, "ceiling": 5, "floor": 6}
 
 
@@ -26,13 +27,17 @@ class Opening:
     kind: Literal["window", "niche", "door"] = "window"
     is_arched: bool = False
     pane_counts: tuple[int, int] = (2, 3)
-    frame_color: str = "#F0EEE8"
+    frame_color: str = TRIM_COLOR
     has_casing: bool = True
 
     @property
     def center(self) -> float:
         """The center's x in the frame of `Room.use_wall`."""
         return self.position if self.wall in ("back", "left") else -self.position
+
+    @property
+    def x_range(self) -> Point2D:
+        return self.center - self.width / 2, self.center + self.width / 2
 
     @property
     def spring_height(self) -> float:
@@ -70,5 +75,5 @@ class Room:
         edges = [start]
         for opening in self.get_openings(wall):
             if opening.bottom < z_range[1] and opening.top > z_range[0]:
-                edges += [opening.center - opening.width / 2, opening.center + opening.width / 2]
+                edges += opening.x_range
         return list(zip(edges[::2], [*edges[1::2], end], strict=True))

@@ -3,25 +3,22 @@
 from bpy.types import Material, Object
 
 from artwork.geometry.curves import build_arc
+from artwork.geometry.polygons import build_outline
 from artwork.geometry.solids import add_box, add_prism
 from artwork.geometry.transforms import Point2D, use_frame
-from artwork.materials.surfaces import create_mineral, create_paint
+from artwork.materials.surfaces import create_paint
 from artwork.rendering.surface_masks import tag_surface
 from artwork.rooms.joinery import add_door, add_window
 from artwork.rooms.plan import SURFACE_INDICES, WALL_THICKNESS, WALLS, Opening, Room, Wall
 
 
-def create_wall_paint(color: str) -> Material:
-    return create_mineral(color, mottle=0.04, scale=1.5, roughness=0.8, relief=0)
-
-
 def _add_wall_section(x_range: Point2D, z_range: Point2D, material: Material, y: float = 0) -> Object:
     (left, right), (bottom, top) = x_range, z_range
-    return add_prism([(left, bottom), (right, bottom), (right, top), (left, top)], (y, y + WALL_THICKNESS), material)
+    return add_prism(build_outline(left, bottom, right, top), (y, y + WALL_THICKNESS), material)
 
 
 def _add_opening_surround(opening: Opening, height: float, material: Material) -> list[Object]:
-    left, right = opening.center - opening.width / 2, opening.center + opening.width / 2
+    left, right = opening.x_range
     head = [(left, opening.top), (right, opening.top)]
     if opening.is_arched:
         head = build_arc(opening.width / 2, 180, 0, (opening.center, opening.spring_height))
@@ -56,7 +53,7 @@ def add_shell(room: Room, wall_material: Material, back_wall_material: Material 
     """Add the walls with their windows and doors, and a white ceiling."""
     for wall in WALLS:
         with room.use_wall(wall):
-            _add_wall(room, wall, (back_wall_material if wall == "back" else None) or wall_material)
+            _add_wall(room, wall, back_wall_material if wall == "back" and back_wall_material else wall_material)
     size = (room.width + 0.4, room.depth + 0.4, 0.2)
     ceiling = add_box((0, -room.depth / 2, room.height + 0.1), size, create_paint("#EEECE7", 0.9), bevel=0)
     tag_surface(ceiling, SURFACE_INDICES["ceiling"])

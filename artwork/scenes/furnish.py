@@ -1,12 +1,15 @@
 """Empty rooms for the Furnish tool, and the first one furnished."""
 
+from artwork.furniture.books import add_book_stack
 from artwork.furniture.chairs import add_bentwood_chair
-from artwork.furniture.decor import add_book_stack, add_bowl, add_candles, add_framed_print, add_rug, add_vase
 from artwork.furniture.finishes import create_brass, create_cane, create_oak, create_walnut
 from artwork.furniture.houseplants import add_bouquet, add_fig_tree, add_palm
 from artwork.furniture.lamps import add_table_lamp, add_woven_pendant
+from artwork.furniture.rugs import add_rug
 from artwork.furniture.storage import add_cabinet
 from artwork.furniture.tables import add_pedestal_table
+from artwork.furniture.tableware import add_bowl, add_candles, add_vase
+from artwork.furniture.wall_decor import add_framed_print
 from artwork.geometry.curves import add_tube, smooth_path
 from artwork.geometry.poses import Pose
 from artwork.geometry.solids import add_boxes, add_sphere
@@ -19,13 +22,14 @@ from artwork.rendering.camera import add_camera
 from artwork.rendering.grading import Grade
 from artwork.rendering.lights import add_sun
 from artwork.rendering.picture import Picture
-from artwork.rooms.cladding import add_cladding, create_brick
+from artwork.rooms.cladding import add_cladding
 from artwork.rooms.daylight import add_daylight
+from artwork.rooms.finishes import create_brick, create_wall_paint
 from artwork.rooms.fixtures import add_curtain_panel, add_fireplace, add_outlet, add_radiator
 from artwork.rooms.floors import add_herringbone_floor, add_plain_floor, add_plank_floor
 from artwork.rooms.moldings import add_baseboard, add_beams, add_cornice
-from artwork.rooms.plan import Opening, Room
-from artwork.rooms.shell import add_shell, create_wall_paint
+from artwork.rooms.plan import TRIM_COLOR, Opening, Room
+from artwork.rooms.shell import add_shell
 
 ARCHED_WINDOWS = tuple(Opening("back", x, width=1.15, bottom=0.55, top=2.8, is_arched=True) for x in (-0.75, 1.15))
 APARTMENT = Room(5.2, 6, 3.15, (*ARCHED_WINDOWS, Opening("right", -3.6, width=1.8)))
@@ -110,7 +114,7 @@ def build_empty_cottage() -> None:
     window = Opening("left", -1.5, width=1.6, bottom=0.05, top=2.15, pane_counts=(4, 4))
     niches = (Opening("back", x, 0.85, 0.7, 2.05, "niche") for x in (-1.45, 1.45))
     door = Opening("right", -1.2, 0.82, 0, 2.03, "door")
-    room, white = Room(4.6, 5.6, 2.55, (window, door, *niches)), create_paint("#F0EEE8", 0.35)
+    room, white = Room(4.6, 5.6, 2.55, (window, door, *niches)), create_paint(TRIM_COLOR, 0.35)
     add_shell(room, create_wall_paint("#D3D6C6"))
     add_plank_floor(room, "#C2A37A", 0.21, 0.45)
     add_baseboard(room)

@@ -2,18 +2,22 @@
 
 from artwork.furniture.appliances import add_kettle, add_refrigerator, add_sink, add_stove, add_tube_television
 from artwork.furniture.beds import add_bed, add_slatted_bed_end
+from artwork.furniture.books import add_book_stack
 from artwork.furniture.chairs import add_spindle_chair
-from artwork.furniture.decor import add_book_stack, add_bowl, add_clock, add_framed_print, add_rug, add_vase
 from artwork.furniture.finishes import create_brass, create_oak, create_varnished_pine, create_walnut
 from artwork.furniture.houseplants import add_bouquet, add_olive_tree, add_snake_plant
 from artwork.furniture.lamps import add_dome_pendant, add_floor_lamp, add_globe_chandelier, add_table_lamp
+from artwork.furniture.rugs import add_rug
 from artwork.furniture.sofas import add_lounge_chair, add_pouf, add_sofa
 from artwork.furniture.storage import add_cabinet, add_shelves
 from artwork.furniture.tables import add_pedestal_table, add_round_table, add_table
+from artwork.furniture.tableware import add_bowl, add_vase
+from artwork.furniture.wall_decor import add_clock, add_framed_print
 from artwork.geometry.poses import Pose
 from artwork.geometry.solids import add_box
+from artwork.materials.images import create_print
 from artwork.materials.surfaces import create_marble, create_mineral, create_paint, create_wood
-from artwork.materials.textiles import create_fabric, create_leather, create_print, create_velvet
+from artwork.materials.textiles import create_fabric, create_leather, create_velvet
 from artwork.patterns.prints import draw_landscape, draw_shapes
 from artwork.patterns.textiles import draw_check, draw_floral, draw_medallion, draw_stripes
 from artwork.rendering.camera import add_camera
@@ -22,11 +26,12 @@ from artwork.rendering.lights import add_sun
 from artwork.rendering.picture import Picture
 from artwork.rooms.cladding import add_courses
 from artwork.rooms.daylight import add_daylight
+from artwork.rooms.finishes import create_wall_paint
 from artwork.rooms.fixtures import add_curtains, add_radiator
 from artwork.rooms.floors import add_herringbone_floor, add_plain_floor, add_tile_floor
 from artwork.rooms.moldings import add_baseboard, add_cornice, add_molding, add_wall_panels
 from artwork.rooms.plan import Opening, Room
-from artwork.rooms.shell import add_shell, create_wall_paint
+from artwork.rooms.shell import add_shell
 
 LIVING_WINDOW = Opening("left", -1.45, width=1.7, bottom=0.55, top=2.45)
 LIVING_NICHE = Opening("back", 1.72, width=0.8, bottom=0.45, top=2.25, kind="niche", is_arched=True)

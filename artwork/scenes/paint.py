@@ -1,21 +1,17 @@
 """Rooms with large clear walls for the Paint tool."""
 
 from artwork.furniture.beds import add_bed, add_padded_headboard
+from artwork.furniture.books import add_book_stack
 from artwork.furniture.chairs import add_spindle_chair
-from artwork.furniture.decor import (
-    add_book_stack,
-    add_bowl,
-    add_candles,
-    add_framed_print,
-    add_rug,
-    add_vase,
-)
 from artwork.furniture.finishes import create_brass, create_oak, create_walnut
 from artwork.furniture.houseplants import add_bouquet, add_fig_tree, add_snake_plant
 from artwork.furniture.lamps import add_dome_pendant, add_paper_lantern, add_table_lamp
+from artwork.furniture.rugs import add_rug
 from artwork.furniture.sofas import add_pouf, add_sofa
 from artwork.furniture.storage import add_cabinet
 from artwork.furniture.tables import add_pedestal_table, add_round_table, add_table
+from artwork.furniture.tableware import add_bowl, add_candles, add_vase
+from artwork.furniture.wall_decor import add_framed_print
 from artwork.geometry.poses import Pose
 from artwork.materials.surfaces import create_paint
 from artwork.materials.textiles import create_fabric, create_leather, create_velvet
@@ -26,11 +22,12 @@ from artwork.rendering.grading import Grade
 from artwork.rendering.lights import add_sun
 from artwork.rendering.picture import Picture
 from artwork.rooms.daylight import add_daylight
+from artwork.rooms.finishes import create_wall_paint
 from artwork.rooms.fixtures import add_curtains, add_outlet, add_radiator
 from artwork.rooms.floors import add_herringbone_floor, add_plank_floor
 from artwork.rooms.moldings import add_baseboard, add_cornice
 from artwork.rooms.plan import Opening, Room
-from artwork.rooms.shell import add_shell, create_wall_paint
+from artwork.rooms.shell import add_shell
 
 
 def build_living_room() -> None:

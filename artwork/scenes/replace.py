@@ -1,12 +1,15 @@
 """Rooms with one obvious piece for the Replace tool, and the first one with that piece replaced."""
 
-from artwork.furniture.decor import add_book_stack, add_bowl, add_framed_print, add_round_mirror, add_rug, add_vase
+from artwork.furniture.books import add_book_stack
 from artwork.furniture.finishes import create_black_steel, create_brass, create_oak, create_walnut
 from artwork.furniture.houseplants import add_bouquet, add_olive_tree, add_palm
 from artwork.furniture.lamps import add_floor_lamp, add_paper_lantern
+from artwork.furniture.rugs import add_rug
 from artwork.furniture.sofas import add_curved_seat, add_sofa
 from artwork.furniture.storage import add_bookcase, add_cabinet
 from artwork.furniture.tables import add_pedestal_table, add_round_table
+from artwork.furniture.tableware import add_bowl, add_vase
+from artwork.furniture.wall_decor import add_framed_print, add_round_mirror
 from artwork.geometry.poses import Pose
 from artwork.geometry.transforms import use_frame
 from artwork.geometry.upholstery import add_pillow
@@ -20,11 +23,12 @@ from artwork.rendering.lights import add_sun
 from artwork.rendering.picture import Picture
 from artwork.rooms.cladding import add_slats
 from artwork.rooms.daylight import add_daylight
+from artwork.rooms.finishes import create_wall_paint
 from artwork.rooms.fixtures import add_curtains, add_outlet
 from artwork.rooms.floors import add_plank_floor, add_tile_floor
 from artwork.rooms.moldings import add_baseboard, add_dado, add_wall_panels
 from artwork.rooms.plan import Opening, Room
-from artwork.rooms.shell import add_shell, create_wall_paint
+from artwork.rooms.shell import add_shell
 
 LOUNGE_GRADE = Grade(key=0.42)
 

@@ -5,12 +5,13 @@ from dataclasses import dataclass
 
 from bpy.types import Material
 
+from artwork.geometry.polygons import Rectangle, build_outline
 from artwork.geometry.solids import add_box
 from artwork.geometry.transforms import use_frame
 from artwork.materials.surfaces import create_paint
 from artwork.outdoor.buildings.openings import Joinery, Opening, add_opening
 from artwork.outdoor.buildings.roofs import GABLE_YAWS, Roof, add_roof, list_sides
-from artwork.outdoor.buildings.tiling import Rectangle, Tiling, add_sheet, add_tiling, build_outline
+from artwork.outdoor.buildings.tiling import Tiling, add_sheet, add_tiling
 from artwork.outdoor.materials import create_lit_interior
 
 STORY_HEIGHT = 2.95

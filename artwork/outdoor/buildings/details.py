@@ -3,11 +3,13 @@
 from bpy.types import Material
 
 from artwork.geometry.curves import add_tube
-from artwork.geometry.solids import add_box, add_boxes, add_cylinder
+from artwork.geometry.polygons import build_outline
+from artwork.geometry.solids import Box, add_box, add_boxes, add_cylinder
 from artwork.geometry.transforms import Point, Point2D, use_frame
 from artwork.materials.surfaces import create_emitter, create_mineral, create_paint
 from artwork.outdoor.buildings.roofs import list_sides
-from artwork.outdoor.buildings.tiling import Tiling, add_tiling, build_outline
+from artwork.outdoor.buildings.tiling import Tiling, add_tiling
+from artwork.outdoor.materials import FIXTURE_COLOR
 from artwork.rendering.lights import add_point_light
 
 STEP_RISE = 0.15
@@ -63,12 +65,10 @@ def add_downspout(x: float, y: float, height: float, material: Material) -> None
 def add_lantern(center: Point, watts: float = 0, height: float = 0.34) -> None:
     """Add a framed lantern; with `watts`, it also lights what is in front of it."""
     width = height * 0.5
-    bars: list[tuple[Point, Point]] = [
-        ((0, 0, side * height / 2), (width + 0.03, width + 0.03, 0.025)) for side in (-1, 1)
-    ]
+    bars: list[Box] = [((0, 0, side * height / 2), (width + 0.03, width + 0.03, 0.025)) for side in (-1, 1)]
     bars += [((i * width / 2, j * width / 2, 0), (0.016, 0.016, height)) for i in (-1, 1) for j in (-1, 1)]
     with use_frame(center):
-        add_boxes(bars, create_paint("#1C1C1C"))
+        add_boxes(bars, create_paint(FIXTURE_COLOR))
         bulb = add_cylinder((0, 0, -height / 2), width * 0.24, height * 0.62, create_emitter("#FFAE58", 4))
         bulb.visible_shadow = False
         if watts:

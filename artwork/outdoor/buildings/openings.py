@@ -7,12 +7,14 @@ from typing import Literal
 
 from bpy.types import Material
 
+from artwork.geometry.borders import build_border
 from artwork.geometry.curves import build_arc
 from artwork.geometry.meshes import add_surface
+from artwork.geometry.polygons import Rectangle, build_outline
 from artwork.geometry.solids import add_box, add_boxes, add_prism, add_sphere
 from artwork.geometry.transforms import Point, use_frame
 from artwork.materials.surfaces import create_emitter, create_metal, create_paint, create_translucent
-from artwork.outdoor.buildings.tiling import Rectangle, Tiling, add_sheet, add_tiling, build_outline
+from artwork.outdoor.buildings.tiling import Tiling, add_sheet, add_tiling
 from artwork.outdoor.materials import create_glazing
 
 FURNITURE_COLORS = ("#6B4A32", "#C9BBA5", "#4A5648", "#A8683C")
@@ -47,15 +49,9 @@ class Joinery:
     is_lit: bool = False
 
 
-def _build_border(width: float, height: float, bar: float, y: float, depth: float) -> list[tuple[Point, Point]]:
-    """Return four bars that line the inside of a rectangle centered on the origin."""
-    stiles = [((side * (width - bar) / 2, y, 0), (bar, depth, height)) for side in (-1, 1)]
-    return stiles + [((0, y, side * (height - bar) / 2), (width - 2 * bar, depth, bar)) for side in (-1, 1)]
-
-
 def _add_sash(width: float, height: float, joinery: Joinery) -> None:
     columns, rows = joinery.pane_counts
-    bars = _build_border(width, height, 0.05, 0.04, 0.08)
+    bars = build_border(width, height, 0.05, 0.04, 0.08)
     bars += [((width * (index / columns - 0.5), 0.04, 0), (0.024, 0.03, height)) for index in range(1, columns)]
     bars += [((0, 0.04, height * (index / rows - 0.5)), (width, 0.034, 0.026)) for index in range(1, rows)]
     add_boxes(bars, joinery.frame)
@@ -87,7 +83,7 @@ def _add_shutter(x: float, width: float, height: float, material: Material) -> N
     ]
     with use_frame((x, 0, 0)):
         panel = ((0, -0.025, 0), (width - 0.01, 0.02, height - 0.01))
-        add_boxes([panel, *slats, *_build_border(width, height, 0.05, -0.05, 0.05)], material)
+        add_boxes([panel, *slats, *build_border(width, height, 0.05, -0.05, 0.05)], material)
 
 
 def _add_window(opening: Opening, joinery: Joinery) -> None:
@@ -130,9 +126,7 @@ def add_opening(opening: Opening, joinery: Joinery, wall_material: Material) -> 
         if opening.is_arched:
             _add_spandrels(width, height, wall_material)
         else:
-            add_boxes(
-                _build_border(width + 2 * casing, height + 2 * casing, casing + 0.004, 0.03, 0.17), joinery.casing
-            )
+            add_boxes(build_border(width + 2 * casing, height + 2 * casing, casing + 0.004, 0.03, 0.17), joinery.casing)
         if opening.kind == "window":
             _add_window(opening, joinery)
         elif opening.kind == "door":

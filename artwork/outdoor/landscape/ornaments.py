@@ -9,10 +9,11 @@ from artwork.geometry.curves import add_tube
 from artwork.geometry.solids import add_boxes, add_cylinder, add_lathe, add_prism, add_sphere
 from artwork.geometry.transforms import Point, Point2D, use_frame
 from artwork.materials.surfaces import create_emitter, create_mineral, create_paint
-from artwork.outdoor.materials import create_water
+from artwork.outdoor.materials import FIXTURE_COLOR, create_water
 from artwork.outdoor.plants.planting import add_plants
 from artwork.rendering.lights import add_point_light
 
+CABLE_SAG = 0.28
 POT_PROFILE = (
     (0, 0),
     (0.62, 0),
@@ -33,20 +34,20 @@ def add_potted_plant(base: Point, radius: float, color: str, plant: Mesh, plant_
     add_plants(plant, [base[:2]], plant_scale, base[2] + radius * 1.8)
 
 
-def add_path_light(position: Point2D, watts: float = 5) -> None:
-    black = create_paint("#1C1C1C")
+def add_path_light(position: Point2D) -> None:
+    black = create_paint(FIXTURE_COLOR)
     with use_frame((*position, 0)):
         add_cylinder((0, 0, 0), 0.035, 0.44, black)
         add_cylinder((0, 0, 0.44), 0.032, 0.07, create_emitter("#FFC27A", 9)).visible_shadow = False
         add_cylinder((0, 0, 0.51), 0.06, 0.02, black)
-        add_point_light((0, 0, 0.49), watts, "#FFB870", 0.01)
+        add_point_light((0, 0, 0.49), 5, "#FFB870", 0.01)
 
 
-def add_string_lights(start: Point, end: Point, sag: float = 0.28) -> None:
+def add_string_lights(start: Point, end: Point) -> None:
     fractions = np.linspace(0, 1, int(dist(start, end) / 0.4) + 2)
     points = np.linspace(start, end, len(fractions))
-    points[:, 2] -= 4 * sag * fractions * (1 - fractions)
-    add_tube(points.tolist(), 0.006, create_paint("#1C1C1C"))
+    points[:, 2] -= 4 * CABLE_SAG * fractions * (1 - fractions)
+    add_tube(points.tolist(), 0.006, create_paint(FIXTURE_COLOR))
     bulb = create_emitter("#FFAE50", 9)
     for x, y, z in points[1:-1].tolist():
         add_sphere((x, y, z - 0.05), 0.024, bulb)
@@ -87,4 +88,4 @@ def add_trash_bin(position: Point2D, yaw: float, color: str) -> None:
         add_boxes([((0, 0, 0.93), (0.6, 0.62, 0.05)), ((0, 0, 0.99), (0.58, 0.64, 0.05))], plastic, 0.02)
         for x in (-0.29, 0.23):
             with use_frame((x, 0.24, 0.1), roll=90):
-                add_cylinder((0, 0, 0), 0.1, 0.06, create_paint("#1C1C1C"))
+                add_cylinder((0, 0, 0), 0.1, 0.06, create_paint(FIXTURE_COLOR))

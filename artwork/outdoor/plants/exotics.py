@@ -54,11 +54,11 @@ def create_palm(height: float) -> Mesh:
     return builder.build_mesh(gloss=0.04)
 
 
-def create_banana(height: float, palette: Palette = TROPICAL_GREENS) -> Mesh:
+def create_banana(height: float) -> Mesh:
     builder = PlantBuilder()
     count, point_count = 13, 30
     stalks = sample_arcs(np.zeros(3), sample_uniform(74, 89, count), 8, height * sample_uniform(0.2, 0.6, count))
-    colors = sample_colors(palette, count)[:, None]
+    colors = sample_colors(TROPICAL_GREENS, count)[:, None]
     builder.add_stems(stalks, np.linspace(0.02, 0.006, 6) * height, colors)
     lengths = height * sample_uniform(0.45, 0.62, count)
     spines = sample_arcs(stalks[:, -1], sample_uniform(45, 82, count), 75, lengths, point_count)

@@ -5,15 +5,13 @@ from dataclasses import dataclass
 
 import bpy
 import numpy as np
-from numpy.typing import NDArray
 
-from artwork.geometry.solids import add_box
-from artwork.geometry.transforms import Point2D, add_object
-from artwork.outdoor.materials import create_aggregate
+from artwork.geometry.polygons import Outline, compute_inside_mask
+from artwork.geometry.transforms import add_object
+from artwork.outdoor.landscape.surfaces import add_ground
 from artwork.outdoor.plants.builder import PlantBuilder
 from artwork.outdoor.plants.sampling import (
     UP,
-    Array,
     Palette,
     interpolate_colors,
     sample_directions,
@@ -32,7 +30,7 @@ class Turf:
     soil_colors: Palette
     height: float
     patchiness: float
-    bare_threshold: float = 9
+    bare_threshold: float = np.inf
     """No grass grows where the unit-variance dryness field exceeds this value."""
     stripe_contrast: float = 0
 
@@ -44,20 +42,7 @@ WORN = Turf(("#4E7034", "#7C8F46", "#B0A26C"), ("#62533C", "#8F7C5C"), 0.075, 0.
 SPARSE = Turf(("#5F7A3A", "#8E9650", "#B8A874"), ("#7A634A", "#A58C6C"), 0.08, 0.2, -0.7)
 
 
-def _compute_inside_mask(points: Array, outline: Sequence[Point2D]) -> NDArray[np.bool_]:
-    x, y = points[:, 0], points[:, 1]
-    inside = np.zeros(len(points), bool)
-    for (x0, y0), (x1, y1) in zip(outline, [*outline[1:], outline[0]], strict=True):
-        if y0 != y1:
-            inside ^= ((y0 > y) != (y1 > y)) & (x < x0 + (y - y0) * (x1 - x0) / (y1 - y0))
-    return inside
-
-
-def add_ground(colors: Palette, particle_scale: float = 45) -> None:
-    add_box((0, 0, -0.5), (400, 400, 1), create_aggregate(*colors, scale=particle_scale), 0)
-
-
-def add_lawn(turf: Turf, excluded_outlines: Sequence[Sequence[Point2D]] = ()) -> None:
+def add_lawn(turf: Turf, excluded_outlines: Sequence[Outline] = ()) -> None:
     """Cover the ground outside `excluded_outlines`. The scene must already have its camera."""
     add_ground(turf.soil_colors)
     camera = np.array(bpy.context.scene.camera.matrix_world)
@@ -68,7 +53,7 @@ def add_lawn(turf: Turf, excluded_outlines: Sequence[Sequence[Point2D]] = ()) ->
     dryness = 0.7 * sample_noise(roots, 0.9) + 0.55 * sample_noise(roots, 3.5) + 0.4 * sample_noise(roots, 14)
     is_kept = dryness + sample_uniform(-0.7, 0.7, BLADE_COUNT) < turf.bare_threshold
     for outline in excluded_outlines:
-        is_kept &= ~_compute_inside_mask(roots, outline)
+        is_kept &= ~compute_inside_mask(roots, outline)
     roots, distances, dryness = roots[is_kept], distances[is_kept], dryness[is_kept]
 
     count = len(roots)

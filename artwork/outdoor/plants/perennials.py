@@ -5,6 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 from bpy.types import Mesh
 
+from artwork.outdoor.plants.blossoms import Blossom, add_flower_heads
 from artwork.outdoor.plants.builder import PlantBuilder
 from artwork.outdoor.plants.sampling import (
     UP,
@@ -16,7 +17,6 @@ from artwork.outdoor.plants.sampling import (
     sample_directions,
     sample_uniform,
 )
-from artwork.outdoor.plants.shrubs import Blossom, add_flower_heads
 
 
 @dataclass(frozen=True)

@@ -2,7 +2,7 @@
 
 import random
 from collections.abc import Iterable
-from math import cos, sin, sqrt
+from math import cos, dist, sin, sqrt
 
 import numpy as np
 from bpy.types import Mesh
@@ -31,7 +31,7 @@ def add_drift(mesh: Mesh, center: Point2D, radii: Point2D, count: int, scale: fl
 
 def add_hedge(mesh: Mesh, start: Point2D, end: Point2D, scale: float = 1) -> None:
     """Join square shrubs along an axis-aligned line."""
-    count = int(np.linalg.norm(np.subtract(end, start)) / (0.8 * scale)) + 2
+    count = int(dist(start, end) / (0.8 * scale)) + 2
     for x, y in np.linspace(start, end, count).tolist():
         with use_frame((x, y, 0), yaw=90 * random.randrange(4), scale=scale):
             add_object(mesh)

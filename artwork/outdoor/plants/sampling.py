@@ -7,15 +7,12 @@ import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
 from artwork.materials.colors import parse_color
+from artwork.seeding import create_generator
 
 Array = NDArray[np.float64]
 Palette = Sequence[str]
 UP = np.array([0.0, 0.0, 1.0])
 GOLDEN_ANGLE = 2.39996
-
-
-def create_generator() -> np.random.Generator:
-    return np.random.default_rng(random.getrandbits(32))
 
 
 def sample_uniform(low: float, high: float, *shape: int) -> Array:

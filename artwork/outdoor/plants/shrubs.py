@@ -7,28 +7,20 @@ import numpy as np
 from bpy.types import Mesh
 
 from artwork.geometry.transforms import Point, add_object
+from artwork.outdoor.plants.blossoms import Blossom, add_flower_heads
 from artwork.outdoor.plants.builder import PlantBuilder
 from artwork.outdoor.plants.sampling import (
     UP,
-    Array,
     Palette,
-    create_generator,
     interpolate_colors,
     sample_colors,
     sample_directions,
     sample_noise,
     sample_uniform,
 )
+from artwork.seeding import create_generator
 
 GREENS = ("#34542A", "#547A33", "#86A245")
-
-
-@dataclass(frozen=True)
-class Blossom:
-    colors: Palette
-    radius: float
-    count: int
-    petal_count: int = 40
 
 
 @dataclass(frozen=True)
@@ -61,18 +53,6 @@ GERANIUM = Shrub(0.3, 0.42, 0.06, 1200, blossom=Blossom(("#C8202A", "#F0483C"), 
 DAISY = Shrub(0.36, 0.5, 0.05, 1500, irregularity=0.2, blossom=Blossom(("#F0B323", "#FBDC55"), 0.022, 190, 12))
 PINK_CLIMBER = Blossom(("#E2779B", "#F8BCCB", "#FFE6E8"), 0.04, 30, 60)
 BOUGAINVILLEA = Blossom(("#B81A6C", "#E5439A"), 0.07, 70, 26)
-
-
-def add_flower_heads(builder: PlantBuilder, centers: Array, blossom: Blossom) -> None:
-    count, petal_count = len(centers), blossom.petal_count
-    normals = sample_directions(count * petal_count)
-    radii = np.repeat(blossom.radius * sample_uniform(0.65, 1.15, count, 1), petal_count, axis=0)
-    bases = np.repeat(centers, petal_count, axis=0) + normals * radii * (1, 1, 0.8)
-    colors = np.repeat(sample_colors(blossom.colors, count), petal_count, axis=0)
-    petal_length = blossom.radius * 5 / petal_count**0.5
-    builder.add_leaves(
-        bases, normals + 0.5 * sample_directions(len(bases)), petal_length, colors, 0.9, translucency=0.12
-    )
 
 
 def create_shrub(shrub: Shrub) -> Mesh:

@@ -1,16 +1,18 @@
 """The second and third Garden examples."""
 
+from artwork.geometry.polygons import build_outline
 from artwork.materials.surfaces import create_paint
 from artwork.outdoor.buildings import finishes
 from artwork.outdoor.buildings.blocks import Facade, add_block
 from artwork.outdoor.buildings.details import add_downspout, add_lantern, add_pier, add_steps
 from artwork.outdoor.buildings.openings import Joinery, Opening
 from artwork.outdoor.buildings.roofs import Roof
-from artwork.outdoor.buildings.tiling import build_outline
 from artwork.outdoor.landscape.backdrop import add_neighbor, add_woodland
+from artwork.outdoor.landscape.fences import add_fence
 from artwork.outdoor.landscape.ornaments import add_potted_plant
+from artwork.outdoor.landscape.rocks import add_pebbles
 from artwork.outdoor.landscape.structures import add_shed
-from artwork.outdoor.landscape.surfaces import add_fence, add_paving, add_pebbles
+from artwork.outdoor.landscape.surfaces import add_paving
 from artwork.outdoor.materials import create_weathered
 from artwork.outdoor.plants import lawn, perennials, shrubs, trees
 from artwork.outdoor.plants.planting import add_plants, add_row

@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from artwork.geometry.polygons import build_outline
 from artwork.geometry.solids import add_box
 from artwork.geometry.transforms import use_frame
 from artwork.materials.surfaces import create_paint, create_wood
@@ -10,11 +11,11 @@ from artwork.outdoor.buildings.blocks import Facade, add_block
 from artwork.outdoor.buildings.details import add_chimney, add_lantern, add_railing, add_steps
 from artwork.outdoor.buildings.openings import Joinery, Opening
 from artwork.outdoor.buildings.roofs import Roof
-from artwork.outdoor.buildings.tiling import build_outline
 from artwork.outdoor.landscape.backdrop import add_woodland
 from artwork.outdoor.landscape.ornaments import add_potted_plant
+from artwork.outdoor.landscape.rocks import add_rock
 from artwork.outdoor.landscape.structures import add_pool
-from artwork.outdoor.landscape.surfaces import PALE_GRAVEL, add_paving, add_rock
+from artwork.outdoor.landscape.surfaces import PALE_GRAVEL, add_ground, add_paving
 from artwork.outdoor.materials import create_weathered
 from artwork.outdoor.plants import lawn, perennials, shrubs, trees
 from artwork.outdoor.plants.planting import add_drift, add_plants, add_row
@@ -88,7 +89,7 @@ def build_mediterranean() -> None:
     clay = create_weathered("#B87850", "#D29E74")
     add_steps(-2.15, 0, 2.6, 0.7, 2, clay)
     add_lantern((-3.4, -0.14, 2.2))
-    lawn.add_ground(PALE_GRAVEL)
+    add_ground(PALE_GRAVEL)
     add_paving(build_outline(-3.4, -16, -0.9, -1), finishes.create_slabs(clay, (0.4, 0.4), "#C9B99C"))
     add_plants(shrubs.create_shrub(shrubs.CYPRESS), [(-5.2, -0.4), (6.2, 1), (1.2, 9)], 1.15)
     shrubs.add_climber(

@@ -5,16 +5,19 @@ from dataclasses import replace
 from bpy.types import Material
 
 from artwork.geometry.curves import build_arc
+from artwork.geometry.polygons import build_outline
 from artwork.geometry.solids import add_box, add_cylinder
 from artwork.geometry.transforms import use_frame
 from artwork.materials.surfaces import create_mineral, create_paint
 from artwork.outdoor.buildings import finishes
 from artwork.outdoor.buildings.details import add_lantern
-from artwork.outdoor.buildings.tiling import Tiling, build_outline
+from artwork.outdoor.buildings.tiling import Tiling
 from artwork.outdoor.landscape.backdrop import add_neighbor, add_woodland
+from artwork.outdoor.landscape.fences import add_fence
 from artwork.outdoor.landscape.ornaments import add_potted_plant, add_string_lights, add_trash_bin
-from artwork.outdoor.landscape.structures import add_outdoor_sofa, add_pergola
-from artwork.outdoor.landscape.surfaces import add_bed, add_fence, add_paving
+from artwork.outdoor.landscape.seating import add_outdoor_sofa
+from artwork.outdoor.landscape.structures import add_pergola
+from artwork.outdoor.landscape.surfaces import add_bed, add_paving
 from artwork.outdoor.materials import create_weathered
 from artwork.outdoor.plants import exotics, lawn, perennials, shrubs, trees
 from artwork.outdoor.plants.planting import add_drift, add_plants, add_row

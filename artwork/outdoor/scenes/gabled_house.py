@@ -5,6 +5,7 @@ from dataclasses import replace
 from bpy.types import Material
 
 from artwork.geometry.curves import smooth_path
+from artwork.geometry.polygons import build_outline
 from artwork.geometry.solids import add_box
 from artwork.geometry.transforms import use_frame
 from artwork.materials.surfaces import create_paint, create_wood
@@ -13,7 +14,7 @@ from artwork.outdoor.buildings.blocks import Facade, add_block
 from artwork.outdoor.buildings.details import add_chimney, add_downspout, add_lantern, add_post, add_steps
 from artwork.outdoor.buildings.openings import Joinery, Opening
 from artwork.outdoor.buildings.roofs import Roof, add_roof
-from artwork.outdoor.buildings.tiling import Tiling, build_outline
+from artwork.outdoor.buildings.tiling import Tiling
 from artwork.outdoor.landscape.backdrop import add_woodland
 from artwork.outdoor.landscape.ornaments import add_path_light, add_potted_plant
 from artwork.outdoor.landscape.surfaces import DARK_GRAVEL, add_bed, add_paving
@@ -82,7 +83,7 @@ def _add_planting() -> None:
     add_row(feather_grass, (2.9, -7), (3.3, -1.9), 8, 0.85)
     add_plants(trees.create_tree(trees.SERVICEBERRY), [(-8.3, 1), (-10.2, -5.2)], 1.15)
     add_row(shrubs.create_shrub(shrubs.CRANESBILL), (-1.1, -10.1), (-0.3, -10.5), 3, 0.8)
-    add_plants(trees.create_tree(trees.CHERRY), [(8.4, 1.2)], 1)
+    add_plants(trees.create_tree(trees.CHERRY), [(8.4, 1.2)])
     add_row(shrubs.create_shrub(shrubs.MOSS), (-1.9, -8.6), (-2.2, -3.4), 8, 0.7)
     add_row(shrubs.create_shrub(shrubs.CRANESBILL), (3.8, -2.5), (8, -2.3), 9)
     add_drift(feather_grass, (7.6, -1), (0.9, 0.8), 6, 1.2)

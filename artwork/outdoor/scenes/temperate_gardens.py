@@ -5,16 +5,19 @@ from math import hypot, sin
 
 from artwork.geometry.curves import add_tube, build_arc
 from artwork.geometry.meshes import add_surface
+from artwork.geometry.polygons import build_outline
 from artwork.geometry.solids import add_box
 from artwork.geometry.transforms import Point, use_frame
 from artwork.materials.surfaces import create_paint
 from artwork.outdoor.buildings import finishes
 from artwork.outdoor.buildings.details import add_pier, add_railing
-from artwork.outdoor.buildings.tiling import build_outline
 from artwork.outdoor.landscape.backdrop import add_woodland
+from artwork.outdoor.landscape.fences import add_fence
 from artwork.outdoor.landscape.ornaments import add_stone_lantern
-from artwork.outdoor.landscape.structures import add_outdoor_sofa, add_pool
-from artwork.outdoor.landscape.surfaces import DARK_GRAVEL, MULCH, add_fence, add_paving, add_rock
+from artwork.outdoor.landscape.rocks import add_rock
+from artwork.outdoor.landscape.seating import add_outdoor_sofa
+from artwork.outdoor.landscape.structures import add_pool
+from artwork.outdoor.landscape.surfaces import DARK_GRAVEL, MULCH, add_ground, add_paving
 from artwork.outdoor.materials import create_aggregate, create_weathered
 from artwork.outdoor.plants import exotics, lawn, perennials, shrubs, trees
 from artwork.outdoor.plants.planting import add_drift, add_plants, add_row
@@ -67,7 +70,7 @@ def build_modern() -> None:
     add_camera((0, 0, 1.5), (0, 9, 1.05), 42)
     set_sky(replace(DUSK, ambient_color="#CDD6F2", sun_strength=0.8), -30)
     add_woodland(24, [])
-    lawn.add_ground(DARK_GRAVEL)
+    add_ground(DARK_GRAVEL)
     stone = create_weathered("#D2D0CA", "#DEDCD6", stain=0.06, grain=0.05)
     add_pool((-0.75, 2, 0.75, 7.4), "#123840", stone)
     add_paving(build_outline(-4, 7.55, 4, 10), finishes.create_slabs(stone, (1.2, 0.6)), 0.08)
@@ -102,7 +105,7 @@ def _compute_raked_point(u: float, v: float) -> Point:
 def build_zen() -> None:
     add_camera((0, 0, 1.9), (0, 7, 0.85), 47)
     set_sky(replace(HAZY, sun_strength=4, sun_elevation=27, sun_angle=2, ambient_strength=0.95), -82)
-    lawn.add_ground(MULCH)
+    add_ground(MULCH)
     add_surface(_compute_raked_point, (320, 320), create_aggregate("#8F8B80", "#D2CDC0", scale=70))
     granite, moss = create_weathered("#6C6C68", stain=0.5, grain=0.4), shrubs.create_shrub(shrubs.MOSS)
     for x, y, radius in ZEN_ISLANDS:

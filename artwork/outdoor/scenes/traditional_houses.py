@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from artwork.geometry.polygons import build_outline
 from artwork.geometry.solids import add_box, add_lathe, add_prism
 from artwork.geometry.transforms import use_frame
 from artwork.materials.surfaces import create_paint, create_wood
@@ -10,7 +11,7 @@ from artwork.outdoor.buildings.blocks import Facade, add_block
 from artwork.outdoor.buildings.details import add_chimney, add_lantern, add_pier, add_post, add_railing, add_steps
 from artwork.outdoor.buildings.openings import Joinery, Opening
 from artwork.outdoor.buildings.roofs import Roof, add_roof
-from artwork.outdoor.buildings.tiling import add_tiling, build_outline
+from artwork.outdoor.buildings.tiling import add_tiling
 from artwork.outdoor.landscape.backdrop import add_woodland
 from artwork.outdoor.landscape.surfaces import PALE_GRAVEL, add_bed, add_paving
 from artwork.outdoor.materials import create_weathered

@@ -2,15 +2,17 @@
 
 from dataclasses import replace
 
+from artwork.geometry.polygons import build_outline
 from artwork.geometry.transforms import add_object
 from artwork.outdoor.buildings import finishes
 from artwork.outdoor.buildings.details import add_pier
-from artwork.outdoor.buildings.tiling import build_outline
 from artwork.outdoor.landscape.ornaments import add_fountain, add_potted_plant
+from artwork.outdoor.landscape.rocks import add_pebbles, add_rock
 from artwork.outdoor.landscape.structures import add_pool
-from artwork.outdoor.landscape.surfaces import MULCH, add_paving, add_pebbles, add_rock
+from artwork.outdoor.landscape.surfaces import MULCH, add_ground, add_paving
 from artwork.outdoor.materials import create_weathered
-from artwork.outdoor.plants import exotics, lawn, perennials, shrubs, trees
+from artwork.outdoor.plants import exotics, perennials, shrubs, trees
+from artwork.outdoor.plants.blossoms import Blossom
 from artwork.outdoor.plants.planting import add_plants, add_row
 from artwork.outdoor.sky import CLEAR, GOLDEN, set_sky
 from artwork.rendering.camera import add_camera
@@ -21,7 +23,7 @@ PALO_VERDE = replace(trees.OLIVE, height=4.8, crown_radius=2.5, trunk_radius=0.1
 def build_mediterranean() -> None:
     add_camera((0, 0, 1.45), (0, 8, 1.6), 44)
     set_sky(replace(CLEAR, zenith_color="#3C84DC", cloud_cover=0.2, sun_color="#FFE2B8", sun_elevation=35), 58)
-    lawn.add_ground(("#B8A484", "#E8DAC0"))
+    add_ground(("#B8A484", "#E8DAC0"))
     add_paving(
         build_outline(-4, 1, 4, 9),
         finishes.create_slabs(create_weathered("#C49468", "#E0BE94"), (0.42, 0.42), "#C9B99C"),
@@ -46,7 +48,7 @@ def build_mediterranean() -> None:
 def build_tropical() -> None:
     add_camera((0, 0, 1.5), (0, 9, 1.75), 40)
     set_sky(replace(CLEAR, sun_elevation=55, cloud_cover=0.35), -35)
-    lawn.add_ground(MULCH)
+    add_ground(MULCH)
     add_paving(build_outline(-3, 0, 3, 8.4), finishes.create_boards("#96643C", is_vertical=False))
     add_pool((-1.3, 3.2, 1.6, 7.6), "#1C6F7A", create_weathered("#DDD2BA"))
     add_plants(exotics.create_palm(3.9), [(-2.2, 10), (2.9, 11), (0.4, 15), (-5, 14), (5.6, 15)])
@@ -56,7 +58,7 @@ def build_tropical() -> None:
     add_plants(exotics.create_fern(1.25), [(-1.9, 5.4), (2.2, 6), (-1.9, 8), (1.7, 8.4), (-0.6, 8.5)])
     cordyline = exotics.create_rosette(0.85, 0.13, 40, ("#7C1838", "#D8386A"), 35)
     add_plants(cordyline, [(-1.3, 8.6), (2.1, 7.4), (-2, 6.6)], z=0.45)
-    hibiscus = replace(shrubs.ROSE, leaf_length=0.09, blossom=shrubs.Blossom(("#F04A1C", "#FF9A20"), 0.06, 70))
+    hibiscus = replace(shrubs.ROSE, leaf_length=0.09, blossom=Blossom(("#F04A1C", "#FF9A20"), 0.06, 70))
     add_plants(shrubs.create_shrub(hibiscus), [(0.95, 8.7), (-2.7, 8.3)], 1.2)
     add_row(shrubs.create_shrub(shrubs.LAUREL), (-7, 12.5), (7, 12.5), 9, 1.3)
 
@@ -65,7 +67,7 @@ def build_desert() -> None:
     add_camera((0, 0, 1.25), (0, 8, 1.5), 44)
     set_sky(replace(GOLDEN, zenith_color="#3F8AD6", cloud_cover=0.33), -66)
     sand = ("#B89468", "#E6CCA4")
-    lawn.add_ground(sand, 70)
+    add_ground(sand, 70)
     add_pebbles((-4, 2, 4, 10), 0.016, 30_000, sand)
     add_pier((-2.6, 10.5), (6.4, 0.4, 2.1), finishes.create_stucco("#C4805C", 0.25), "#C4805C")
     add_pier((3.5, 11.5), (7, 0.4, 1.3), finishes.create_stucco("#E2B48A"), "#E2B48A")

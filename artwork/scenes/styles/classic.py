@@ -1,39 +1,35 @@
 """Thumbnails of the period and regional interior styles."""
 
 from artwork.furniture.chairs import add_rattan_chair, add_spindle_chair
-from artwork.furniture.decor import (
-    add_bowl,
-    add_candles,
-    add_framed_print,
-    add_round_mirror,
-    add_rug,
-    add_vase,
-    add_woven_plate,
-)
 from artwork.furniture.finishes import create_black_steel, create_brass, create_cane, create_walnut
 from artwork.furniture.houseplants import add_bouquet, add_olive_tree, add_palm, add_snake_plant, add_trailing_plant
 from artwork.furniture.lamps import add_dome_pendant, add_floor_lamp, add_globe_chandelier, add_table_lamp
+from artwork.furniture.rugs import add_rug
 from artwork.furniture.sofas import add_curved_seat, add_lounge_chair, add_pouf, add_sofa
 from artwork.furniture.storage import add_cabinet
 from artwork.furniture.tables import add_pedestal_table, add_round_table, add_table
+from artwork.furniture.tableware import add_bowl, add_candles, add_vase
+from artwork.furniture.wall_decor import add_framed_print, add_round_mirror, add_woven_plate
+from artwork.geometry.borders import add_rectangular_frame
 from artwork.geometry.curves import add_tube
 from artwork.geometry.poses import Pose
 from artwork.geometry.solids import add_box, add_boxes, add_sphere
 from artwork.geometry.transforms import use_frame
 from artwork.geometry.upholstery import add_cushion, add_pillow, add_throw
+from artwork.materials.images import create_print
 from artwork.materials.surfaces import create_marble, create_mineral, create_paint, create_wood
-from artwork.materials.textiles import create_fabric, create_lampshade, create_leather, create_print, create_velvet
+from artwork.materials.textiles import create_fabric, create_lampshade, create_leather, create_velvet
 from artwork.patterns.prints import draw_landscape, draw_shapes
 from artwork.patterns.textiles import draw_check, draw_fans, draw_floral, draw_kilim, draw_medallion, draw_stripes
 from artwork.rendering.grading import Grade
 from artwork.rendering.lights import add_point_light
 from artwork.rendering.picture import Picture
 from artwork.rooms.cladding import add_cladding, add_slats
+from artwork.rooms.finishes import create_wall_paint
 from artwork.rooms.fixtures import add_fireplace
 from artwork.rooms.floors import add_herringbone_floor, add_plank_floor, add_tile_floor
-from artwork.rooms.moldings import add_baseboard, add_dado, add_rectangular_frame, add_wall_panels
+from artwork.rooms.moldings import add_baseboard, add_dado, add_wall_panels
 from artwork.rooms.plan import Opening
-from artwork.rooms.shell import create_wall_paint
 from artwork.scenes.styles.studio import add_studio
 
 

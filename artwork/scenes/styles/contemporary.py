@@ -1,19 +1,14 @@
 """Thumbnails of the pared-back interior styles."""
 
-from artwork.furniture.decor import (
-    add_book_stack,
-    add_bowl,
-    add_candles,
-    add_clock,
-    add_framed_print,
-    add_rug,
-    add_vase,
-)
+from artwork.furniture.books import add_book_stack
 from artwork.furniture.finishes import create_black_steel, create_cane, create_oak, create_walnut
 from artwork.furniture.houseplants import add_bouquet, add_fig_tree, add_palm
 from artwork.furniture.lamps import add_arc_lamp, add_dome_pendant, add_paper_lantern, add_woven_pendant
+from artwork.furniture.rugs import add_rug
 from artwork.furniture.sofas import add_curved_seat, add_pouf, add_sofa
 from artwork.furniture.tables import add_round_table, add_slab_table, add_table
+from artwork.furniture.tableware import add_bowl, add_candles, add_vase
+from artwork.furniture.wall_decor import add_clock, add_framed_print
 from artwork.geometry.curves import add_tube
 from artwork.geometry.poses import Pose
 from artwork.geometry.solids import add_box, add_cylinder
@@ -24,11 +19,11 @@ from artwork.patterns.prints import draw_botanical, draw_color_field, draw_ink_c
 from artwork.patterns.textiles import draw_check, draw_jute, draw_lattice, draw_stripes
 from artwork.rendering.grading import Grade
 from artwork.rendering.picture import Picture
-from artwork.rooms.cladding import add_cladding, add_courses, add_slats, create_brick
+from artwork.rooms.cladding import add_cladding, add_courses, add_slats
+from artwork.rooms.finishes import create_brick, create_wall_paint
 from artwork.rooms.floors import add_plain_floor, add_plank_floor, add_tile_floor
 from artwork.rooms.moldings import add_baseboard
 from artwork.rooms.plan import Opening
-from artwork.rooms.shell import create_wall_paint
 from artwork.scenes.styles.studio import add_studio
 
 

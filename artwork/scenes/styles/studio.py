@@ -5,8 +5,9 @@ from bpy.types import Material
 from artwork.rendering.camera import add_camera
 from artwork.rendering.lights import add_sun
 from artwork.rooms.daylight import add_daylight
+from artwork.rooms.finishes import create_wall_paint
 from artwork.rooms.plan import Opening, Room
-from artwork.rooms.shell import add_shell, create_wall_paint
+from artwork.rooms.shell import add_shell
 
 
 def add_studio(wall_material: Material, *openings: Opening, sun_strength: float = 9, camera_x: float = 0) -> Room:
