@@ -16,10 +16,12 @@ def main() -> None:
     mode.add_argument("--regrade", action="store_true", help="apply the grade to the last render")
     arguments = parser.parse_args()
 
-    pictures = [picture for pattern in arguments.patterns for picture in PICTURES if fnmatch(picture.name, pattern)]
+    pictures = []
     for pattern in arguments.patterns:
-        if not any(fnmatch(picture.name, pattern) for picture in pictures):
+        matches = [picture for picture in PICTURES if fnmatch(picture.name, pattern)]
+        if not matches:
             parser.error(f"pattern {pattern!r} matches none of: {', '.join(picture.name for picture in PICTURES)}")
+        pictures += matches
 
     for picture in pictures:
         if arguments.preview:

@@ -14,7 +14,7 @@ SHOULDER_KNEE = 0.5
 
 
 def measure_exposure(room: PaintRoom, linear: FloatImage) -> FloatImage:
-    """Return gains that expose for the median, unless that would clip the whites of a dark room."""
+    """Return gains that expose for the median, unless that would clip the highlights of a dark room."""
     balance = np.reciprocal(np.array(parse_color(room.light.white_point)[:3], np.float32))
     gains = balance * measure_gains(linear * balance, GRADE)
     bright_level = float(np.percentile((linear * gains).mean(axis=2), DARK_ROOM_PERCENTILE))

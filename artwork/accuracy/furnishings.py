@@ -1,4 +1,4 @@
-"""Furniture along the back wall, with the frames, leaves and pale fabrics that make a wall hard to select."""
+"""Furniture along the back wall, with the frames, leaves and pale fabrics that make wall selection difficult."""
 
 from artwork.furniture.beds import add_bed, add_padded_headboard
 from artwork.furniture.books import add_book_stack

@@ -29,7 +29,7 @@ def _render_room(room: PaintRoom, color_hex: str, size: Size) -> FloatImage:
 
 def write_scene(room: PaintRoom, output_directory: Path) -> None:
     """Write photo.jpg, mask.png and one truth-RRGGBB.jpg per paint, all at the photo's exposure."""
-    linear = _render_room(room, room.old_hex, PHOTO_SIZE)
+    linear = _render_room(room, room.original_hex, PHOTO_SIZE)
     coverages = render_surface_coverage(PHOTO_SIZE)
     painted_indices = {SURFACE_INDICES[wall] for wall in room.painted_walls}
     coverage = np.sum([coverages[index] for index in painted_indices & coverages.keys()], axis=0)

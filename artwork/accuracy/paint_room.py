@@ -1,4 +1,4 @@
-"""A room whose walls can be built in any paint."""
+"""A room whose walls can be built in any color."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -26,7 +26,7 @@ class RoomLight:
     color: str
     lamp_watts: float = 0
     white_point: str = "#FFFFFF"
-    """The color that the camera shows as neutral. Cameras correct only part of a lamp's warmth."""
+    """The color that the camera shows as neutral. Cameras correct only part of a lamp's color cast."""
     sun: tuple[float, float, float] | None = None
     """Azimuth, elevation and strength."""
 
@@ -44,12 +44,12 @@ class PaintRoom:
     name: str
     add_furniture: Callable[[str, float], None]
     light: RoomLight
-    old_hex: str
+    original_hex: str
     painted_walls: tuple[Wall, ...]
     paint_hexes: tuple[str, ...]
     camera_x: float = 0.2
     has_cornice: bool = True
-    has_white: bool = True
+    has_white_reference: bool = True
     """False gives wooden trim and dark fabrics, which leaves only the ceiling as a white reference."""
     is_filmic: bool = False
     """True adds the contrast of a phone camera, which the renderer does not model."""
@@ -61,7 +61,7 @@ def _create_matte_paint(color_hex: str) -> Material:
 
 
 def build_paint_room(paint_room: PaintRoom, color_hex: str) -> None:
-    trim_color = TRIM_COLOR if paint_room.has_white else WOOD_TRIM_COLOR
+    trim_color = TRIM_COLOR if paint_room.has_white_reference else WOOD_TRIM_COLOR
     window = Opening("left", -1.6, width=1.6, bottom=0.7, top=2.3, frame_color=trim_color)
     room = Room(4.8, 5.4, 2.7, (window, Opening("left", -4.1, frame_color=trim_color)))
     paint = _create_matte_paint(color_hex)
@@ -70,11 +70,11 @@ def build_paint_room(paint_room: PaintRoom, color_hex: str) -> None:
     add_baseboard(room, trim_color)
     if paint_room.has_cornice:
         add_cornice(room, trim_color)
-    if paint_room.has_white:
+    if paint_room.has_white_reference:
         add_curtains(room, window)
 
     light = paint_room.light
-    paint_room.add_furniture("#CFC9BD" if paint_room.has_white else "#5E5148", light.lamp_watts)
+    paint_room.add_furniture("#CFC9BD" if paint_room.has_white_reference else "#5E5148", light.lamp_watts)
     add_daylight(room, light.window_watts, light.window_watts / 2, light.color)
     if light.sun:
         add_sun(*light.sun)

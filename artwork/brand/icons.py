@@ -7,16 +7,16 @@ from PIL import Image, ImageDraw
 
 from artwork.brand.mark import MARK_HEIGHT, compute_letter_outline, compute_window_outline
 
-GREEN = "#17574A"
-PAGE = "#FAFAF7"
-ACCENT = "#F0BE54"
-TRANSPARENT = "#00000000"
+PRIMARY_COLOR = "#17574A"
+PAGE_COLOR = "#FAFAF7"
+ACCENT_COLOR = "#F0BE54"
+TRANSPARENT_COLOR = "#00000000"
 
 # Pillow does not antialias polygons, so icons are drawn larger and reduced.
 SUPERSAMPLING_FACTOR = 6
 
 # Android guarantees only a centered circle of 66/108 of the layer; this height keeps the
-# letter's feet inside it.
+# letter's lower corners inside it.
 ADAPTIVE_HEIGHT_FRACTION = 0.42
 
 
@@ -25,17 +25,17 @@ class Icon:
     size: int
     height_fraction: float
     letter_color: str
-    window_color: str = ACCENT
-    background_color: str = TRANSPARENT
+    window_color: str = ACCENT_COLOR
+    background_color: str = TRANSPARENT_COLOR
 
 
 ICONS = {
-    "icon": Icon(1024, 0.6, PAGE, background_color=GREEN),
-    "adaptive-icon": Icon(1024, ADAPTIVE_HEIGHT_FRACTION, PAGE),
-    "adaptive-icon-monochrome": Icon(1024, ADAPTIVE_HEIGHT_FRACTION, "#FFFFFF", TRANSPARENT),
+    "icon": Icon(1024, 0.6, PAGE_COLOR, background_color=PRIMARY_COLOR),
+    "adaptive-icon": Icon(1024, ADAPTIVE_HEIGHT_FRACTION, PAGE_COLOR),
+    "adaptive-icon-monochrome": Icon(1024, ADAPTIVE_HEIGHT_FRACTION, "#FFFFFF", TRANSPARENT_COLOR),
     # Android 12 and later crop the splash icon to a circle.
-    "splash-icon": Icon(1024, 0.6, GREEN),
-    "mark": Icon(192, 0.98, GREEN),
+    "splash-icon": Icon(1024, 0.6, PRIMARY_COLOR),
+    "mark": Icon(192, 0.98, PRIMARY_COLOR),
 }
 
 
@@ -52,7 +52,7 @@ def draw_icon(icon: Icon) -> Image.Image:
         ImageDraw.Draw(canvas).polygon(points, fill=color)
     image = canvas.reduce(SUPERSAMPLING_FACTOR)
     # The App Store rejects an icon that has an alpha channel.
-    return image if icon.background_color == TRANSPARENT else image.convert("RGB")
+    return image if icon.background_color == TRANSPARENT_COLOR else image.convert("RGB")
 
 
 def save_icons(output_directory: Path) -> None:

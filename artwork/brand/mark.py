@@ -29,7 +29,7 @@ WINDOW_RADIUS = 12.5
 WINDOW_SILL_Y = 55
 
 
-def move_toward(start: Point, end: Point, distance: float) -> Point:
+def compute_point_toward(start: Point, end: Point, distance: float) -> Point:
     fraction = distance / math.dist(start, end)
     return (start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction)
 
@@ -50,8 +50,8 @@ def compute_letter_outline() -> list[Point]:
     for index, (x, y, distance) in enumerate(LETTER_CORNERS):
         previous_corner = LETTER_CORNERS[index - 1][:2]
         next_corner = LETTER_CORNERS[(index + 1) % len(LETTER_CORNERS)][:2]
-        start = move_toward((x, y), previous_corner, distance)
-        end = move_toward((x, y), next_corner, distance)
+        start = compute_point_toward((x, y), previous_corner, distance)
+        end = compute_point_toward((x, y), next_corner, distance)
         outline += sample_quadratic_curve(start, (x, y), end)
     return outline
 
@@ -59,5 +59,5 @@ def compute_letter_outline() -> list[Point]:
 def compute_window_outline() -> list[Point]:
     x, y = WINDOW_CENTER
     angles = (math.pi * index / CURVE_SEGMENT_COUNT for index in range(CURVE_SEGMENT_COUNT + 1))
-    arch = [(x + WINDOW_RADIUS * math.cos(a), y - WINDOW_RADIUS * math.sin(a)) for a in angles]
+    arch = [(x + WINDOW_RADIUS * math.cos(angle), y - WINDOW_RADIUS * math.sin(angle)) for angle in angles]
     return [*arch, (x - WINDOW_RADIUS, WINDOW_SILL_Y), (x + WINDOW_RADIUS, WINDOW_SILL_Y)]

@@ -15,7 +15,8 @@ STEEL_COLOR = "#C4C4C2"
 
 @accept_pose
 def add_stove() -> None:
-    enamel, black = create_paint(ENAMEL_COLOR, 0.25), create_paint("#1B1A19", 0.15)
+    enamel = create_paint(ENAMEL_COLOR, 0.25)
+    black = create_paint("#1B1A19", 0.15)
     add_box((0, -0.3, 0.46), (0.59, 0.6, 0.9), enamel, bevel=0.01)
     add_box((0, -0.04, 0.97), (0.59, 0.07, 0.14), enamel, bevel=0.012)
     add_box((0, -0.61, 0.47), (0.56, 0.03, 0.54), enamel, bevel=0.01)

@@ -11,9 +11,9 @@ BOOK_COLORS = ["#E4DCCB", "#D2C3A8", "#9A5A3E", "#3E4A44", "#2F3338", "#B99C6B",
 
 
 @accept_pose
-def add_book_stack(count: int) -> None:
+def add_book_stack(book_count: int) -> None:
     pages = create_paint("#E8E1D0", 0.9)
-    for index in range(count):
+    for index in range(book_count):
         width, depth = 0.3 - index * 0.025, 0.22 - index * 0.015
         with use_frame((0, 0, 0.015 + index * 0.03), yaw=uniform(-8, 8)):
             add_box((0, 0.002, 0), (width - 0.008, depth - 0.006, 0.023), pages, bevel=0)

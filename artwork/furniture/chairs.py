@@ -14,7 +14,7 @@ from artwork.geometry.upholstery import add_cushion
 
 @accept_pose
 def add_spindle_chair(wood: Material) -> None:
-    add_cushion((0, 0, 0.44), (0.43, 0.42, 0.04), wood, 0.018, 0)
+    add_cushion((0, 0, 0.44), (0.43, 0.42, 0.04), wood, radius=0.018, bulge=0)
     add_legs((0.3, 0.28), 0.43, wood, 0.018, splay=0.06)
     add_tube([(-0.18, 0, 0.2), (0.18, 0, 0.2)], 0.01, wood)
     hoop = [(x, 0.23 + z * 0.25, 0.72 + z) for x, z in build_arc(0.21, 0, 180)]
@@ -25,7 +25,7 @@ def add_spindle_chair(wood: Material) -> None:
 
 @accept_pose
 def add_bentwood_chair(wood: Material, seat: Material) -> None:
-    add_cushion((0, 0, 0.44), (0.46, 0.42, 0.05), seat, 0.022, 0.008)
+    add_cushion((0, 0, 0.44), (0.46, 0.42, 0.05), seat, radius=0.022, bulge=0.008)
     add_tube([(x, y - 0.02, 0.7 + y * 0.2) for x, y in build_arc(0.27, -15, 195)], 0.018, wood)
     for side in (-1, 1):
         x = side * 0.22

@@ -12,7 +12,7 @@ from artwork.geometry.curves import add_tube, smooth_path
 from artwork.geometry.poses import Pose, accept_pose
 from artwork.geometry.solids import add_cylinder, add_lathe
 from artwork.geometry.transforms import Point2D
-from artwork.materials.surfaces import create_mineral, create_paint
+from artwork.materials.surfaces import create_mineral_material, create_paint
 
 
 def _build_stem(
@@ -26,7 +26,7 @@ def _build_stem(
 
 
 def _create_spread_direction(index: int, spread: float) -> Vector:
-    """Successive indices turn by the golden angle, as leaves do around a stem."""
+    """Successive values of `index` rotate by the golden angle, which spreads the directions evenly."""
     return Vector((cos(index * 2.4) * spread, sin(index * 2.4) * spread, 1))
 
 
@@ -47,15 +47,18 @@ def _add_twig(
 
 def _add_pot(color: str, radius: float = 0.2, height: float = 0.4) -> None:
     wall = smooth_path([(radius * 0.68, 0), (radius * 1.12, height * 0.55), (radius, height)])
-    add_lathe([*wall, (radius - 0.016, height), (radius - 0.016, height - 0.05)], create_mineral(color, 0.4, 8))
-    add_cylinder((0, 0, height - 0.06), radius - 0.012, 0.02, create_mineral("#2E241C", 0.8, 40, relief=0.01))
+    add_lathe(
+        [*wall, (radius - 0.016, height), (radius - 0.016, height - 0.05)], create_mineral_material(color, 0.4, 8)
+    )
+    add_cylinder((0, 0, height - 0.06), radius - 0.012, 0.02, create_mineral_material("#2E241C", 0.8, 40, relief=0.01))
 
 
 @accept_pose
 def add_olive_tree(pot_color: str) -> None:
     """About 2.1 m high."""
     _add_pot(pot_color, 0.22, 0.42)
-    bark, foliage = create_mineral("#6B5C49", 0.5, 30), Foliage()
+    bark = create_mineral_material("#6B5C49", 0.5, 30)
+    foliage = Foliage()
     trunk = _build_stem(UP * 0.35, UP, 1.3, droop=-0.3, jitter=0.08)
     add_tube(trunk, 0.022, bark, 0.009)
     for index in range(11):
@@ -73,7 +76,8 @@ def add_olive_tree(pot_color: str) -> None:
 def add_fig_tree(pot_color: str) -> None:
     """About 1.8 m high, with broad leaves."""
     _add_pot(pot_color)
-    bark, foliage = create_mineral("#5A4936", 0.5, 30), Foliage()
+    bark = create_mineral_material("#5A4936", 0.5, 30)
+    foliage = Foliage()
     for index, length in enumerate((1.4, 1.1, 0.8)):
         stem = _build_stem(UP * 0.35, _create_spread_direction(index, 0.3), length, -0.08, 0.05)
         add_tube(stem, 0.013, bark, 0.006)
@@ -88,7 +92,8 @@ def add_fig_tree(pot_color: str) -> None:
 def add_palm(pot_color: str) -> None:
     """About 1.7 m high."""
     _add_pot(pot_color)
-    stalk, foliage = create_paint("#66793A"), Foliage()
+    stalk = create_paint("#66793A")
+    foliage = Foliage()
     for index in range(15):
         stem = _build_stem(
             UP * 0.35, _create_spread_direction(index, uniform(0.08, 0.3)), uniform(0.45, 0.95), 0.02, 0.02
@@ -119,7 +124,8 @@ def add_snake_plant(pot_color: str) -> None:
 def add_trailing_plant(pot_color: str) -> None:
     """Its vines hang over the front edge of a shelf."""
     _add_pot(pot_color, 0.08, 0.13)
-    stalk, foliage = create_paint("#66793A"), Foliage()
+    stalk = create_paint("#66793A")
+    foliage = Foliage()
     for index in range(16):
         angle = -index * tau / 30
         direction = Vector((cos(angle), sin(angle), uniform(0.3, 1.6)))
@@ -131,7 +137,9 @@ def add_trailing_plant(pot_color: str) -> None:
 def add_bouquet(shape: str, height: float, vase_color: str, leaf_color: str = "#62803F") -> None:
     """Add a vase of `height` with cut branches."""
     add_vase(Pose(), shape, height, vase_color)
-    bark, foliage, length = create_paint("#55452F"), Foliage(), height * 2.1
+    bark = create_paint("#55452F")
+    foliage = Foliage()
+    length = height * 2.1
     for index in range(6):
         stem = _build_stem(UP * height * 0.88, _create_spread_direction(index, 0.35), length * uniform(0.65, 1), 0.04)
         _add_twig(foliage, stem, (0.055, 0.026), bark, leaves_per_node=1)

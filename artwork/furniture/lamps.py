@@ -1,4 +1,4 @@
-"""Standing lamps start at the origin; pendants hang with the center of the shade at the origin."""
+"""Lamps. The origin is the base of a standing lamp, and the center of a pendant's shade."""
 
 from math import cos, pi, sin, tau
 
@@ -35,9 +35,9 @@ def add_table_lamp(color: str, shape: str = "moon", watts: float = 3) -> None:
 
 
 @accept_pose
-def add_floor_lamp(stand: Material, watts: float = 5, taper: float = 0.8) -> None:
-    add_cylinder((0, 0, 0), 0.14, 0.025, stand)
-    add_tube([(0, 0, 0), (0, 0, 1.4)], 0.012, stand)
+def add_floor_lamp(stand_material: Material, watts: float = 5, taper: float = 0.8) -> None:
+    add_cylinder((0, 0, 0), 0.14, 0.025, stand_material)
+    add_tube([(0, 0, 0), (0, 0, 1.4)], 0.012, stand_material)
     _add_shade(1.34, 0.23, 0.29, taper, watts)
 
 
@@ -66,14 +66,14 @@ def add_dome_pendant(radius: float, material: Material) -> None:
 
 
 @accept_pose
-def add_paper_lantern(radius: float, flattening: float = 0.85, glow: float = 0.5) -> None:
+def add_paper_lantern(radius: float, height_ratio: float = 0.85, emission_strength: float = 0.5) -> None:
     angles = [pi * (0.06 + 0.88 * index / 120) for index in range(121)]
     profile = [
-        (radius * sin(angle) * (1 + 0.014 * (index % 5 == 0)), -radius * flattening * cos(angle))
+        (radius * sin(angle) * (1 + 0.014 * (index % 5 == 0)), -radius * height_ratio * cos(angle))
         for index, angle in enumerate(angles)
     ]
-    add_lathe(profile, create_lampshade("#EDE6D6", glow))
-    _add_cord(radius * flattening * 0.9)
+    add_lathe(profile, create_lampshade("#EDE6D6", emission_strength))
+    _add_cord(radius * height_ratio * 0.9)
 
 
 @accept_pose

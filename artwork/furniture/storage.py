@@ -28,9 +28,9 @@ def _add_front(size: Point2D, front: Front, material: Material) -> None:
         if min(size) > 0.25:
             add_box((0, -0.016, 0), (width - 0.17, 0.014, height - 0.17), material, bevel=0.006)
     elif front == "reeded":
-        count = round(width / 0.025)
-        for index in range(count):
-            x = width * ((index + 0.5) / count - 0.5)
+        reed_count = round(width / 0.025)
+        for index in range(reed_count):
+            x = width * ((index + 0.5) / reed_count - 0.5)
             add_tube([(x, -0.014, -height / 2), (x, -0.014, height / 2)], 0.011, material)
 
 

@@ -7,7 +7,7 @@ from artwork.geometry.meshes import thicken_surface
 from artwork.geometry.poses import accept_pose
 from artwork.geometry.solids import add_cylinder, add_lathe
 from artwork.geometry.transforms import Point2D
-from artwork.materials.surfaces import create_mineral, create_paint
+from artwork.materials.surfaces import create_mineral_material, create_paint
 
 VASE_PROFILES: dict[str, list[Point2D]] = {
     "moon": [(0.2, 0), (0.52, 0.25), (0.52, 0.7), (0.16, 0.9), (0.19, 1)],
@@ -23,7 +23,7 @@ def add_vase(shape: str, height: float, color: str, roughness: float = 0.65) -> 
     profile = [(radius * height, z * height) for radius, z in smooth_path(VASE_PROFILES[shape])]
     lip_radius = profile[-1][0] - 0.006
     profile += [(lip_radius, height), (lip_radius * 0.8, height * 0.85), (0, height * 0.85)]
-    add_lathe(profile, create_mineral(color, 0.3, 14, roughness, relief=0.0005))
+    add_lathe(profile, create_mineral_material(color, 0.3, 14, roughness, relief=0.0005))
 
 
 @accept_pose

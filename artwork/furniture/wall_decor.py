@@ -19,7 +19,7 @@ from artwork.materials.surfaces import create_metal, create_paint
 def add_framed_print(
     size: Point2D, image: Image.Image, frame: Material, margin: float = 0.07, bar_width: float = 0.02
 ) -> None:
-    """Hang a picture centered on the origin, with its back at y = 0."""
+    """`margin` is the width of the mat between the frame and `image`."""
     width, height = size
     add_rectangular_frame(Pose(), size, frame, bar_width, 0.035)
     add_box((0, -0.01, 0), (width - 0.01, 0.016, height - 0.01), create_paint("#F0ECE3", 0.8), bevel=0)
@@ -37,27 +37,27 @@ def add_round_mirror(radius: float, frame: Material, ray_count: int = 0) -> None
         add_tube([(x, y, 0.02) for x, y in build_arc(radius)], 0.014, frame)
         for index in range(ray_count):
             x, y = cos(index * tau / ray_count) * radius, sin(index * tau / ray_count) * radius
-            reach = 1.8 + index % 2 * 0.45
-            add_tube([(x, y, 0.015), (x * reach, y * reach, 0.015)], 0.012, frame, 0.005)
+            tip_scale = 1.8 + index % 2 * 0.45
+            add_tube([(x, y, 0.015), (x * tip_scale, y * tip_scale, 0.015)], 0.012, frame, 0.005)
 
 
 @accept_pose
 def add_clock(radius: float, frame: Material) -> None:
-    ink = create_paint("#22201E")
+    dial_paint = create_paint("#22201E")
     with use_frame(pitch=90):
         add_cylinder((0, 0, 0), radius, 0.02, create_paint("#E9E2D2"))
         add_tube([(x, y, 0.02) for x, y in build_arc(radius)], radius * 0.08, frame)
     for hour in range(12):
         with use_frame(roll=hour * 30):
-            add_box((0, -0.022, radius * 0.74), (radius * 0.06, 0.002, radius * 0.22), ink, bevel=0)
+            add_box((0, -0.022, radius * 0.74), (radius * 0.06, 0.002, radius * 0.22), dial_paint, bevel=0)
     for angle, length in ((-55, 0.5), (62, 0.72)):
         with use_frame(roll=angle):
-            add_box((0, -0.026, radius * length / 2), (radius * 0.05, 0.003, radius * length), ink, bevel=0)
+            add_box((0, -0.026, radius * length / 2), (radius * 0.05, 0.003, radius * length), dial_paint, bevel=0)
 
 
 @accept_pose
 def add_woven_plate(radius: float, materials: list[Material]) -> None:
-    """Hang a coiled basket whose rings cycle through `materials`."""
+    """Add a coiled basket whose rings cycle through `materials`."""
     for index in range(round(radius / 0.014)):
         ring = [(x, -0.01 - index * 0.003, z) for x, z in build_arc(0.008 + index * 0.014)]
         add_tube(ring, 0.009, materials[index // 2 % len(materials)], side_count=6)

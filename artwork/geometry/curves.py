@@ -31,8 +31,9 @@ def sample_path(points: Sequence[Point2D], fraction: float) -> Point2D:
     return float(np.interp(distance, distances, path[:, 0])), float(np.interp(distance, distances, path[:, 1]))
 
 
-def build_arc(radius: float, start: float = 0, end: float = 360, center: Point2D = (0, 0)) -> list[Point2D]:
-    angles = np.linspace(radians(start), radians(end), max(3, round(abs(end - start) / 7.5) + 1))
+def build_arc(radius: float, start_angle: float = 0, end_angle: float = 360, center: Point2D = (0, 0)) -> list[Point2D]:
+    point_count = max(3, round(abs(end_angle - start_angle) / 7.5) + 1)
+    angles = np.linspace(radians(start_angle), radians(end_angle), point_count)
     return [(center[0] + radius * cos(angle), center[1] + radius * sin(angle)) for angle in angles]
 
 

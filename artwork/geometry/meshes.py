@@ -29,8 +29,8 @@ def build_grid_faces(row_count: int, column_count: int, closed: bool = False) ->
     for row in range(row_count - 1):
         start = row * column_count
         for column in range(column_count if closed else column_count - 1):
-            current, following = start + column, start + (column + 1) % column_count
-            faces.append((current, following, following + column_count, current + column_count))
+            index, next_index = start + column, start + (column + 1) % column_count
+            faces.append((index, next_index, next_index + column_count, index + column_count))
     return faces
 
 

@@ -18,8 +18,8 @@ def build_outline(left: float, bottom: float, right: float, top: float) -> list[
 
 
 def compute_bounds(outline: Outline) -> Rectangle:
-    xs, zs = zip(*outline, strict=True)
-    return min(xs), min(zs), max(xs), max(zs)
+    xs, ys = zip(*outline, strict=True)
+    return min(xs), min(ys), max(xs), max(ys)
 
 
 def _list_edges(outline: Outline) -> list[tuple[Point2D, Point2D]]:
@@ -29,9 +29,9 @@ def _list_edges(outline: Outline) -> list[tuple[Point2D, Point2D]]:
 def _subtract_holes(rectangle: Rectangle, holes: Sequence[Rectangle]) -> list[Rectangle]:
     left, bottom, right, top = rectangle
     for hole in holes:
-        x0, z0, x1, z1 = max(left, hole[0]), max(bottom, hole[1]), min(right, hole[2]), min(top, hole[3])
-        if x0 < x1 and z0 < z1:
-            parts = ((left, bottom, x0, top), (x1, bottom, right, top), (x0, bottom, x1, z0), (x0, z1, x1, top))
+        x0, y0, x1, y1 = max(left, hole[0]), max(bottom, hole[1]), min(right, hole[2]), min(top, hole[3])
+        if x0 < x1 and y0 < y1:
+            parts = ((left, bottom, x0, top), (x1, bottom, right, top), (x0, bottom, x1, y0), (x0, y1, x1, top))
             remainders = [part for part in parts if part[0] < part[2] and part[1] < part[3]]
             return [piece for part in remainders for piece in _subtract_holes(part, holes)]
     return [rectangle]
@@ -39,15 +39,15 @@ def _subtract_holes(rectangle: Rectangle, holes: Sequence[Rectangle]) -> list[Re
 
 def _clip_polygon(polygon: Outline, outline: Outline) -> Outline:
     """Clip with the Sutherland-Hodgman algorithm; `outline` is convex and counterclockwise."""
-    for (x0, z0), (x1, z1) in _list_edges(outline):
-        sides = [(x1 - x0) * (z - z0) - (z1 - z0) * (x - x0) for x, z in polygon]
+    for (x0, y0), (x1, y1) in _list_edges(outline):
+        sides = [(x1 - x0) * (y - y0) - (y1 - y0) * (x - x0) for x, y in polygon]
         clipped = []
-        for index, (x, z) in enumerate(polygon):
+        for index, (x, y) in enumerate(polygon):
             if sides[index - 1] * sides[index] < 0:
                 fraction = sides[index] / (sides[index] - sides[index - 1])
-                clipped.append((x + (polygon[index - 1][0] - x) * fraction, z + (polygon[index - 1][1] - z) * fraction))
+                clipped.append((x + (polygon[index - 1][0] - x) * fraction, y + (polygon[index - 1][1] - y) * fraction))
             if sides[index] >= 0:
-                clipped.append((x, z))
+                clipped.append((x, y))
         polygon = clipped
     return polygon
 

@@ -30,9 +30,10 @@ def add_box(center: Point, size: Point, material: Material, bevel: float = 0.003
 
 def add_prism(outline: Sequence[Point2D], y_range: Point2D, material: Material, bevel: float = 0) -> Object:
     """Extrude a counterclockwise (x, z) `outline` along y."""
-    count = len(outline)
+    point_count = len(outline)
     vertices = [(x, y, z) for y in sorted(y_range, reverse=True) for x, z in outline]
-    faces = [*build_grid_faces(2, count, closed=True), range(count - 1, -1, -1), range(count, 2 * count)]
+    caps = [range(point_count - 1, -1, -1), range(point_count, 2 * point_count)]
+    faces = [*build_grid_faces(2, point_count, closed=True), *caps]
     return bevel_edges(add_mesh(vertices, faces, material), bevel)
 
 
@@ -52,9 +53,9 @@ def add_lathe(profile: Sequence[Point2D], material: Material, location: Point = 
 
 def add_cylinder(base: Point, radius: float, height: float, material: Material, bevel: float = 0.003) -> Object:
     bevel = min(bevel, radius / 3, height / 3)
-    lower = [(0, 0), (radius - 1.2 * bevel, 0), (radius - bevel, 0), (radius - 0.3 * bevel, 0.3 * bevel)]
-    lower += [(radius, bevel), (radius, 1.2 * bevel)]
-    return add_lathe([*lower, *((r, height - z) for r, z in reversed(lower))], material, base)
+    lower_profile = [(0, 0), (radius - 1.2 * bevel, 0), (radius - bevel, 0), (radius - 0.3 * bevel, 0.3 * bevel)]
+    lower_profile += [(radius, bevel), (radius, 1.2 * bevel)]
+    return add_lathe([*lower_profile, *((r, height - z) for r, z in reversed(lower_profile))], material, base)
 
 
 def add_sphere(center: Point, radius: float, material: Material) -> None:

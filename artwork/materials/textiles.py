@@ -10,15 +10,15 @@ from artwork.materials.images import add_image_texture
 def create_fabric(color: str | Image.Image, yarn_scale: float = 170, repeat_size: float | None = None) -> Material:
     """A woven fabric of one color or a pattern. A `yarn_scale` near 80 gives boucle or carpet."""
     graph = MaterialGraph()
-    dye = color if isinstance(color, str) else add_image_texture(graph, color, repeat_size)
+    flat_color = color if isinstance(color, str) else add_image_texture(graph, color, repeat_size)
     yarn = graph.add_noise(yarn_scale, detail=1)
     inputs = {
-        "Base Color": graph.vary_brightness(graph.vary_brightness(dye, yarn, 0.5), graph.add_noise(14, 3), 0.14),
+        "Base Color": graph.vary_brightness(graph.vary_brightness(flat_color, yarn, 0.5), graph.add_noise(14, 3), 0.14),
         "Roughness": 0.95,
         "Specular IOR Level": 0.1,
         "Normal": graph.add_bump(yarn, 0.3 / yarn_scale),
     }
-    return graph.build_principled(inputs, dye)
+    return graph.build_principled(inputs, flat_color)
 
 
 def create_velvet(color: str) -> Material:
@@ -41,12 +41,12 @@ def create_leather(color: str) -> Material:
     return graph.build_principled(inputs, color)
 
 
-def create_lampshade(color: str, glow: float) -> Material:
+def create_lampshade(color: str, emission_strength: float) -> Material:
     """A lit shade that dims toward its silhouette, so that it keeps its form instead of clipping to white."""
     graph = MaterialGraph()
     graph.disable_light_sampling()
     facing = graph.add_node("LayerWeight", {"Blend": 0.5}).outputs["Facing"]
     emission = graph.add_ramp(facing, [(0, "#FFDFAE"), (0.8, "#C98A48")])
     return graph.build_principled(
-        {"Base Color": color, "Roughness": 0.9, "Emission Color": emission, "Emission Strength": glow}
+        {"Base Color": color, "Roughness": 0.9, "Emission Color": emission, "Emission Strength": emission_strength}
     )

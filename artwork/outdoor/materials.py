@@ -14,7 +14,7 @@ def _add_palette(graph: MaterialGraph, factor: NodeSocket, colors: Sequence[str]
     return graph.add_ramp(factor, [(index / max(1, len(colors) - 1), color) for index, color in enumerate(colors)])
 
 
-def create_foliage(gloss: float) -> Material:
+def create_foliage_material(gloss: float) -> Material:
     """Read the color from the mesh's COLOR_ATTRIBUTE, and the translucency from its alpha."""
     graph = MaterialGraph()
     attribute = graph.add_node("Attribute", attribute_name=COLOR_ATTRIBUTE)
@@ -29,8 +29,8 @@ def create_foliage(gloss: float) -> Material:
     return graph.build_material(graph.mix_shaders(gloss, shader, highlight))
 
 
-def create_weathered(*colors: str, stain: float = 0.2, grain: float = 0.2, roughness: float = 0.8) -> Material:
-    """Give each mesh island a color along `colors`, under `stain` streaks that run across the islands."""
+def create_weathered_material(*colors: str, stain: float = 0.2, grain: float = 0.2, roughness: float = 0.8) -> Material:
+    """Give each mesh island a color along `colors`. `stain` and `grain` scale coarse and fine brightness noise."""
     graph = MaterialGraph()
     color = _add_palette(graph, graph.add_island_random(), colors)
     color = graph.vary_brightness(color, graph.add_noise(1.1, 5, graph.add_coordinates((1, 1, 0.4))), stain * 2)
@@ -65,9 +65,9 @@ def create_water(color: str) -> Material:
 
 
 def create_lit_interior(color: str, strength: float) -> Material:
-    """A wall that emits in uneven pools, which reads as lamplight and adds no light to sample."""
+    """A wall whose emission varies with noise, which imitates lamplight without adding a light to sample."""
     graph = MaterialGraph()
     graph.disable_light_sampling()
-    pools = graph.add_noise(0.55, 0, graph.add_node("NewGeometry").outputs["Position"])
-    emission = graph.add_range(pools, (0.3, 0.7), (0.1 * strength, 1.2 * strength))
+    noise = graph.add_noise(0.55, 0, graph.add_node("NewGeometry").outputs["Position"])
+    emission = graph.add_range(noise, (0.3, 0.7), (0.1 * strength, 1.2 * strength))
     return graph.build_principled({"Base Color": color, "Emission Color": "#FFB468", "Emission Strength": emission})

@@ -25,12 +25,81 @@ class Sky:
     sun_angle: float = 1
 
 
-CLEAR = Sky("#5B9BE0", "#D3E4F2", "#FFFFFF", 0.42, 1.25, "#D5E3FA", 1.05, "#FFF0D8", 5.5, 40)
-HAZY = Sky("#8DB0D8", "#E1E7EC", "#F7F7F7", 0.55, 1.35, "#E8EEF8", 1.25, "#FFF4E4", 2.8, 42, 5)
-OVERCAST = Sky("#A7B4C4", "#DDE1E5", "#F6F6F6", 0.56, 1.45, "#F0F3F8", 1.45, "#FFF8EE", 1.5, 48, 20)
-GOLDEN = Sky("#69A6E0", "#F6EAD6", "#FFF0DC", 0.38, 1.4, "#DAE2F7", 1.0, "#FFD9A8", 6.5, 22)
-SUNSET = Sky("#5F93D0", "#FFE2BC", "#FFDCC0", 0.42, 1.15, "#D0DAF5", 0.75, "#FFC88E", 5, 17)
-DUSK = Sky("#2A5CA8", "#B8C0D4", "#DDB8B0", 0.36, 0.62, "#B3C3F2", 0.55, "#FFC9A8", 0.5, 10, 25)
+CLEAR = Sky(
+    zenith_color="#5B9BE0",
+    horizon_color="#D3E4F2",
+    cloud_color="#FFFFFF",
+    cloud_cover=0.42,
+    brightness=1.25,
+    ambient_color="#D5E3FA",
+    ambient_strength=1.05,
+    sun_color="#FFF0D8",
+    sun_strength=5.5,
+    sun_elevation=40,
+)
+HAZY = Sky(
+    zenith_color="#8DB0D8",
+    horizon_color="#E1E7EC",
+    cloud_color="#F7F7F7",
+    cloud_cover=0.55,
+    brightness=1.35,
+    ambient_color="#E8EEF8",
+    ambient_strength=1.25,
+    sun_color="#FFF4E4",
+    sun_strength=2.8,
+    sun_elevation=42,
+    sun_angle=5,
+)
+OVERCAST = Sky(
+    zenith_color="#A7B4C4",
+    horizon_color="#DDE1E5",
+    cloud_color="#F6F6F6",
+    cloud_cover=0.56,
+    brightness=1.45,
+    ambient_color="#F0F3F8",
+    ambient_strength=1.45,
+    sun_color="#FFF8EE",
+    sun_strength=1.5,
+    sun_elevation=48,
+    sun_angle=20,
+)
+GOLDEN = Sky(
+    zenith_color="#69A6E0",
+    horizon_color="#F6EAD6",
+    cloud_color="#FFF0DC",
+    cloud_cover=0.38,
+    brightness=1.4,
+    ambient_color="#DAE2F7",
+    ambient_strength=1.0,
+    sun_color="#FFD9A8",
+    sun_strength=6.5,
+    sun_elevation=22,
+)
+SUNSET = Sky(
+    zenith_color="#5F93D0",
+    horizon_color="#FFE2BC",
+    cloud_color="#FFDCC0",
+    cloud_cover=0.42,
+    brightness=1.15,
+    ambient_color="#D0DAF5",
+    ambient_strength=0.75,
+    sun_color="#FFC88E",
+    sun_strength=5,
+    sun_elevation=17,
+)
+DUSK = Sky(
+    zenith_color="#2A5CA8",
+    horizon_color="#B8C0D4",
+    cloud_color="#DDB8B0",
+    cloud_cover=0.36,
+    brightness=0.62,
+    ambient_color="#B3C3F2",
+    ambient_strength=0.55,
+    sun_color="#FFC9A8",
+    sun_strength=0.5,
+    sun_elevation=10,
+    sun_angle=25,
+)
 
 
 def _add_smoothstep(graph: WorldGraph, value: NodeSocket, start: float, end: float) -> NodeSocket:

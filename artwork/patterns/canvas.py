@@ -11,7 +11,7 @@ from PIL import Image, ImageColor, ImageDraw
 from artwork.geometry.transforms import Point2D
 from artwork.seeding import create_generator
 
-Field = NDArray[np.floating]
+FloatField = NDArray[np.floating]
 CANVAS_SIZE = (512, 512)
 
 
@@ -27,7 +27,7 @@ def transform_points(points: Sequence[Point2D], origin: Point2D, angle: float) -
     ]
 
 
-def create_noise(size: tuple[int, int], cell_size: float) -> Field:
+def create_noise(size: tuple[int, int], cell_size: float) -> FloatField:
     """Return smooth noise with about unit variance and features of `cell_size` pixels."""
     shape = (int(size[1] / cell_size) + 2, int(size[0] / cell_size) + 2)
     cells = create_generator().normal(size=shape)
@@ -35,7 +35,7 @@ def create_noise(size: tuple[int, int], cell_size: float) -> Field:
 
 
 def roughen_image(image: Image.Image, distortion: float, mottle: float) -> Image.Image:
-    """Displace pixels by about `distortion` pixels and vary their brightness, as yarn and brushwork do."""
+    """Displace pixels by about `distortion` pixels and vary their brightness, to imitate yarn and brushwork."""
     rows, columns = np.indices((image.height, image.width), np.float32)
     x_map, y_map = (
         axis + distortion * (create_noise(image.size, 40) + 0.6 * create_noise(image.size, 3))
@@ -46,18 +46,18 @@ def roughen_image(image: Image.Image, distortion: float, mottle: float) -> Image
     return Image.fromarray(np.clip(pixels * np.asarray(gain)[..., None], 0, 255).astype(np.uint8))
 
 
-def map_colors(indices: Field, colors: list[str]) -> Image.Image:
+def map_colors(indices: FloatField, colors: list[str]) -> Image.Image:
     """Color each pixel by its index, cycling through `colors`."""
     palette = np.array([ImageColor.getrgb(color) for color in colors], np.uint8)
     return Image.fromarray(palette[np.floor(indices).astype(int) % len(colors)])
 
 
-def create_grid(size: int = 768) -> tuple[Field, Field]:
+def create_grid(size: int = 768) -> tuple[FloatField, FloatField]:
     """Return x and y coordinates in [-1, 1]."""
     x, y = np.meshgrid(np.linspace(-1, 1, size), np.linspace(-1, 1, size))
     return x, y
 
 
-def fold_coordinate(values: Field) -> Field:
+def compute_triangle_wave(values: FloatField) -> FloatField:
     """Return a triangle wave in [0, 1] with period 1."""
     return np.asarray(np.abs(values % 1 - 0.5) * 2, np.float32)

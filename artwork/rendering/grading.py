@@ -14,7 +14,7 @@ MIDDLE_GRAY = 0.18
 WHITE_LEVEL = 7.0
 BLOOM_STRENGTH = 0.035
 SHARPEN_STRENGTH = 0.45
-GRAIN_LEVELS = 0.9
+GRAIN_DEVIATION = 0.9
 
 
 @dataclass(frozen=True)
@@ -31,8 +31,9 @@ def measure_gains(linear: FloatImage, grade: Grade) -> FloatImage:
     """Return the per-channel gains of automatic exposure and white balance."""
     luminance = linear @ LUMINANCE_WEIGHTS
     median = np.median(luminance)
-    cast = np.median(linear[luminance >= median] / luminance[luminance >= median][:, None], axis=0)
-    return np.asarray(grade.key / median / cast**grade.white_balance, np.float32)
+    is_bright = luminance >= median
+    color_cast = np.median(linear[is_bright] / luminance[is_bright][:, None], axis=0)
+    return np.asarray(grade.key / median / color_cast**grade.white_balance, np.float32)
 
 
 def _blur_image(image: FloatImage, sigma: float) -> FloatImage:
@@ -54,5 +55,5 @@ def apply_grade(linear: FloatImage, grade: Grade, gains: FloatImage) -> Image.Im
     luminance = (exposed @ LUMINANCE_WEIGHTS)[..., None]
     encoded = _apply_tone_curve(np.maximum(luminance + (exposed - luminance) * grade.saturation, 0), grade.contrast)
     encoded += SHARPEN_STRENGTH * (encoded - _blur_image(encoded, 0.9))
-    grain = np.random.default_rng(0).normal(0, GRAIN_LEVELS, luminance.shape)
+    grain = np.random.default_rng(0).normal(0, GRAIN_DEVIATION, luminance.shape)
     return Image.fromarray(np.clip(encoded * 255 + grain + 0.5, 0, 255).astype(np.uint8))

@@ -16,7 +16,7 @@ def _create_light(light_type: str, energy: float, color: str) -> Light:
 
 
 def add_sun(azimuth: float, elevation: float, strength: float, color: str = "#FFEBD2", angle: float = 1) -> None:
-    """At `azimuth` 0 the sun stands at -y, at 90 at +x, at 180 at +y and at -90 at -x. `angle` softens shadows."""
+    """At `azimuth` 0 the sun is at -y, at 90 at +x, at 180 at +y and at -90 at -x. `angle` softens shadows."""
     light = _create_light("SUN", strength, color)
     light.angle = radians(angle)
     with use_frame(yaw=azimuth, pitch=90 - elevation):
@@ -24,7 +24,7 @@ def add_sun(azimuth: float, elevation: float, strength: float, color: str = "#FF
 
 
 def add_area_light(center: Point, size: Point2D, watts: float, color: str = "#FFFFFF") -> None:
-    """Add an upright rectangle, invisible to the camera, that emits toward -y of the current frame."""
+    """Add a vertical rectangle, invisible to the camera, that emits toward -y of the current frame."""
     light = _create_light("AREA", watts, color)
     light.shape = "RECTANGLE"
     light.size, light.size_y = size

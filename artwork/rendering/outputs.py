@@ -24,7 +24,7 @@ def get_linear_path(picture: Picture) -> Path:
     return OUTPUT_DIRECTORY / "linear" / f"{picture.name}.npy"
 
 
-def _create_parent(path: Path) -> Path:
+def _create_parent_directory(path: Path) -> Path:
     path.parent.mkdir(parents=True, exist_ok=True)
     return path
 
@@ -38,7 +38,7 @@ def render_preview(picture: Picture) -> Path:
     picture.build_scene()
     use_fast_denoising()
     width, height = (round(side * PREVIEW_SCALE) for side in picture.render_size)
-    path = _create_parent(OUTPUT_DIRECTORY / "previews" / f"{picture.name}.jpg")
+    path = _create_parent_directory(OUTPUT_DIRECTORY / "previews" / f"{picture.name}.jpg")
     image = _grade_picture(picture, render_linear((width, height), PREVIEW_SAMPLE_COUNT))
     image.save(path, quality=picture.jpeg_quality)
     return path
@@ -47,18 +47,20 @@ def render_preview(picture: Picture) -> Path:
 def write_asset(picture: Picture) -> Path:
     """Grade the saved linear render and write the JPEG, with the server's copy for an example."""
     image = _grade_picture(picture, np.load(get_linear_path(picture))).resize(picture.size, Image.Resampling.LANCZOS)
-    path = _create_parent(get_asset_path(picture))
+    path = _create_parent_directory(get_asset_path(picture))
     image.save(path, quality=picture.jpeg_quality, optimize=True)
     if path.parent.name == "examples":
-        shutil.copyfile(path, _create_parent(SERVER_EXAMPLE_DIRECTORY / path.name))
+        shutil.copyfile(path, _create_parent_directory(SERVER_EXAMPLE_DIRECTORY / path.name))
     return path
 
 
 def render_asset(picture: Picture) -> Path:
     reset_scene()
     picture.build_scene()
-    np.save(_create_parent(get_linear_path(picture)), render_linear(picture.render_size, picture.sample_count))
+    np.save(
+        _create_parent_directory(get_linear_path(picture)), render_linear(picture.render_size, picture.sample_count)
+    )
     if picture.has_selections:
-        selection_path = _create_parent(ASSET_DIRECTORY / "selections" / f"{Path(picture.name).name}.json")
+        selection_path = _create_parent_directory(ASSET_DIRECTORY / "selections" / f"{Path(picture.name).name}.json")
         selection_path.write_text(encode_selections(render_surface_coverage(picture.size)))
     return write_asset(picture)

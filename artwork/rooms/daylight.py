@@ -24,7 +24,7 @@ def _add_view(room: Room, strength: float) -> None:
 
 
 def add_daylight(room: Room, window_watts: float = 24, fill_watts: float = 12, color: str = "#F6F8FF") -> None:
-    """Light each window with `window_watts` per square meter, and add a photographer's fill from the front wall."""
+    """Light each window with `window_watts` per square meter, and add a fill light at the front wall."""
     world = WorldGraph()
     world.set_surface(world.add_background("#000000", 0))
     _add_view(room, window_watts / 12)

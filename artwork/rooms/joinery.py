@@ -43,7 +43,8 @@ def add_window(opening: Opening) -> None:
         x = opening.width * (column / column_count - 0.5)
         bar_width = 0.06 if column * 2 == column_count else 0.024
         add_box((x, SASH_Y, opening.bottom + height / 2), (bar_width, 0.05, height), paint)
-    for row in range(1, row_count + opening.is_arched):
+    # An arched window has one more bar, at its spring height.
+    for row in range(1, row_count + 1 if opening.is_arched else row_count):
         add_box((0, SASH_Y, opening.bottom + height * row / row_count), (opening.width, 0.04, 0.026), paint)
     if opening.is_arched:
         for angle in map(radians, (45, 90, 135)):
@@ -56,7 +57,7 @@ def add_window(opening: Opening) -> None:
 
 def add_door(opening: Opening) -> None:
     paint = create_paint(opening.frame_color, 0.35)
-    # The casing stands proud of the baseboards and rails that end at the door.
+    # The casing projects beyond the baseboards and rails that end at the door.
     with use_frame((0, -0.02, 0)):
         _add_casing(opening, paint)
     add_box((0, 0.06, opening.top / 2), (opening.width - 0.014, 0.04, opening.top - 0.014), paint)

@@ -12,7 +12,7 @@ from artwork.rooms.plan import TRIM_COLOR, WALLS, Room
 
 
 def add_molding(room: Room, profile: list[Point2D], material: Material) -> None:
-    """Run a (projection, z) `profile` around the room, stopping at openings."""
+    """Extrude a (projection, z) `profile` along each wall, except at its openings."""
     heights = [z for _, z in profile]
     outline = [(0, heights[0]), *profile, (0, heights[-1])]
     for wall in WALLS:
@@ -51,8 +51,9 @@ def add_wall_panels(x_ranges: list[Point2D], z_ranges: list[Point2D], material: 
 
 
 def add_beams(room: Room, color: str, spacing: float = 0.9) -> None:
-    count = round(room.width / spacing)
+    beam_count = round(room.width / spacing)
     centers = [
-        (room.width * ((index + 0.5) / count - 0.5), -room.depth / 2, room.height - 0.08) for index in range(count)
+        (room.width * ((index + 0.5) / beam_count - 0.5), -room.depth / 2, room.height - 0.08)
+        for index in range(beam_count)
     ]
     add_boxes([(center, (0.14, room.depth, 0.17)) for center in centers], create_wood(color, "y", 0.7), bevel=0.008)

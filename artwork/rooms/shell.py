@@ -36,7 +36,7 @@ def _add_wall(room: Room, wall: Wall, material: Material) -> None:
     sections = []
     for left, right in room.get_solid_spans(wall, (0, room.height)):
         # The overlap at the corners keeps sunlight from leaking in.
-        x_range = (left - 0.1 * (left == start), right + 0.1 * (right == end))
+        x_range = (left - 0.1 if left == start else left, right + 0.1 if right == end else right)
         sections.append(_add_wall_section(x_range, (-0.1, room.height), material))
     for opening in room.get_openings(wall):
         sections += _add_opening_surround(opening, room.height, material)

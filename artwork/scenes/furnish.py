@@ -14,7 +14,13 @@ from artwork.geometry.curves import add_tube, smooth_path
 from artwork.geometry.poses import Pose
 from artwork.geometry.solids import add_boxes, add_sphere
 from artwork.geometry.transforms import use_frame
-from artwork.materials.surfaces import create_marble, create_metal, create_mineral, create_paint, create_translucent
+from artwork.materials.surfaces import (
+    create_marble,
+    create_metal,
+    create_mineral_material,
+    create_paint,
+    create_translucent_material,
+)
 from artwork.materials.textiles import create_fabric
 from artwork.patterns.prints import draw_color_field
 from artwork.patterns.textiles import draw_medallion
@@ -51,9 +57,11 @@ def build_empty_apartment() -> None:
 
 def build_furnished_apartment() -> None:
     build_empty_apartment()
-    walnut, brass, oak = create_walnut("z"), create_brass(), create_oak("z")
+    walnut = create_walnut("z")
+    brass = create_brass()
+    oak = create_oak("z")
     for x, width in ((-1.62, 0.5), (0.2, 0.6), (2.02, 0.5)):
-        add_curtain_panel(Pose(x), width, 2.95, create_translucent("#E9DECB", 0.3, 0.95, tint=0))
+        add_curtain_panel(Pose(x), width, 2.95, create_translucent_material("#E9DECB", 0.3, 0.95, tint=0))
     add_tube([(-1.95, -0.13, 2.97), (2.35, -0.13, 2.97)], 0.011, brass)
     add_rug(Pose(0.05, -1.85), (2.9, 2.3), draw_medallion("#B07A60", "#7C7C74", "#D2BFA0", "#BE9B70"), has_fringe=True)
     with use_frame((0.05, -1.8, 0.015)):
@@ -74,7 +82,7 @@ def build_furnished_apartment() -> None:
             (1.05, 1.25),
             draw_color_field("#E4D8C2", ["#B5603C", "#3F5348", "#D2A354"]),
             walnut,
-            0,
+            margin=0,
         )
         add_table_lamp(Pose(-1.0, -0.25, 0.8), "#3F5348", watts=4)
         add_book_stack(Pose(-1.55, -0.25, 0.8), 3)
@@ -89,9 +97,9 @@ def build_empty_loft() -> None:
         for y in (-1.3, -3.5, -5.7)
     )
     room = Room(5.6, 7, 3.25, windows)
-    add_shell(room, create_wall_paint("#E4E1DA"), create_mineral("#ADA496"))
+    add_shell(room, create_wall_paint("#E4E1DA"), create_mineral_material("#ADA496"))
     add_cladding(room, "back", (0.225, 0.075), create_brick())
-    add_plain_floor(room, create_mineral("#85817A", 1, 2.2, 0.42, relief=0))
+    add_plain_floor(room, create_mineral_material("#85817A", 1, 2.2, 0.42, relief=0))
     add_tube([(-2.8, -0.3, 3.04), (2.8, -0.3, 3.04)], 0.13, create_metal("#B5B5B2", 0.35), side_count=24)
     steel = create_metal("#9C9C9A", 0.4)
     add_tube(
@@ -114,13 +122,14 @@ def build_empty_cottage() -> None:
     window = Opening("left", -1.5, width=1.6, bottom=0.05, top=2.15, pane_counts=(4, 4))
     niches = (Opening("back", x, 0.85, 0.7, 2.05, "niche") for x in (-1.45, 1.45))
     door = Opening("right", -1.2, 0.82, 0, 2.03, "door")
-    room, white = Room(4.6, 5.6, 2.55, (window, door, *niches)), create_paint(TRIM_COLOR, 0.35)
+    room = Room(4.6, 5.6, 2.55, (window, door, *niches))
+    white = create_paint(TRIM_COLOR, 0.35)
     add_shell(room, create_wall_paint("#D3D6C6"))
     add_plank_floor(room, "#C2A37A", 0.21, 0.45)
     add_baseboard(room)
     add_beams(room, "#9A7B57", 0.75)
     add_fireplace(Pose(), white, white)
-    add_boxes([((x, 0.1, z), (0.85, 0.23, 0.03)) for x in (-1.45, 1.45) for z in (0.71, 1.16, 1.6)], white, 0.003)
+    add_boxes([((x, 0.1, z), (0.85, 0.23, 0.03)) for x in (-1.45, 1.45) for z in (0.71, 1.16, 1.6)], white, bevel=0.003)
     add_outlet(Pose(-1.9, 0, 0.3))
     add_daylight(room, 28, 16)
     add_sun(-78, 22, 14, "#FFE0B8")

@@ -16,10 +16,10 @@ from artwork.furniture.wall_decor import add_clock, add_framed_print
 from artwork.geometry.poses import Pose
 from artwork.geometry.solids import add_box
 from artwork.materials.images import create_print
-from artwork.materials.surfaces import create_marble, create_mineral, create_paint, create_wood
+from artwork.materials.surfaces import create_marble, create_mineral_material, create_paint, create_wood
 from artwork.materials.textiles import create_fabric, create_leather, create_velvet
 from artwork.patterns.prints import draw_landscape, draw_shapes
-from artwork.patterns.textiles import draw_check, draw_floral, draw_medallion, draw_stripes
+from artwork.patterns.textiles import draw_checks, draw_floral, draw_medallion, draw_stripes
 from artwork.rendering.camera import add_camera
 from artwork.rendering.grading import Grade
 from artwork.rendering.lights import add_sun
@@ -38,12 +38,13 @@ LIVING_NICHE = Opening("back", 1.72, width=0.8, bottom=0.45, top=2.25, kind="nic
 LIVING_ROOM = Room(5, 5.6, 2.85, (LIVING_WINDOW, Opening("left", -4, width=1.4), LIVING_NICHE))
 
 
-def add_living_room_camera() -> None:
+def _add_living_room_camera() -> None:
     add_camera((0.95, -5.0, 1.2), (-0.15, 0, 1.02), 33)
 
 
 def build_dated_living_room() -> None:
-    room, pine = LIVING_ROOM, create_varnished_pine()
+    room = LIVING_ROOM
+    pine = create_varnished_pine()
     add_shell(room, create_print(draw_floral("#D6C7A2", ["#B98F72", "#C2A567"], "#A09C74"), 0.5))
     add_plain_floor(room, create_fabric("#8E7A62", 70))
     add_baseboard(room, "#7A5433", 0.09)
@@ -52,7 +53,7 @@ def build_dated_living_room() -> None:
     with room.use_wall("left"):
         add_radiator(Pose(-1.45), 1.0, "#DDD3B8", 0.36)
     cushion = create_fabric("#A88B52")
-    upholstery = create_fabric(draw_check("#86694A", "#4F3A28", 6), repeat_size=0.4)
+    upholstery = create_fabric(draw_checks("#86694A", "#4F3A28", 6), repeat_size=0.4)
     add_sofa(Pose(-0.3, -0.56), 2.1, upholstery, arms="rolled", seat_count=3, pillows={-0.62: cushion})
     add_sofa(Pose(1.45, -1.65, yaw=-55, scale=0.92), 0.98, upholstery, arms="rolled", seat_count=1)
     add_table(Pose(-0.25, -1.8), (1.05, 0.55, 0.43), pine)
@@ -64,19 +65,22 @@ def build_dated_living_room() -> None:
         (0.72, 0.52),
         draw_landscape(["#B9B595", "#8C8A62", "#6A6540", "#4C452C"]),
         create_walnut(),
-        0,
-        0.06,
+        margin=0,
+        bar_width=0.06,
     )
     add_clock(Pose(0.75, 0, 1.95), 0.13, pine)
     add_shelves(Pose(1.72, 0.21), 0.8, [0.9, 1.35], pine)
     add_cabinet(Pose(-2.15, -1.5, yaw=65), (0.75, 0.42, 0.45), pine, (2, 1), "paneled")
     add_tube_television(Pose(-2.15, -1.5, 0.45, yaw=65))
     add_daylight(room, fill_watts=18)
-    add_living_room_camera()
+    _add_living_room_camera()
 
 
 def build_redesigned_living_room() -> None:
-    room, green, oak, brass = LIVING_ROOM, create_wall_paint("#5C7060"), create_oak(), create_brass()
+    room = LIVING_ROOM
+    green = create_wall_paint("#5C7060")
+    oak = create_oak()
+    brass = create_brass()
     add_shell(room, create_wall_paint("#E4DCCD"), green)
     add_herringbone_floor(room, "#B88F60")
     add_baseboard(room, "#5C7060", 0.15)
@@ -84,7 +88,8 @@ def build_redesigned_living_room() -> None:
     add_wall_panels([(-2.3, -1.6), (-1.45, 0.85)], [(0.28, 0.85), (1.0, 2.55)], green)
     add_curtains(room, LIVING_WINDOW)
     add_rug(Pose(-0.2, -1.75), (3.1, 2.2), draw_medallion("#C9AE92", "#94897B", "#E2D6C0", "#B98468"), has_fringe=True)
-    rust, ochre = create_velvet("#8F4A2C"), create_fabric("#B98F52")
+    rust = create_velvet("#8F4A2C")
+    ochre = create_fabric("#B98F52")
     stripes = create_fabric(draw_stripes(["#E8E0D0", "#E8E0D0", "#6B6353"], 25))
     pillows = {-0.72: rust, -0.45: stripes, 0.74: ochre}
     add_sofa(
@@ -102,18 +107,21 @@ def build_redesigned_living_room() -> None:
     add_lounge_chair(Pose(1.35, -1.7, yaw=-58), create_leather("#8E5229"), create_walnut("z"))
     add_pouf(Pose(-1.4, -1.8), create_fabric("#BFA37A", 70))
     add_olive_tree(Pose(-1.95, -0.42), "#C4A988")
-    add_framed_print(Pose(-0.3, -0.005, 1.72), (1.35, 0.98), draw_shapes("#B9673F", "#D6A552", "#33423A"), oak, 0.05)
+    add_framed_print(
+        Pose(-0.3, -0.005, 1.72), (1.35, 0.98), draw_shapes("#B9673F", "#D6A552", "#33423A"), oak, margin=0.05
+    )
     add_shelves(Pose(1.72, 0.21), 0.8, [0.485, 0.9, 1.3, 1.7], oak, 0.24)
     add_floor_lamp(Pose(1.12, -0.32), brass)
     add_globe_chandelier(Pose(0.1, -1.5, 2.45), brass)
     add_daylight(room)
     add_sun(-57, 24, 12)
-    add_living_room_camera()
+    _add_living_room_camera()
 
 
 def build_dated_bedroom() -> None:
     window = Opening("back", 1.15, width=1.2, bottom=0.85, top=2.1, pane_counts=(2, 1))
-    room, pine = Room(4.4, 4.8, 2.45, (window, Opening("right", -3.2))), create_varnished_pine("z")
+    room = Room(4.4, 4.8, 2.45, (window, Opening("right", -3.2)))
+    pine = create_varnished_pine("z")
     add_shell(room, create_wall_paint("#DDB9A4"))
     add_plain_floor(room, create_fabric("#7D8793", 75))
     add_baseboard(room, height=0.09)
@@ -130,7 +138,11 @@ def build_dated_bedroom() -> None:
         add_table_lamp(Pose(-0.78, -0.22, 0.56, scale=0.85), "#C98F8A", "urn")
         add_book_stack(Pose(-3.15, -0.22, 0.56, scale=0.8), 2)
         add_framed_print(
-            Pose(-1.95, 0, 1.68), (0.6, 0.45), draw_landscape(["#CBD3D2", "#A5B0A0", "#7F8F6C"]), create_brass(), 0.05
+            Pose(-1.95, 0, 1.68),
+            (0.6, 0.45),
+            draw_landscape(["#CBD3D2", "#A5B0A0", "#7F8F6C"]),
+            create_brass(),
+            margin=0.05,
         )
     add_cabinet(Pose(-0.6, -0.03), (1.2, 0.52, 0.5), pine, (1, 2), "paneled", 0.07)
     add_cabinet(Pose(-0.6, -0.03, 0.5), (1.2, 0.52, 1.4), pine, (2, 1), "paneled")
@@ -141,14 +153,17 @@ def build_dated_bedroom() -> None:
 
 def build_dated_kitchen() -> None:
     window = Opening("back", 0.1, width=1.15, bottom=1.12, top=2.1, pane_counts=(2, 2))
-    room, oak = Room(4.2, 5, 2.5, (window, Opening("left", -2.6))), create_wood("#A8702F", "z", 0.3)
+    room = Room(4.2, 5, 2.5, (window, Opening("left", -2.6)))
+    oak = create_wood("#A8702F", "z", 0.3)
     add_shell(room, create_wall_paint("#DDD09F"))
     add_tile_floor(
-        room, [create_mineral(color, roughness=0.35, relief=0) for color in ("#D8CBAE", "#9A7B5A")], joint=0.002
+        room,
+        [create_mineral_material(color, roughness=0.35, relief=0) for color in ("#D8CBAE", "#9A7B5A")],
+        joint_width=0.002,
     )
     add_baseboard(room, height=0.08)
-    counter = create_mineral("#B9A888", 0.7, 60, 0.35, relief=0)
-    tile = create_mineral("#D9C9A3", 0.15, roughness=0.2, relief=0, tint=0.12)
+    counter = create_mineral_material("#B9A888", 0.7, 60, 0.35, relief=0)
+    tile = create_mineral_material("#D9C9A3", 0.15, roughness=0.2, relief=0, tint=0.12)
     for x_range, top in (((-1.35, -0.57), 1.45), ((-0.57, 0.77), 1.08), ((0.77, 2.1), 1.45)):
         add_courses(x_range, (0.9, top), (0.11, 0.11), tile, 0.005, stagger=0)
     add_refrigerator(Pose(-1.72, -0.03))

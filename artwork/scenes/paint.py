@@ -1,4 +1,4 @@
-"""Rooms with large clear walls for the Paint tool."""
+"""Rooms with large unobstructed walls for the Paint tool."""
 
 from artwork.furniture.beds import add_bed, add_padded_headboard
 from artwork.furniture.books import add_book_stack
@@ -16,7 +16,7 @@ from artwork.geometry.poses import Pose
 from artwork.materials.surfaces import create_paint
 from artwork.materials.textiles import create_fabric, create_leather, create_velvet
 from artwork.patterns.prints import draw_botanical, draw_landscape, draw_shapes
-from artwork.patterns.textiles import draw_check, draw_jute, draw_kilim, draw_lattice
+from artwork.patterns.textiles import draw_checks, draw_jute, draw_kilim, draw_lattice
 from artwork.rendering.camera import add_camera
 from artwork.rendering.grading import Grade
 from artwork.rendering.lights import add_sun
@@ -32,7 +32,8 @@ from artwork.rooms.shell import add_shell
 
 def build_living_room() -> None:
     window = Opening("right", -1.55, width=1.7, bottom=0.15, top=2.5, pane_counts=(2, 4))
-    room, oak = Room(5.4, 5.6, 2.8, (window, Opening("right", -4))), create_oak()
+    room = Room(5.4, 5.6, 2.8, (window, Opening("right", -4)))
+    oak = create_oak()
     add_shell(room, create_wall_paint("#E0DBD1"))
     add_plank_floor(room, "#BE9C72")
     add_baseboard(room)
@@ -42,7 +43,7 @@ def build_living_room() -> None:
     pillows = {
         -0.72: create_fabric("#EAE3D4", 80),
         -0.45: create_fabric("#55664E"),
-        0.72: create_fabric(draw_check("#E8E0CF", "#3F3C37", 9)),
+        0.72: create_fabric(draw_checks("#E8E0CF", "#3F3C37", 9)),
     }
     add_sofa(
         Pose(0.25, -0.56),
@@ -61,7 +62,7 @@ def build_living_room() -> None:
     add_fig_tree(Pose(1.9, -0.55, scale=1.12), "#DCD3C3")
     add_pouf(Pose(1.4, -1.9), create_fabric("#C2A87F", 70))
     add_framed_print(Pose(-0.25, 0, 1.62), (0.55, 0.72), draw_botanical("#4C5C45"), oak)
-    add_framed_print(Pose(0.38, 0, 1.52), (0.46, 0.52), draw_shapes("#C79A62", "#A8593A", "#3C3A36"), oak, 0.05)
+    add_framed_print(Pose(0.38, 0, 1.52), (0.46, 0.52), draw_shapes("#C79A62", "#A8593A", "#3C3A36"), oak, margin=0.05)
     add_daylight(room)
     add_sun(58, 21, 10)
     add_camera((-0.55, -4.9, 1.2), (0.55, 0, 1.08), 34)
@@ -69,7 +70,8 @@ def build_living_room() -> None:
 
 def build_bedroom() -> None:
     window = Opening("left", -1.35, width=1.2, bottom=0.8, top=2.3, pane_counts=(2, 2))
-    room, walnut = Room(4.6, 5.2, 2.65, (window, Opening("left", -3.7))), create_walnut()
+    room = Room(4.6, 5.2, 2.65, (window, Opening("left", -3.7)))
+    walnut = create_walnut()
     add_shell(room, create_wall_paint("#C5CFD2"))
     add_plank_floor(room, "#8F6A48", 0.12)
     add_baseboard(room)
@@ -84,7 +86,7 @@ def build_bedroom() -> None:
     add_bouquet(Pose(-1.24, -0.24, 0.54), "bottle", 0.24, "#B5714F")
     add_book_stack(Pose(-1.04, -0.28, 0.54, 80, 0.7), 2)
     add_snake_plant(Pose(-1.95, -0.4, scale=1.15), "#E2DCD0")
-    add_paper_lantern(Pose(0.1, -1.5, 2.28), 0.26, glow=0.15)
+    add_paper_lantern(Pose(0.1, -1.5, 2.28), 0.26, emission_strength=0.15)
     with room.use_wall("left"):
         add_radiator(Pose(-1.35), 0.9)
     add_daylight(room, fill_watts=6)
@@ -94,7 +96,8 @@ def build_bedroom() -> None:
 
 def build_dining_room() -> None:
     door = Opening("back", -1.35, width=0.85, bottom=0, top=2.1, kind="door")
-    room, oak = Room(5, 5.6, 2.9, (door, Opening("left", -2.4, width=2), Opening("left", -4.5))), create_oak()
+    room = Room(5, 5.6, 2.9, (door, Opening("left", -2.4, width=2), Opening("left", -4.5)))
+    oak = create_oak()
     add_shell(room, create_wall_paint("#E2D2B6"))
     add_herringbone_floor(room, "#A57C52")
     add_baseboard(room, height=0.16)

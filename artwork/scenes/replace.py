@@ -1,4 +1,4 @@
-"""Rooms with one obvious piece for the Replace tool, and the first one with that piece replaced."""
+"""Rooms with one prominent piece of furniture for the Replace tool, and the first one with it replaced."""
 
 from artwork.furniture.books import add_book_stack
 from artwork.furniture.finishes import create_black_steel, create_brass, create_oak, create_walnut
@@ -13,7 +13,7 @@ from artwork.furniture.wall_decor import add_framed_print, add_round_mirror
 from artwork.geometry.poses import Pose
 from artwork.geometry.transforms import use_frame
 from artwork.geometry.upholstery import add_pillow
-from artwork.materials.surfaces import create_mineral, create_paint, create_wood
+from artwork.materials.surfaces import create_mineral_material, create_paint, create_wood
 from artwork.materials.textiles import create_fabric, create_velvet
 from artwork.patterns.prints import draw_ink_circle, draw_landscape
 from artwork.patterns.textiles import draw_medallion, draw_stripes
@@ -33,13 +33,15 @@ from artwork.rooms.shell import add_shell
 LOUNGE_GRADE = Grade(key=0.42)
 
 
-def add_lounge() -> None:
+def _add_lounge() -> None:
     """Add everything but the sofa, which callers add last so that the random details match in both pictures."""
     window = Opening(
         "left", -1.75, width=2.1, bottom=0.05, top=2.5, pane_counts=(3, 1), frame_color="#2A2928", has_casing=False
     )
-    room, oak, black = Room(5.4, 5.4, 2.75, (window,)), create_oak("z"), create_black_steel()
-    add_shell(room, create_mineral("#DED0BC", 0.16, 1.8, relief=0))
+    room = Room(5.4, 5.4, 2.75, (window,))
+    oak = create_oak("z")
+    black = create_black_steel()
+    add_shell(room, create_mineral_material("#DED0BC", 0.16, 1.8, relief=0))
     add_plank_floor(room, "#C9B08C", 0.2)
     add_baseboard(room, "#DED0BC", 0.07)
     add_slats((1.3, 2.7), room.height, oak)
@@ -58,21 +60,22 @@ def add_lounge() -> None:
 
 
 def build_lounge_with_worn_sofa() -> None:
-    add_lounge()
+    _add_lounge()
     add_sofa(Pose(-0.08, -0.68), 2.15, create_fabric("#77736C", 120), arms="rolled", seat_count=3)
 
 
 def build_lounge_with_new_sofa() -> None:
-    add_lounge()
+    _add_lounge()
     with use_frame((-0.08, -0.68, 0.01)):
-        add_curved_seat(Pose(), 2.35, create_velvet("#8E4525"), create_brass(), channel_count=19, crest=0.22)
+        add_curved_seat(Pose(), 2.35, create_velvet("#8E4525"), create_brass(), channel_count=19, crest_height=0.22)
         add_pillow((-0.68, 0.02, 0.45), create_fabric("#EAE2D2", 85), (0.46, 0.44), yaw=22)
         add_pillow((0.7, 0.02, 0.45), create_velvet("#46543F"), (0.46, 0.44), yaw=-22)
 
 
 def build_reading_corner() -> None:
     window = Opening("right", -1.15, width=1.2, bottom=0.65, top=2.35)
-    room, blue = Room(4.2, 5, 2.7, (window, Opening("right", -3.4))), create_paint("#465968", 0.45)
+    room = Room(4.2, 5, 2.7, (window, Opening("right", -3.4)))
+    blue = create_paint("#465968", 0.45)
     add_shell(room, create_wall_paint("#DDD6C8"), create_wall_paint("#465968"))
     add_plank_floor(room, "#7D5A3C", 0.11)
     add_baseboard(room)
@@ -97,9 +100,12 @@ def build_reading_corner() -> None:
 def build_hallway() -> None:
     door = Opening("back", 1.5, 0.9, 0, 2.15, "door", frame_color="#4F6657")
     window = Opening("left", -1.2, 1.0, 0.9, 2.4, is_arched=True, pane_counts=(2, 2), has_casing=False)
-    room, sage = Room(4.4, 5, 2.8, (door, window, Opening("left", -3.5))), create_paint("#A9B29C")
+    room = Room(4.4, 5, 2.8, (door, window, Opening("left", -3.5)))
+    sage = create_paint("#A9B29C")
     add_shell(room, create_wall_paint("#EAE4D8"))
-    add_tile_floor(room, [create_mineral(color, 0.3, 6, 0.3, 0, 0.06) for color in ("#E0DBD0", "#4A4A48")], 0.36, 0.003)
+    add_tile_floor(
+        room, [create_mineral_material(color, 0.3, 6, 0.3, 0, 0.06) for color in ("#E0DBD0", "#4A4A48")], 0.36, 0.003
+    )
     add_dado(room, 0.85, sage)
     add_baseboard(room, "#A9B29C", 0.16)
     add_wall_panels([(x, x + 0.62) for x in (-2.1, -1.35, -0.6, 0.15)], [(0.26, 0.7)], sage)

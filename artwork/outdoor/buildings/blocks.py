@@ -29,18 +29,22 @@ class Facade:
 
 
 def _add_wall(length: float, height: float, rise: float, facade: Facade, openings: Sequence[Opening]) -> None:
-    half = length / 2
+    half_length = length / 2
     holes = [opening.bounds for opening in openings]
     base_height = facade.base_height if facade.base else 0
     if facade.base:
         with use_frame((0, -0.03, 0)):
-            add_tiling(build_outline(-half - 0.04, 0, half + 0.04, base_height), facade.base, holes)
-    add_tiling(build_outline(-half, base_height, half, height), facade.cladding, holes)
+            add_tiling(build_outline(-half_length - 0.04, 0, half_length + 0.04, base_height), facade.base, holes)
+    add_tiling(build_outline(-half_length, base_height, half_length, height), facade.cladding, holes)
     if rise:
-        add_tiling([(-half, height), (half, height), (0, height + rise)], facade.gable or facade.cladding, holes)
+        add_tiling(
+            [(-half_length, height), (half_length, height), (0, height + rise)], facade.gable or facade.cladding, holes
+        )
     if facade.corner_trim:
         add_box(
-            (half - 0.025, 0.025, (height + base_height) / 2), (0.13, 0.13, height - base_height), facade.corner_trim
+            (half_length - 0.025, 0.025, (height + base_height) / 2),
+            (0.13, 0.13, height - base_height),
+            facade.corner_trim,
         )
         if facade.gable and rise:
             add_box((0, -0.02, height), (length, 0.07, 0.16), facade.corner_trim)
@@ -65,12 +69,17 @@ def add_block(
             rise = roof.compute_rise(length / 2) if yaw in GABLE_YAWS[roof.shape] else 0
             with use_frame(yaw=yaw), use_frame((0, -distance, 0)):
                 _add_wall(length, height, rise, facade, openings)
-                half = length / 2 - 0.12
-                lining = [*build_outline(-half, 0, half, height)[:3], (0, height + rise * 0.95), (-half, height)]
-                add_sheet(lining, interior, [opening.bounds for opening in openings], 0.12)
+                half_length = length / 2 - 0.12
+                interior_outline = [
+                    *build_outline(-half_length, 0, half_length, height)[:3],
+                    (0, height + rise * 0.95),
+                    (-half_length, height),
+                ]
+                add_sheet(interior_outline, interior, [opening.bounds for opening in openings], 0.12)
                 if yaw == 0:
-                    add_sheet(lining, interior, y=ROOM_DEPTH)
+                    add_sheet(interior_outline, interior, y=ROOM_DEPTH)
+        # The set merges the upper floor with the ceiling in a block of one story.
         for level in {0.05, min(STORY_HEIGHT, height - 0.05), height - 0.05}:
-            add_box((0, 0, level), (width - 0.25, depth - 0.25, 0.06), interior, 0)
+            add_box((0, 0, level), (width - 0.25, depth - 0.25, 0.06), interior, bevel=0)
         with use_frame((0, 0, height)):
             add_roof(roof, width, depth)

@@ -6,7 +6,7 @@ from artwork.geometry.curves import add_tube
 from artwork.geometry.polygons import build_outline
 from artwork.geometry.solids import Box, add_box, add_boxes, add_cylinder
 from artwork.geometry.transforms import Point, Point2D, use_frame
-from artwork.materials.surfaces import create_emitter, create_mineral, create_paint
+from artwork.materials.surfaces import create_emitter, create_mineral_material, create_paint
 from artwork.outdoor.buildings.roofs import list_sides
 from artwork.outdoor.buildings.tiling import Tiling, add_tiling
 from artwork.outdoor.materials import FIXTURE_COLOR
@@ -23,26 +23,28 @@ def add_pier(center: Point2D, size: Point, cladding: Tiling, cap_color: str = "#
         for yaw, length, distance in list_sides(width, depth):
             with use_frame(yaw=yaw), use_frame((0, -distance, 0)):
                 add_tiling(build_outline(-length / 2, 0, length / 2, height), cladding)
-        add_box((0, 0, height + 0.03), (width + 0.12, depth + 0.12, 0.07), create_mineral(cap_color), 0.008)
+        add_box(
+            (0, 0, height + 0.03), (width + 0.12, depth + 0.12, 0.07), create_mineral_material(cap_color), bevel=0.008
+        )
 
 
 def add_chimney(center: Point2D, height: float, cladding: Tiling) -> None:
     add_pier(center, (0.85, 0.65, height), cladding)
-    add_cylinder((*center, height), 0.12, 0.36, create_mineral("#6A5548"))
+    add_cylinder((*center, height), 0.12, 0.36, create_mineral_material("#6A5548"))
 
 
-def add_steps(x: float, y: float, width: float, landing_depth: float, count: int, material: Material) -> None:
-    """Add `count` steps that descend toward -y from a landing against the wall at `y`."""
-    for index in range(count):
-        depth, top = landing_depth + index * STEP_RUN, (count - index) * STEP_RISE
+def add_steps(x: float, y: float, width: float, landing_depth: float, step_count: int, material: Material) -> None:
+    """Add `step_count` steps that descend toward -y from a landing against the wall at `y`."""
+    for index in range(step_count):
+        depth, top = landing_depth + index * STEP_RUN, (step_count - index) * STEP_RISE
         add_box((x, y - depth / 2, top - 0.1), (width - 0.04, depth - 0.04, 0.1), material)
-        add_box((x, y - depth / 2, top - 0.025), (width, depth, 0.05), material, 0.008)
+        add_box((x, y - depth / 2, top - 0.025), (width, depth, 0.05), material, bevel=0.008)
 
 
 def add_post(base: Point, height: float, width: float, material: Material) -> None:
     with use_frame(base):
         collars = [((0, 0, z), (width + 0.06, width + 0.06, 0.12)) for z in (0.06, height - 0.061)]
-        add_boxes([((0, 0, height / 2), (width, width, height - 0.01)), *collars], material, 0.005)
+        add_boxes([((0, 0, height / 2), (width, width, height - 0.01)), *collars], material, bevel=0.005)
 
 
 def add_railing(start: Point, length: float, height: float, material: Material, picket_width: float = 0.035) -> None:

@@ -13,7 +13,7 @@ from artwork.geometry.meshes import add_surface
 from artwork.geometry.polygons import Rectangle, build_outline
 from artwork.geometry.solids import add_box, add_boxes, add_prism, add_sphere
 from artwork.geometry.transforms import Point, use_frame
-from artwork.materials.surfaces import create_emitter, create_metal, create_paint, create_translucent
+from artwork.materials.surfaces import create_emitter, create_metal, create_paint, create_translucent_material
 from artwork.outdoor.buildings.tiling import Tiling, add_sheet, add_tiling
 from artwork.outdoor.materials import create_glazing
 
@@ -50,10 +50,12 @@ class Joinery:
 
 
 def _add_sash(width: float, height: float, joinery: Joinery) -> None:
-    columns, rows = joinery.pane_counts
+    column_count, row_count = joinery.pane_counts
     bars = build_border(width, height, 0.05, 0.04, 0.08)
-    bars += [((width * (index / columns - 0.5), 0.04, 0), (0.024, 0.03, height)) for index in range(1, columns)]
-    bars += [((0, 0.04, height * (index / rows - 0.5)), (width, 0.034, 0.026)) for index in range(1, rows)]
+    bars += [
+        ((width * (index / column_count - 0.5), 0.04, 0), (0.024, 0.03, height)) for index in range(1, column_count)
+    ]
+    bars += [((0, 0.04, height * (index / row_count - 0.5)), (width, 0.034, 0.026)) for index in range(1, row_count)]
     add_boxes(bars, joinery.frame)
     # Real panes are never coplanar, so each one reflects a slightly different view.
     with use_frame((0, 0.06, 0), yaw=random.uniform(-0.8, 0.8), pitch=random.uniform(-0.5, 0.5)):
@@ -65,21 +67,24 @@ def _add_curtain(x: float, width: float, height: float) -> None:
     def compute_point(u: float, v: float) -> Point:
         return x + (u - 0.5) * width, 0.24 + 0.03 * sin(u * width * 55 + sin(u * 9 + v)), (v - 0.5) * height
 
-    add_surface(compute_point, (40, 2), create_translucent("#E8E2D6", 0.45, 0.9, 0))
+    add_surface(compute_point, (40, 2), create_translucent_material("#E8E2D6", 0.45, 0.9, 0))
 
 
 def _add_furnishings(width: float, height: float) -> None:
     lamp_x = random.uniform(-0.2, 0.2) * width
     add_sphere((lamp_x, 0.9, height * 0.36), 0.12, create_emitter("#FFDCA8", 9))
-    add_box((lamp_x, 0.9, height * 0.36 + 0.4), (0.015, 0.015, 0.6), create_paint("#201C18"), 0)
-    add_box((-lamp_x, 1.0, -height / 2), (width * 0.55, 0.6, 0.8), create_paint(random.choice(FURNITURE_COLORS)), 0.08)
+    add_box((lamp_x, 0.9, height * 0.36 + 0.4), (0.015, 0.015, 0.6), create_paint("#201C18"), bevel=0)
+    add_box(
+        (-lamp_x, 1.0, -height / 2), (width * 0.55, 0.6, 0.8), create_paint(random.choice(FURNITURE_COLORS)), bevel=0.08
+    )
     add_box((-2 * lamp_x, 1.85, 0.3), (0.6, 0.03, 0.75), create_paint(random.choice(FURNITURE_COLORS)))
 
 
 def _add_shutter(x: float, width: float, height: float, material: Material) -> None:
     slat_count = int(height / 0.06)
     slats = [
-        ((0, -0.045, height * ((i + 0.5) / slat_count - 0.5)), (width - 0.02, 0.03, 0.036)) for i in range(slat_count)
+        ((0, -0.045, height * ((index + 0.5) / slat_count - 0.5)), (width - 0.02, 0.03, 0.036))
+        for index in range(slat_count)
     ]
     with use_frame((x, 0, 0)):
         panel = ((0, -0.025, 0), (width - 0.01, 0.02, height - 0.01))
@@ -104,12 +109,12 @@ def _add_window(opening: Opening, joinery: Joinery) -> None:
 
 
 def _add_door(width: float, height: float, joinery: Joinery) -> None:
-    light = (-width * 0.3, height * 0.14, width * 0.3, height * 0.4)
-    add_sheet(build_outline(-width / 2, -height / 2, width / 2, height / 2), joinery.door, [light], 0.05)
-    add_sheet(build_outline(*light), create_glazing(0.15), y=0.06)
+    pane_bounds = (-width * 0.3, height * 0.14, width * 0.3, height * 0.4)
+    add_sheet(build_outline(-width / 2, -height / 2, width / 2, height / 2), joinery.door, [pane_bounds], 0.05)
+    add_sheet(build_outline(*pane_bounds), create_glazing(0.15), y=0.06)
     add_box((0, 0.045, height * 0.27), (0.025, 0.02, height * 0.26), joinery.door)
     panels = [((side * width * 0.17, 0.045, -height * 0.17), (width * 0.26, 0.03, height * 0.48)) for side in (-1, 1)]
-    add_boxes(panels, joinery.door, 0.008)
+    add_boxes(panels, joinery.door, bevel=0.008)
     add_box((width * 0.4, 0.01, -0.05), (0.028, 0.05, 0.3), create_metal("#8A7A58"))
 
 

@@ -49,7 +49,7 @@ def _add_slope(roof: Roof, length: float, distance: float, yaw: int) -> None:
         add_tube([(-ridge_x, 0, slope_length), (ridge_x, 0, slope_length)], 0.06, roof.covering.material)
         if roof.shape == "hip":
             add_tube([(eave_x, -0.02, 0), (ridge_x, -0.02, slope_length)], 0.075, roof.covering.material)
-    add_box((0, eave_y - 0.02, eave_z - 0.075), (2 * eave_x - 0.01, 0.13, 0.11), roof.trim, 0.02)
+    add_box((0, eave_y - 0.02, eave_z - 0.075), (2 * eave_x - 0.01, 0.13, 0.11), roof.trim, bevel=0.02)
 
 
 def add_roof(roof: Roof, width: float, depth: float) -> None:

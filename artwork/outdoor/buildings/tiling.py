@@ -1,4 +1,4 @@
-"""Lays boards, bricks, shingles or slabs over a convex outline in the xz plane, facing -y."""
+"""Covers a convex outline in the xz plane, facing -y, with boards, bricks, shingles or slabs."""
 
 import random
 from collections.abc import Iterator, Sequence
@@ -27,25 +27,25 @@ class Tiling:
     is_vertical: bool = False
 
 
-def _lay_courses(bounds: Rectangle, tiling: Tiling) -> Iterator[Rectangle]:
+def _compute_course_bounds(bounds: Rectangle, tiling: Tiling) -> Iterator[Rectangle]:
     left, bottom, right, top = bounds
     is_staggered = False
     while bottom < top:
         course_top = bottom + random.uniform(*tiling.course_range)
         start = left - is_staggered * random.uniform(*tiling.length_range) / 2
-        joint = min(tiling.gap, 0.02)
+        joint_width = min(tiling.gap, 0.02)
         while start < right:
             end = start + random.uniform(*tiling.length_range)
-            yield start, bottom, end - joint, course_top - tiling.gap
+            yield start, bottom, end - joint_width, course_top - tiling.gap
             start = end
         bottom, is_staggered = course_top, not is_staggered
 
 
-def _lay_tiles(bounds: Rectangle, tiling: Tiling) -> list[Rectangle]:
+def _compute_tile_bounds(bounds: Rectangle, tiling: Tiling) -> list[Rectangle]:
     if not tiling.is_vertical:
-        return list(_lay_courses(bounds, tiling))
+        return list(_compute_course_bounds(bounds, tiling))
     left, bottom, right, top = bounds
-    return [(x0, z0, x1, z1) for z0, x0, z1, x1 in _lay_courses((bottom, left, top, right), tiling)]
+    return [(x0, z0, x1, z1) for z0, x0, z1, x1 in _compute_course_bounds((bottom, left, top, right), tiling)]
 
 
 def add_sheet(outline: Outline, material: Material, holes: Sequence[Rectangle] = (), y: float = 0) -> None:
@@ -61,17 +61,17 @@ def add_tiling(outline: Outline, tiling: Tiling, holes: Sequence[Rectangle] = ()
     add_sheet(outline, tiling.backing, holes)
     vertices: list[Point] = []
     faces: list[Face] = []
-    for tile in _lay_tiles(compute_bounds(outline), tiling):
+    for tile in _compute_tile_bounds(compute_bounds(outline), tiling):
         left, bottom, right, top = tile
         thickness = tiling.thickness + random.uniform(0, tiling.unevenness)
         for polygon in clip_rectangle(tile, outline, holes):
-            start, count = len(vertices), len(polygon)
+            start, point_count = len(vertices), len(polygon)
             vertices += [(x, 0, z) for x, z in polygon]
             for x, z in polygon:
                 inset_x = min(max(x, left + tiling.bevel), right - tiling.bevel)
                 inset_z = min(max(z, bottom + tiling.bevel), top - tiling.bevel)
                 vertices.append((inset_x, -thickness - tiling.lap * (top - z) / (top - bottom), inset_z))
-            faces += offset_faces(build_grid_faces(2, count, closed=True), start)
-            faces.append(range(start + count, start + 2 * count))
+            faces += offset_faces(build_grid_faces(2, point_count, closed=True), start)
+            faces.append(range(start + point_count, start + 2 * point_count))
     if faces:
         add_mesh(vertices, faces, tiling.material)

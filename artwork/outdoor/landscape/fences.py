@@ -14,7 +14,7 @@ from artwork.outdoor.buildings.tiling import Tiling, add_tiling
 
 
 def add_fence(path: Sequence[Point2D], height: float, boards: Tiling, post_material: Material) -> None:
-    """The boards face the right of the direction of `path`."""
+    """The boards face to the right of the direction of `path`."""
     for start, end in pairwise(path):
         length = dist(start, end)
         panel_count = max(1, round(length / 1.9))

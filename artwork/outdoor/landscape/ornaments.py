@@ -8,7 +8,7 @@ from bpy.types import Material, Mesh
 from artwork.geometry.curves import add_tube
 from artwork.geometry.solids import add_boxes, add_cylinder, add_lathe, add_prism, add_sphere
 from artwork.geometry.transforms import Point, Point2D, use_frame
-from artwork.materials.surfaces import create_emitter, create_mineral, create_paint
+from artwork.materials.surfaces import create_emitter, create_mineral_material, create_paint
 from artwork.outdoor.materials import FIXTURE_COLOR, create_water
 from artwork.outdoor.plants.planting import add_plants
 from artwork.rendering.lights import add_point_light
@@ -30,7 +30,7 @@ POT_PROFILE = (
 
 def add_potted_plant(base: Point, radius: float, color: str, plant: Mesh, plant_scale: float = 1) -> None:
     with use_frame(base, scale=radius):
-        add_lathe(POT_PROFILE, create_mineral(color, 0.45, 1.5))
+        add_lathe(POT_PROFILE, create_mineral_material(color, 0.45, 1.5))
     add_plants(plant, [base[:2]], plant_scale, base[2] + radius * 1.8)
 
 
@@ -84,8 +84,8 @@ def add_fountain(position: Point2D, material: Material) -> None:
 def add_trash_bin(position: Point2D, yaw: float, color: str) -> None:
     plastic = create_paint(color, 0.45)
     with use_frame((*position, 0.03), yaw=yaw):
-        add_prism([(-0.21, 0), (0.21, 0), (0.28, 0.95), (-0.28, 0.95)], (-0.28, 0.28), plastic, 0.04)
-        add_boxes([((0, 0, 0.93), (0.6, 0.62, 0.05)), ((0, 0, 0.99), (0.58, 0.64, 0.05))], plastic, 0.02)
+        add_prism([(-0.21, 0), (0.21, 0), (0.28, 0.95), (-0.28, 0.95)], (-0.28, 0.28), plastic, bevel=0.04)
+        add_boxes([((0, 0, 0.93), (0.6, 0.62, 0.05)), ((0, 0, 0.99), (0.58, 0.64, 0.05))], plastic, bevel=0.02)
         for x in (-0.29, 0.23):
             with use_frame((x, 0.24, 0.1), roll=90):
                 add_cylinder((0, 0, 0), 0.1, 0.06, create_paint(FIXTURE_COLOR))

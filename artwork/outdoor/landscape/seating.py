@@ -8,7 +8,7 @@ from artwork.geometry.upholstery import add_cushion, add_pillow
 from artwork.materials.surfaces import create_wood
 from artwork.materials.textiles import create_fabric
 
-TEAK = "#8F6642"
+TEAK_COLOR = "#8F6642"
 
 
 def add_outdoor_sofa(location: Point, yaw: float, seat_count: int, pillow_colors: tuple[str, ...] = ()) -> None:
@@ -19,7 +19,7 @@ def add_outdoor_sofa(location: Point, yaw: float, seat_count: int, pillow_colors
         frame += [((x, y, 0.3), (0.055, 0.055, 0.6)) for y in (-0.37, 0.38)]
         frame.append(((x, 0, 0.615), (0.08, 0.84, 0.035)))
     with use_frame(location, yaw=yaw):
-        add_boxes(frame, create_wood(TEAK), 0.006)
+        add_boxes(frame, create_wood(TEAK_COLOR), bevel=0.006)
         for index in range(seat_count):
             x = (index + 0.5) * 0.78 - width / 2
             add_cushion((x, -0.02, 0.33), (0.77, 0.78, 0.15), canvas, piping=True)

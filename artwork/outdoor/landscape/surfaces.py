@@ -21,11 +21,11 @@ def add_paving(outline: Outline, tiling: Tiling, z: float = 0.025) -> Outline:
     return outline
 
 
-def add_bed(outline: Outline, colors: Palette = MULCH, z: float = 0.012) -> Outline:
-    """Spread mulch or gravel over `outline` and return it, for `add_lawn` to exclude."""
+def add_ground_cover(outline: Outline, colors: Palette = MULCH, z: float = 0.012) -> Outline:
+    """Cover `outline` with mulch or gravel and return it, for `add_lawn` to exclude."""
     add_mesh([(x, y, z) for x, y in outline], [range(len(outline))], create_aggregate(*colors))
     return outline
 
 
 def add_ground(colors: Palette, particle_scale: float = 45) -> None:
-    add_box((0, 0, -0.5), (400, 400, 1), create_aggregate(*colors, scale=particle_scale), 0)
+    add_box((0, 0, -0.5), (400, 400, 1), create_aggregate(*colors, scale=particle_scale), bevel=0)

@@ -9,7 +9,7 @@ from artwork.outdoor.plants.blossoms import Blossom, add_flower_heads
 from artwork.outdoor.plants.builder import PlantBuilder
 from artwork.outdoor.plants.sampling import (
     UP,
-    Array,
+    FloatArray,
     Palette,
     interpolate_colors,
     sample_arcs,
@@ -34,7 +34,7 @@ class Spike:
     height: float
     stem_count: int
     spread: float
-    """Largest lean of a stem, in degrees."""
+    """Maximum tilt of a stem, in degrees."""
     flower_colors: Palette
     flower_fraction: float
     flower_radius: float
@@ -53,28 +53,32 @@ FOXGLOVE = Spike(1.5, 7, 13, ("#D067A6", "#F3B7D3", "#FFF1EC"), 0.45, 0.042, 90,
 DELPHINIUM = Spike(1.6, 8, 12, ("#3F55C8", "#8FA2EE"), 0.42, 0.045, 130, leaf_length=0.15)
 
 
-def _sample_bases(count: int, radius: float) -> Array:
-    return sample_directions(count) * (radius, radius, 0)
+def _sample_bases(base_count: int, radius: float) -> FloatArray:
+    return sample_directions(base_count) * (radius, radius, 0)
 
 
 def create_grass(grass: Grass) -> Mesh:
     builder = PlantBuilder()
-    count = grass.blade_count
-    lengths = grass.length * sample_uniform(0.5, 1.1, count)
-    spines = sample_arcs(_sample_bases(count, grass.length / 9), sample_uniform(62, 90, count), grass.bend, lengths)
-    colors = interpolate_colors(grass.colors, np.linspace(0, 1, 6) * sample_uniform(0.6, 1.2, count, 1))
+    blade_count = grass.blade_count
+    lengths = grass.length * sample_uniform(0.5, 1.1, blade_count)
+    spines = sample_arcs(
+        _sample_bases(blade_count, grass.length / 9), sample_uniform(62, 90, blade_count), grass.bend, lengths
+    )
+    colors = interpolate_colors(grass.colors, np.linspace(0, 1, 6) * sample_uniform(0.6, 1.2, blade_count, 1))
     builder.add_ribbons(spines, grass.blade_width * np.array([0.8, 1, 1, 0.9, 0.7, 0.15]), colors)
     return builder.build_mesh()
 
 
-def _add_stalks(builder: PlantBuilder, count: int, height: float, spread: float, colors: Palette) -> Array:
-    elevations = 90 - spread * sample_uniform(0, 1, count) ** 0.5
-    spines = sample_arcs(_sample_bases(count, 0.12), elevations, 0, height * sample_uniform(0.7, 1.1, count), 2)
-    builder.add_stems(spines, height * 0.004, sample_colors(colors, count)[:, None], 3)
+def _add_stalks(builder: PlantBuilder, stalk_count: int, height: float, spread: float, colors: Palette) -> FloatArray:
+    elevations = 90 - spread * sample_uniform(0, 1, stalk_count) ** 0.5
+    spines = sample_arcs(
+        _sample_bases(stalk_count, 0.12), elevations, 0, height * sample_uniform(0.7, 1.1, stalk_count), 2
+    )
+    builder.add_stems(spines, height * 0.004, sample_colors(colors, stalk_count)[:, None], 3)
     return spines
 
 
-def _interpolate_stalks(spines: Array, fractions: Array) -> Array:
+def _interpolate_stalks(spines: FloatArray, fractions: FloatArray) -> FloatArray:
     return np.asarray(spines[:, :1] + (spines[:, 1:] - spines[:, :1]) * fractions[..., None]).reshape(-1, 3)
 
 
@@ -99,5 +103,5 @@ def create_spikes(spike: Spike) -> Mesh:
 def create_allium() -> Mesh:
     builder = PlantBuilder()
     blossom = Blossom(("#8A4FB5", "#C088DA"), 0.05, 5, 500)
-    add_flower_heads(builder, _add_stalks(builder, blossom.count, 1.05, 17, ("#6C8F48",))[:, -1], blossom)
+    add_flower_heads(builder, _add_stalks(builder, blossom.head_count, 1.05, 17, ("#6C8F48",))[:, -1], blossom)
     return builder.build_mesh()

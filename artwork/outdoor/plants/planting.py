@@ -1,4 +1,4 @@
-"""Instances a plant mesh with a random turn and size."""
+"""Instances a plant mesh with a random yaw and scale."""
 
 import random
 from collections.abc import Iterable
@@ -17,21 +17,27 @@ def add_plants(mesh: Mesh, positions: Iterable[Point2D], scale: float = 1, z: fl
             add_object(mesh)
 
 
-def add_row(mesh: Mesh, start: Point2D, end: Point2D, count: int, scale: float = 1, jitter: float = 0.1) -> None:
-    points = np.linspace(start, end, count).tolist()
+def add_row(mesh: Mesh, start: Point2D, end: Point2D, plant_count: int, scale: float = 1, jitter: float = 0.1) -> None:
+    points = np.linspace(start, end, plant_count).tolist()
     add_plants(mesh, [(random.gauss(x, jitter), random.gauss(y, jitter)) for x, y in points], scale)
 
 
-def add_drift(mesh: Mesh, center: Point2D, radii: Point2D, count: int, scale: float = 1) -> None:
-    """Spread `count` plants evenly over an ellipse."""
+def add_cluster(mesh: Mesh, center: Point2D, radii: Point2D, plant_count: int, scale: float = 1) -> None:
+    """Spread `plant_count` plants evenly over an ellipse."""
     phase = random.uniform(0, 6)
-    polar = [(sqrt((index + 0.5) / count), phase + index * GOLDEN_ANGLE) for index in range(count)]
-    add_plants(mesh, [(center[0] + radii[0] * r * cos(a), center[1] + radii[1] * r * sin(a)) for r, a in polar], scale)
+    polar_coordinates = [
+        (sqrt((index + 0.5) / plant_count), phase + index * GOLDEN_ANGLE) for index in range(plant_count)
+    ]
+    positions = [
+        (center[0] + radii[0] * radius * cos(angle), center[1] + radii[1] * radius * sin(angle))
+        for radius, angle in polar_coordinates
+    ]
+    add_plants(mesh, positions, scale)
 
 
 def add_hedge(mesh: Mesh, start: Point2D, end: Point2D, scale: float = 1) -> None:
     """Join square shrubs along an axis-aligned line."""
-    count = int(dist(start, end) / (0.8 * scale)) + 2
-    for x, y in np.linspace(start, end, count).tolist():
+    plant_count = int(dist(start, end) / (0.8 * scale)) + 2
+    for x, y in np.linspace(start, end, plant_count).tolist():
         with use_frame((x, y, 0), yaw=90 * random.randrange(4), scale=scale):
             add_object(mesh)

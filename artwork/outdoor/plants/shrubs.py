@@ -15,7 +15,7 @@ from artwork.outdoor.plants.sampling import (
     interpolate_colors,
     sample_colors,
     sample_directions,
-    sample_noise,
+    sample_random_field,
     sample_uniform,
 )
 from artwork.seeding import create_generator
@@ -57,33 +57,35 @@ BOUGAINVILLEA = Blossom(("#B81A6C", "#E5439A"), 0.07, 70, 26)
 
 def create_shrub(shrub: Shrub) -> Mesh:
     builder = PlantBuilder()
-    count = shrub.leaf_count
+    leaf_count = shrub.leaf_count
     radii = np.array([shrub.radius, shrub.radius, shrub.height * 0.57])
-    directions = sample_directions(count)
+    directions = sample_directions(leaf_count)
     surface = directions / np.linalg.norm(directions, shrub.squareness, axis=1, keepdims=True)
     surface[:, :2] *= 1 - shrub.taper * (0.3 + 0.7 * surface[:, 2:])
-    lumps = sample_noise(surface * radii, 3.2 / shrub.radius) + 0.6 * sample_noise(surface * radii, 10 / shrub.radius)
-    surface *= radii * (1 + shrub.irregularity * lumps[:, None] * (1, 1, min(1, shrub.radius / radii[2])))
-    depths = sample_uniform(0, 1, count) ** 2
+    radial_noise = sample_random_field(surface * radii, 3.2 / shrub.radius) + 0.6 * sample_random_field(
+        surface * radii, 10 / shrub.radius
+    )
+    surface *= radii * (1 + shrub.irregularity * radial_noise[:, None] * (1, 1, min(1, shrub.radius / radii[2])))
+    depths = sample_uniform(0, 1, leaf_count) ** 2
     center = UP * shrub.height * 0.43
     bases = center + surface * (1 - 0.4 * depths[:, None] * (1, 1, 0.6))
-    shades = 0.6 - 0.5 * depths + 0.12 * lumps + sample_uniform(-0.25, 0.25, count)
-    normals = directions + 0.5 * UP + 0.8 * sample_directions(count)
+    shades = 0.6 - 0.5 * depths + 0.12 * radial_noise + sample_uniform(-0.25, 0.25, leaf_count)
+    normals = directions + 0.5 * UP + 0.8 * sample_directions(leaf_count)
     builder.add_leaves(bases, normals, shrub.leaf_length, interpolate_colors(shrub.leaf_colors, shades))
     if shrub.blossom:
-        heads = surface[directions[:, 2] > -0.25][: shrub.blossom.count]
+        heads = surface[directions[:, 2] > -0.25][: shrub.blossom.head_count]
         add_flower_heads(builder, center + heads * 1.04, shrub.blossom)
     return builder.build_mesh()
 
 
 def add_climber(path: Sequence[Point], radius: float, blossom: Blossom) -> None:
-    """Cover each point of `path` with leaves and `blossom.count` flower heads."""
+    """Cover each point of `path` with leaves and `blossom.head_count` flower heads."""
     builder = PlantBuilder()
     leaf_count = int(9000 * radius**2) * len(path)
     anchors = np.array(path)[create_generator().integers(len(path), size=leaf_count)]
     directions = sample_directions(leaf_count)
-    offsets = directions * radius * (1 + 0.3 * sample_noise(anchors + directions * radius, 6))[:, None]
+    offsets = directions * radius * (1 + 0.3 * sample_random_field(anchors + directions * radius, 6))[:, None]
     bases = anchors + offsets * sample_uniform(0.3, 1, leaf_count, 1)
     builder.add_leaves(bases, directions + UP + sample_directions(leaf_count), 0.07, sample_colors(GREENS, leaf_count))
-    add_flower_heads(builder, (anchors + offsets)[: blossom.count * len(path)], blossom)
+    add_flower_heads(builder, (anchors + offsets)[: blossom.head_count * len(path)], blossom)
     add_object(builder.build_mesh())

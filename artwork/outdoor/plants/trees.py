@@ -1,4 +1,4 @@
-"""Trees grown by joining random crown points to the nearest branch."""
+"""Trees built by joining random crown points to the nearest branch."""
 
 from dataclasses import dataclass
 
@@ -8,13 +8,13 @@ from bpy.types import Mesh
 from artwork.outdoor.plants.builder import PlantBuilder
 from artwork.outdoor.plants.sampling import (
     UP,
-    Array,
+    FloatArray,
     Palette,
     interpolate_colors,
     normalize_vectors,
     sample_colors,
     sample_directions,
-    sample_noise,
+    sample_random_field,
     sample_uniform,
 )
 
@@ -57,25 +57,28 @@ RED_MAPLE = Species(
 )
 
 
-def _sample_crown(species: Species) -> Array:
+def _sample_crown(species: Species) -> FloatArray:
     directions = sample_directions(species.twig_count * 3)
-    lobes = 1 + 0.15 * sample_noise(directions, 3)
-    points = directions * (lobes * sample_uniform(0.04, 1, len(directions)) ** 0.36)[:, None]
-    points = points[sample_noise(points, 4.5) > -0.25][: species.twig_count]
+    radius_scales = 1 + 0.15 * sample_random_field(directions, 3)
+    points = directions * (radius_scales * sample_uniform(0.04, 1, len(directions)) ** 0.36)[:, None]
+    points = points[sample_random_field(points, 4.5) > -0.25][: species.twig_count]
     half_height = (species.height - species.trunk_height) / 2
     points[:, :2] *= 1 - 0.25 * points[:, 2:]
     radii = (species.crown_radius, species.crown_radius, half_height * 0.88)
     return np.asarray(points * radii + UP * (species.trunk_height + half_height * 1.05))
 
 
-def _grow_skeleton(species: Species, targets: Array) -> tuple[Array, list[int]]:
+def _build_skeleton(species: Species, targets: FloatArray) -> tuple[FloatArray, list[int]]:
     """Return the node positions and the index of each node's parent, which always precedes it."""
     fork = np.array([0.04, 0.03, 1]) * species.trunk_height
-    nodes, parents, path_lengths = np.array([-0.1 * UP, fork]), [0, 0], [1e6, 0.0]
+    nodes = np.array([-0.1 * UP, fork])
+    parents = [0, 0]
+    # The root's infinite cost prevents branches below the fork.
+    path_lengths = [np.inf, 0.0]
     step_length = species.height / 22
     for target in targets[np.argsort(np.linalg.norm(targets - fork, axis=1))]:
         distances = np.linalg.norm(nodes - target, axis=1)
-        # Charging for the path from the fork makes branches leave their parent at an acute angle.
+        # Adding the path length from the fork to the cost makes branches leave their parent at an acute angle.
         parent = int(np.argmin(distances + 0.55 * np.array(path_lengths)))
         step_count = int(distances[parent] / step_length) + 1
         steps = np.linspace(nodes[parent], target, step_count + 1)[1:]
@@ -85,12 +88,12 @@ def _grow_skeleton(species: Species, targets: Array) -> tuple[Array, list[int]]:
     return nodes, parents
 
 
-def _add_branches(builder: PlantBuilder, species: Species, targets: Array) -> None:
-    nodes, parents = _grow_skeleton(species, targets)
-    loads = np.ones(len(nodes))
+def _add_branches(builder: PlantBuilder, species: Species, targets: FloatArray) -> None:
+    nodes, parents = _build_skeleton(species, targets)
+    subtree_sizes = np.ones(len(nodes))
     for index in range(len(nodes) - 1, 0, -1):
-        loads[parents[index]] += loads[index]
-    radii = species.trunk_radius * (loads / loads[0]) ** 0.48
+        subtree_sizes[parents[index]] += subtree_sizes[index]
+    radii = species.trunk_radius * (subtree_sizes / subtree_sizes[0]) ** 0.48
     spines = np.stack([nodes[parents], nodes + (nodes - nodes[parents]) * 0.08], axis=1)[1:]
     spine_radii = np.stack([np.minimum(radii[parents], radii * 1.25), radii], axis=1)[1:]
     builder.add_stems(spines, spine_radii, sample_colors(species.bark_colors, len(nodes))[1:, None], 7)
@@ -101,18 +104,18 @@ def create_tree(species: Species) -> Mesh:
     twigs = _sample_crown(species)
     _add_branches(builder, species, twigs)
 
-    # Leaves line short shoots that radiate from each twig, which gives the crown a feathery outline.
+    # Leaves line short shoots that radiate from each twig, which gives the crown an irregular outline.
     leaves_per_shoot = 12
     origins = twigs[np.arange(species.leaf_count // leaves_per_shoot) % len(twigs)]
     outward = normalize_vectors(origins - twigs.mean(axis=0))
-    reach = species.crown_radius * 0.2 * sample_uniform(0.4, 1.2, len(origins), 1)
-    shoots = (sample_directions(len(origins)) + 0.4 * outward) * (1, 1, species.spray_height) * reach
+    shoot_lengths = species.crown_radius * 0.2 * sample_uniform(0.4, 1.2, len(origins), 1)
+    shoots = (sample_directions(len(origins)) + 0.4 * outward) * (1, 1, species.spray_height) * shoot_lengths
     fractions = np.linspace(0.15, 1, leaves_per_shoot)[:, None]
     bases = (origins[:, None] + shoots[:, None] * fractions).reshape(-1, 3)
-    count = len(bases)
-    bases += sample_directions(count) * species.leaf_length * 0.5
-    normals = sample_directions(count) + 0.6 * UP + 0.6 * np.repeat(outward, leaves_per_shoot, axis=0)
-    shades = 0.5 + 0.18 * sample_noise(bases, 4 / species.crown_radius) + sample_uniform(-0.25, 0.25, count)
+    leaf_count = len(bases)
+    bases += sample_directions(leaf_count) * species.leaf_length * 0.5
+    normals = sample_directions(leaf_count) + 0.6 * UP + 0.6 * np.repeat(outward, leaves_per_shoot, axis=0)
+    shades = 0.5 + 0.18 * sample_random_field(bases, 4 / species.crown_radius) + sample_uniform(-0.25, 0.25, leaf_count)
     colors = interpolate_colors(species.leaf_colors, shades)
     builder.add_leaves(bases, normals, species.leaf_length, colors, species.leaf_aspect)
     return builder.build_mesh(gloss=0.015)

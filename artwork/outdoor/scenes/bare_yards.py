@@ -13,7 +13,7 @@ from artwork.outdoor.landscape.ornaments import add_potted_plant
 from artwork.outdoor.landscape.rocks import add_pebbles
 from artwork.outdoor.landscape.structures import add_shed
 from artwork.outdoor.landscape.surfaces import add_paving
-from artwork.outdoor.materials import create_weathered
+from artwork.outdoor.materials import create_weathered_material
 from artwork.outdoor.plants import lawn, perennials, shrubs, trees
 from artwork.outdoor.plants.planting import add_plants, add_row
 from artwork.outdoor.sky import CLEAR, HAZY, set_sky
@@ -28,16 +28,16 @@ def build_dirt_yard() -> None:
     facade = Facade(
         finishes.create_lap_siding("#A7B0B4"),
         Joinery(white, white, white, pane_counts=(1, 1)),
-        white,
-        finishes.create_stucco("#9C988E"),
-        0.3,
+        corner_trim=white,
+        base=finishes.create_stucco("#9C988E"),
+        base_height=0.3,
     )
     front = [Opening(1.6, 0.32, 2.4, 2.05, sash_count=2), Opening(-2.2, 1.15, 1.7, 1.2, sash_count=2)]
-    roof = Roof("side_gable", finishes.create_shingles("#4E5054", "#6C6C6E"), white, 30)
+    roof = Roof("side_gable", finishes.create_shingles("#4E5054", "#6C6C6E"), white, pitch=30)
     add_block((-7, 10, 1.6, 17), 3, facade, roof, front, [Opening(-1, 1.1, 1, 1.2)])
     add_downspout(1.45, 10, 2.95, white)
     add_lantern((0.6, 9.88, 2.1), height=0.24)
-    concrete = create_weathered("#B0ACA2", "#BAB6AC", stain=0.25, grain=0.1)
+    concrete = create_weathered_material("#B0ACA2", "#BAB6AC", stain=0.25, grain=0.1)
     add_steps(-1.1, 10, 2.6, 0.4, 2, concrete)
     patio = add_paving(build_outline(-3.2, 7.2, 1, 10), finishes.create_slabs(concrete, (4.3, 2.9)), 0.06)
     boards = finishes.create_boards("#C09C6C", 0.14)
@@ -55,15 +55,15 @@ def build_walled_courtyard() -> None:
     add_camera((0.9, 0, 1.55), (-0.3, 9, 1.5), 29)
     set_sky(HAZY, -50, cloud_seed=5)
     add_woodland(26, [(12.5, 21), (-14, 26)])
-    brick = finishes.create_brick("#6C4636", "#96624A", "#AE8464", mortar_color="#9C9484", stain=0.5)
-    add_neighbor((-5.2, 19), 0, finishes.create_brick("#A08C64", "#BCA880"), "side_gable")
+    brick = finishes.create_brickwork("#6C4636", "#96624A", "#AE8464", mortar_color="#9C9484", stain=0.5)
+    add_neighbor((-5.2, 19), 0, finishes.create_brickwork("#A08C64", "#BCA880"), "side_gable")
     add_neighbor((2.45, 20), 0, finishes.create_stucco("#D8D4C8", 0.2), "side_gable")
     add_pier((0, 9.6), (7.2, 0.24, 2), brick, "#7E7A70")
     for x in (-3.5, 3.5):
         add_pier((x, 4.7), (0.24, 9.4, 1.85), brick, "#7E7A70")
     add_shed((2.05, 8.1), 0)
     slabs = finishes.create_slabs(
-        create_weathered("#85837A", "#A6A294", "#9C9080", stain=0.55), (0.6, 0.6), "#414A28", 0.022
+        create_weathered_material("#85837A", "#A6A294", "#9C9080", stain=0.55), (0.6, 0.6), "#414A28", 0.022
     )
     lawn.add_lawn(lawn.SPARSE, [add_paving(build_outline(-2.3, 0, 3.4, 8.3), slabs)])
     weed = perennials.create_grass(perennials.WEED)

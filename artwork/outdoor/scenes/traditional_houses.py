@@ -13,21 +13,24 @@ from artwork.outdoor.buildings.openings import Joinery, Opening
 from artwork.outdoor.buildings.roofs import Roof, add_roof
 from artwork.outdoor.buildings.tiling import add_tiling
 from artwork.outdoor.landscape.backdrop import add_woodland
-from artwork.outdoor.landscape.surfaces import PALE_GRAVEL, add_bed, add_paving
-from artwork.outdoor.materials import create_weathered
+from artwork.outdoor.landscape.surfaces import PALE_GRAVEL, add_ground_cover, add_paving
+from artwork.outdoor.materials import create_weathered_material
 from artwork.outdoor.plants import lawn, perennials, shrubs, trees
-from artwork.outdoor.plants.planting import add_drift, add_hedge, add_plants, add_row
+from artwork.outdoor.plants.planting import add_cluster, add_hedge, add_plants, add_row
 from artwork.outdoor.sky import CLEAR, GOLDEN, set_sky
 from artwork.rendering.camera import add_camera
 
 
-def build_farmhouse() -> None:
+def build_farmhouse_exterior() -> None:
     add_camera((4.5, -18, 1.5), (0, 0, 3.9), 50)
     set_sky(replace(CLEAR, sun_elevation=28), -30, cloud_seed=7)
     add_woodland(17, [(-11, 11), (7.5, 13)])
-    white, black = create_paint("#F2F0EA"), create_paint("#1E2022")
-    facade = Facade(finishes.create_battens("#F2F0EA"), Joinery(black, white, create_paint("#9A2E26")), white)
-    roof = Roof("front_gable", finishes.create_battens("#484C52", 0.4, 0.45), white, 48)
+    white = create_paint("#F2F0EA")
+    black = create_paint("#1E2022")
+    facade = Facade(
+        finishes.create_battens("#F2F0EA"), Joinery(black, white, create_paint("#9A2E26")), corner_trim=white
+    )
+    roof = Roof("front_gable", finishes.create_battens("#484C52", 0.4, 0.45), white, pitch=48)
     front = [Opening(x, sill, 1.05, 1.65) for x in (-1.6, 1.6) for sill in (0.85, 4)]
     add_block(
         (-2.8, 0, 2.8, 8), 5.8, facade, roof, [*front, Opening(0, 0.45, 1.05, 2.1, "door"), Opening(0, 6.6, 0.65, 0.9)]
@@ -45,22 +48,30 @@ def build_farmhouse() -> None:
     for x in (-5, 1):
         add_railing((x, -1.85, 0.44), 4, 0.85, white)
     add_steps(0, -2, 1.9, 0.3, 3, create_wood("#A88A66"))
-    lawn.add_lawn(lawn.LUSH, [add_bed([(-0.9, -2), (1.4, -14), (3.6, -14), (0.9, -2)], PALE_GRAVEL)])
+    lawn.add_lawn(lawn.LUSH, [add_ground_cover([(-0.9, -2), (1.4, -14), (3.6, -14), (0.9, -2)], PALE_GRAVEL)])
     for side in (-1, 1):
         add_row(shrubs.create_shrub(shrubs.BLUE_HYDRANGEA), (side * 1.7, -2.8), (side * 5.4, -2.8), 5, 0.85)
     add_row(perennials.create_grass(perennials.FEATHER_GRASS), (3.4, -9.5), (1.8, -4), 6, 0.8)
 
 
-def build_craftsman() -> None:
+def build_craftsman_exterior() -> None:
     add_camera((-3.5, -16.5, 1.5), (0, -1, 3.2), 49)
     set_sky(replace(GOLDEN, sun_elevation=19), -28, cloud_seed=3)
     add_woodland(15, [(-6.5, 10), (8, 9), (1, 16), (14, 14)], (trees.AUTUMN_MAPLE,))
-    cream, oak = create_paint("#EADFC4"), create_wood("#96582C", "z")
+    cream = create_paint("#EADFC4")
+    oak = create_wood("#96582C", "z")
     stone = finishes.create_stonework("#6E655A", "#988A76", "#B5A892")
     shakes = finishes.create_shingles("#94703F", "#B58C54", stain=0.1)
-    joinery = Joinery(create_paint("#5E2A22"), cream, oak, 0.14, (2, 2), is_lit=True)
-    facade = Facade(finishes.create_lap_siding("#56684F", "#5E7056"), joinery, cream, stone, 0.8, shakes)
-    roof = Roof("front_gable", finishes.create_shingles("#4C4038", "#6C5C4E"), cream, 27, 0.75)
+    joinery = Joinery(create_paint("#5E2A22"), cream, oak, casing_width=0.14, pane_counts=(2, 2), is_lit=True)
+    facade = Facade(
+        finishes.create_lap_siding("#56684F", "#5E7056"),
+        joinery,
+        corner_trim=cream,
+        base=stone,
+        base_height=0.8,
+        gable=shakes,
+    )
+    roof = Roof("front_gable", finishes.create_shingles("#4C4038", "#6C5C4E"), cream, pitch=27, overhang=0.75)
     front = [
         Opening(-2.6, 1.1, 2.3, 1.5, sash_count=3),
         Opening(0.9, 0.6, 1.1, 2.1, "door"),
@@ -77,7 +88,7 @@ def build_craftsman() -> None:
     for x in (-0.25, 3.85):
         add_pier((x, -2.3), (0.72, 0.72, 1.35), stone)
         add_prism([(x - 0.26, 1.4), (x + 0.26, 1.4), (x + 0.15, 2.85), (x - 0.15, 2.85)], (-2.5, -2.1), cream)
-    concrete = create_weathered("#ABA392", "#BDB5A4")
+    concrete = create_weathered_material("#ABA392", "#BDB5A4")
     add_steps(1.8, 0, 3.5, 2.4, 4, concrete)
     add_lantern((1.85, -0.15, 2.2), 25)
     lawn.add_lawn(
@@ -86,17 +97,18 @@ def build_craftsman() -> None:
     )
     add_row(shrubs.create_shrub(shrubs.JUNIPER), (-5, -1), (-1.3, -1.2), 4, 0.9)
     add_row(perennials.create_grass(perennials.FEATHER_GRASS), (-4.8, -2.5), (-0.2, -3.5), 8)
-    add_drift(shrubs.create_shrub(shrubs.DAISY), (3.2, -5), (1, 1.4), 9, 1.2)
+    add_cluster(shrubs.create_shrub(shrubs.DAISY), (3.2, -5), (1, 1.4), 9, 1.2)
 
 
-def build_colonial() -> None:
+def build_colonial_exterior() -> None:
     add_camera((0, -20, 1.6), (0, 0, 4.3), 51)
     set_sky(replace(CLEAR, sun_elevation=33), 42, cloud_seed=9)
     add_woodland(16, [(-9.5, 10), (9.5, 10)])
-    white, black = create_paint("#F2F0EA"), create_paint("#1C2024")
-    brick = finishes.create_brick("#7E3828", "#A24E36", "#B0644A", mortar_color="#B09C88", stain=0.12)
-    joinery = Joinery(white, white, black, 0.09, (3, 4), black)
-    roof = Roof("side_gable", finishes.create_shingles("#4A4E56", "#666A72"), white, 42, 0.3)
+    white = create_paint("#F2F0EA")
+    black = create_paint("#1C2024")
+    brick = finishes.create_brickwork("#7E3828", "#A24E36", "#B0644A", mortar_color="#B09C88", stain=0.12)
+    joinery = Joinery(white, white, black, casing_width=0.09, pane_counts=(3, 4), shutter=black)
+    roof = Roof("side_gable", finishes.create_shingles("#4A4E56", "#666A72"), white, pitch=42, overhang=0.3)
     front = [Opening(x, sill, 0.9, 1.55) for x in (-4.3, -2.25, 2.25, 4.3) for sill in (1, 3.7)]
     add_block(
         (-5.5, 0, 5.5, 7),
@@ -120,5 +132,5 @@ def build_colonial() -> None:
     with use_frame((0, -0.65, 3.1)):
         add_roof(gabled, 2.5, 1.4)
         add_prism([(-1.25, -0.25), (1.25, -0.25), (1.25, 0), (0, 0.78), (-1.25, 0)], (-0.72, 0.6), white)
-    add_steps(0, 0, 2.7, 1.5, 3, create_weathered("#BDB8AC"))
+    add_steps(0, 0, 2.7, 1.5, 3, create_weathered_material("#BDB8AC"))
     lawn.add_lawn(lawn.LUSH, [add_paving(build_outline(-0.9, -16, 0.9, -2.1), brick)])

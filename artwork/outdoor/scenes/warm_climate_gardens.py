@@ -10,7 +10,7 @@ from artwork.outdoor.landscape.ornaments import add_fountain, add_potted_plant
 from artwork.outdoor.landscape.rocks import add_pebbles, add_rock
 from artwork.outdoor.landscape.structures import add_pool
 from artwork.outdoor.landscape.surfaces import MULCH, add_ground, add_paving
-from artwork.outdoor.materials import create_weathered
+from artwork.outdoor.materials import create_weathered_material
 from artwork.outdoor.plants import exotics, perennials, shrubs, trees
 from artwork.outdoor.plants.blossoms import Blossom
 from artwork.outdoor.plants.planting import add_plants, add_row
@@ -20,16 +20,16 @@ from artwork.rendering.camera import add_camera
 PALO_VERDE = replace(trees.OLIVE, height=4.8, crown_radius=2.5, trunk_radius=0.1, leaf_colors=("#6F8244", "#B5B45A"))
 
 
-def build_mediterranean() -> None:
+def build_mediterranean_garden() -> None:
     add_camera((0, 0, 1.45), (0, 8, 1.6), 44)
     set_sky(replace(CLEAR, zenith_color="#3C84DC", cloud_cover=0.2, sun_color="#FFE2B8", sun_elevation=35), 58)
     add_ground(("#B8A484", "#E8DAC0"))
     add_paving(
         build_outline(-4, 1, 4, 9),
-        finishes.create_slabs(create_weathered("#C49468", "#E0BE94"), (0.42, 0.42), "#C9B99C"),
+        finishes.create_slabs(create_weathered_material("#C49468", "#E0BE94"), (0.42, 0.42), "#C9B99C"),
     )
     add_pier((0, 10.2), (14, 0.4, 2), finishes.create_stucco("#EBD3A6", 0.2), "#B9693F")
-    add_fountain((0.2, 7), create_weathered("#D8CCB2", stain=0.35))
+    add_fountain((0.2, 7), create_weathered_material("#D8CCB2", stain=0.35))
     add_plants(trees.create_tree(trees.OLIVE), [(-2.1, 8.4)], 1.05)
     add_plants(shrubs.create_shrub(shrubs.CYPRESS), [(1.7, 14), (3.3, 13), (5, 14.5)], 0.95)
     shrubs.add_climber(
@@ -45,12 +45,12 @@ def build_mediterranean() -> None:
     add_potted_plant((1.0, 4.35, 0.03), 0.15, "#B0603C", geranium, 0.65)
 
 
-def build_tropical() -> None:
+def build_tropical_garden() -> None:
     add_camera((0, 0, 1.5), (0, 9, 1.75), 40)
     set_sky(replace(CLEAR, sun_elevation=55, cloud_cover=0.35), -35)
     add_ground(MULCH)
     add_paving(build_outline(-3, 0, 3, 8.4), finishes.create_boards("#96643C", is_vertical=False))
-    add_pool((-1.3, 3.2, 1.6, 7.6), "#1C6F7A", create_weathered("#DDD2BA"))
+    add_pool((-1.3, 3.2, 1.6, 7.6), "#1C6F7A", create_weathered_material("#DDD2BA"))
     add_plants(exotics.create_palm(3.9), [(-2.2, 10), (2.9, 11), (0.4, 15), (-5, 14), (5.6, 15)])
     banana = exotics.create_banana(3)
     add_plants(banana, [(-2.7, 6.6), (2.9, 7.4), (-0.8, 10.5), (1.4, 10.6), (-3.8, 9.5), (4.2, 10)])
@@ -63,7 +63,7 @@ def build_tropical() -> None:
     add_row(shrubs.create_shrub(shrubs.LAUREL), (-7, 12.5), (7, 12.5), 9, 1.3)
 
 
-def build_desert() -> None:
+def build_desert_garden() -> None:
     add_camera((0, 0, 1.25), (0, 8, 1.5), 44)
     set_sky(replace(GOLDEN, zenith_color="#3F8AD6", cloud_cover=0.33), -66)
     sand = ("#B89468", "#E6CCA4")
@@ -78,7 +78,7 @@ def build_desert() -> None:
     add_plants(agave, [(-0.8, 4.3), (2.3, 7.2), (-2.2, 8.8)])
     add_plants(exotics.create_rosette(0.75, 0.03, 240, ("#6A8450", "#A8B478"), 0), [(-1, 8.3), (-2.6, 7)], z=0.2)
     add_plants(exotics.create_barrel_cactus(), [(0.55, 4.1), (1.15, 4.5), (0.7, 4.9), (-0.3, 6.6), (1.45, 3.8)], 0.9)
-    sandstone = create_weathered("#B07E58", stain=0.4, grain=0.3)
+    sandstone = create_weathered_material("#B07E58", stain=0.4, grain=0.3)
     add_rock((1.45, 6), (0.6, 0.45, 0.38), sandstone)
     add_rock((-1.9, 6), (0.5, 0.4, 0.3), sandstone)
     add_plants(perennials.create_grass(perennials.DRY_GRASS), [(0.1, 8.8), (2.2, 9.4), (3.2, 9), (2.1, 5.2)])

@@ -17,10 +17,10 @@ from artwork.geometry.solids import add_box, add_boxes, add_sphere
 from artwork.geometry.transforms import use_frame
 from artwork.geometry.upholstery import add_cushion, add_pillow, add_throw
 from artwork.materials.images import create_print
-from artwork.materials.surfaces import create_marble, create_mineral, create_paint, create_wood
+from artwork.materials.surfaces import create_marble, create_mineral_material, create_paint, create_wood
 from artwork.materials.textiles import create_fabric, create_lampshade, create_leather, create_velvet
 from artwork.patterns.prints import draw_landscape, draw_shapes
-from artwork.patterns.textiles import draw_check, draw_fans, draw_floral, draw_kilim, draw_medallion, draw_stripes
+from artwork.patterns.textiles import draw_checks, draw_fans, draw_floral, draw_kilim, draw_medallion, draw_stripes
 from artwork.rendering.grading import Grade
 from artwork.rendering.lights import add_point_light
 from artwork.rendering.picture import Picture
@@ -33,8 +33,9 @@ from artwork.rooms.plan import Opening
 from artwork.scenes.styles.studio import add_studio
 
 
-def build_mid_century() -> None:
-    room, teak = add_studio(create_wall_paint("#38595A"), camera_x=0.5), create_wood("#80512E", roughness=0.33)
+def build_mid_century_interior() -> None:
+    room = add_studio(create_wall_paint("#38595A"), camera_x=0.5)
+    teak = create_wood("#80512E", roughness=0.33)
     add_plank_floor(room, "#A67B50", 0.09)
     add_rug(Pose(0.2, -1.4), (2.4, 1.3), draw_shapes("#C86A2E", "#D9A738", "#2F6467"))
     add_cabinet(Pose(-0.4, -0.03), (1.7, 0.42, 0.75), teak, (3, 2), leg_height=0.28)
@@ -47,8 +48,9 @@ def build_mid_century() -> None:
     add_globe_chandelier(Pose(0.75, -0.8, 1.92), create_brass(), 0.3)
 
 
-def build_bohemian() -> None:
-    room, cane = add_studio(create_mineral("#D9A47F", 0.2, 2, relief=0)), create_cane()
+def build_bohemian_interior() -> None:
+    room = add_studio(create_mineral_material("#D9A47F", 0.2, 2, relief=0))
+    cane = create_cane()
     add_plank_floor(room, "#9C7248")
     colors = ["#934530", "#D9C7A8", "#3A4C50", "#BE8A48", "#70342F"]
     add_rug(Pose(0, -1.15), (2.8, 1.7), draw_kilim(colors, 2))
@@ -68,11 +70,9 @@ def build_bohemian() -> None:
     add_pouf(Pose(0.7, -1.35, scale=0.9), create_leather("#A8602E"))
 
 
-def build_farmhouse() -> None:
-    room, barnwood = (
-        add_studio(create_wall_paint("#8C877C"), camera_x=0.6),
-        create_wood("#8A6845", roughness=0.7, tint=0.25),
-    )
+def build_farmhouse_interior() -> None:
+    room = add_studio(create_wall_paint("#8C877C"), camera_x=0.6)
+    barnwood = create_wood("#8A6845", roughness=0.7, tint=0.25)
     add_cladding(room, "back", (9, 0.17), create_paint("#EEEAE0"), 0.012)
     add_plank_floor(room, "#7C5F43", 0.22, 0.6)
     black = create_black_steel()
@@ -96,17 +96,18 @@ def build_farmhouse() -> None:
             0,
             0.4,
             [(0.42, 0.3), (0.42, 0.48), (0.3, 0.48), (-0.3, 0.48), (-0.43, 0.48), (-0.43, 0.2)],
-            create_fabric(draw_check("#EEEAE0", "#2E2D2B", 14)),
+            create_fabric(draw_checks("#EEEAE0", "#2E2D2B", 14)),
         )
     add_bouquet(Pose(0.72, -1.0, 0.76), "urn", 0.25, "#EEEAE0")
     add_dome_pendant(Pose(0.3, -1.0, 1.72), 0.25, black)
 
 
-def build_art_deco() -> None:
-    room, brass = add_studio(create_print(draw_fans("#12312D", "#B99A55"), 0.5), sun_strength=0), create_brass()
+def build_art_deco_interior() -> None:
+    room = add_studio(create_print(draw_fans("#12312D", "#B99A55"), 0.5), sun_strength=0)
+    brass = create_brass()
     add_tile_floor(room, [create_marble("#E4E0D6", "#99958C"), create_marble("#1C1C1D", "#77756F")], 0.367, 0.002)
     add_baseboard(room, "#151515", 0.16)
-    add_curved_seat(Pose(0, -0.6), 1.7, create_velvet("#B5837A"), brass, channel_count=13, crest=0.42)
+    add_curved_seat(Pose(0, -0.6), 1.7, create_velvet("#B5837A"), brass, channel_count=13, crest_height=0.42)
     add_pillow((0, -0.55, 0.45), create_velvet("#14463C"), (0.5, 0.34))
     add_round_mirror(Pose(0, 0, 1.65), 0.42, brass)
     for x in (-1.08, 1.08):
@@ -117,14 +118,14 @@ def build_art_deco() -> None:
         add_vase(Pose(x, -0.45, 0.6), "urn", 0.26, "#E9E2D2", 0.2)
 
 
-def build_mediterranean() -> None:
+def build_mediterranean_interior() -> None:
     arch = Opening(
         "back", 0.55, 1.05, 0.62, 2.1, is_arched=True, pane_counts=(2, 2), frame_color="#2C6296", has_casing=False
     )
     niche = Opening("back", -0.52, 0.5, 1.05, 1.85, "niche", is_arched=True)
-    plaster = create_mineral("#F0E5D2", 0.14, 3, relief=0.006)
+    plaster = create_mineral_material("#F0E5D2", 0.14, 3, relief=0.006)
     room = add_studio(plaster, arch, niche, sun_strength=13, camera_x=0.3)
-    add_tile_floor(room, [create_mineral("#B8683F", 0.4, 6, 0.55, 0, 0.22)], 0.24, 0.012)
+    add_tile_floor(room, [create_mineral_material("#B8683F", 0.4, 6, 0.55, 0, 0.22)], 0.24, 0.012)
     add_box((0.45, -0.32, 0.16), (2, 0.66, 0.36), plaster, bevel=0.04)
     add_cushion(
         (0.4, -0.34, 0.39),
@@ -142,9 +143,12 @@ def build_mediterranean() -> None:
         add_sphere((x, y, 0.41), 0.045, create_paint("#EBC530"))
 
 
-def build_traditional() -> None:
-    cream, white = create_wall_paint("#D9CBAA"), create_paint("#F0ECE2", 0.35)
-    room, brass, mahogany = add_studio(cream, sun_strength=6), create_brass(), create_wood("#55291B", roughness=0.25)
+def build_traditional_interior() -> None:
+    cream = create_wall_paint("#D9CBAA")
+    white = create_paint("#F0ECE2", 0.35)
+    room = add_studio(cream, sun_strength=6)
+    brass = create_brass()
+    mahogany = create_wood("#55291B", roughness=0.25)
     add_herringbone_floor(room, "#70492F")
     add_dado(room, 0.9, white)
     add_wall_panels([(-1.5, -0.82), (0.82, 1.5)], [(1.05, 2.4)], white)
@@ -154,8 +158,8 @@ def build_traditional() -> None:
         (1.0, 0.75),
         draw_landscape(["#B7C0B4", "#C9B98C", "#77804F", "#4A5433", "#33301F"]),
         brass,
-        0,
-        0.075,
+        margin=0,
+        bar_width=0.075,
     )
     add_rug(Pose(0, -1.35), (2.7, 1.5), draw_medallion("#862C27", "#232D45", "#D6C19B", "#A9764A"))
     floral = create_fabric(draw_floral("#E6DCC6", ["#A23B3B"], "#5C6E48"))
@@ -165,9 +169,9 @@ def build_traditional() -> None:
             0.95,
             create_leather("#6B2620"),
             mahogany,
-            "rolled",
-            1,
-            {0: floral},
+            arms="rolled",
+            seat_count=1,
+            pillows={0: floral},
         )
         add_candles(Pose(side * 0.62 - 0.03, -0.17, 1.2), brass)
     add_point_light((0, -0.3, 0.25), 5, "#FF9440")
@@ -175,10 +179,17 @@ def build_traditional() -> None:
 
 
 PICTURES = [
-    Picture("styles/interior-mid_century", build_mid_century, Grade(key=0.12), sample_count=10),
-    Picture("styles/interior-bohemian", build_bohemian, Grade(key=0.26, white_balance=0.1), sample_count=10),
-    Picture("styles/interior-farmhouse", build_farmhouse, Grade(key=0.36), sample_count=10),
-    Picture("styles/interior-art_deco", build_art_deco, Grade(key=0.075, white_balance=0), sample_count=10),
-    Picture("styles/interior-mediterranean", build_mediterranean, Grade(key=0.48, white_balance=0.45), sample_count=10),
-    Picture("styles/interior-traditional", build_traditional, Grade(key=0.25, white_balance=0.2), sample_count=10),
+    Picture("styles/interior-mid_century", build_mid_century_interior, Grade(key=0.12), sample_count=10),
+    Picture("styles/interior-bohemian", build_bohemian_interior, Grade(key=0.26, white_balance=0.1), sample_count=10),
+    Picture("styles/interior-farmhouse", build_farmhouse_interior, Grade(key=0.36), sample_count=10),
+    Picture("styles/interior-art_deco", build_art_deco_interior, Grade(key=0.075, white_balance=0), sample_count=10),
+    Picture(
+        "styles/interior-mediterranean",
+        build_mediterranean_interior,
+        Grade(key=0.48, white_balance=0.45),
+        sample_count=10,
+    ),
+    Picture(
+        "styles/interior-traditional", build_traditional_interior, Grade(key=0.25, white_balance=0.2), sample_count=10
+    ),
 ]

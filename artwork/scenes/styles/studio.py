@@ -1,4 +1,4 @@
-"""The room and camera that the style thumbnails share. The frame spans about x = -1.4 to 1.4 at the back wall."""
+"""The room and camera that the style thumbnails share. The view spans about x = -1.4 to 1.4 at the back wall."""
 
 from bpy.types import Material
 
