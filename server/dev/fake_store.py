@@ -1,4 +1,4 @@
-"""A stand-in for both stores that believes the purchase token `fake:<plan>:<status>:<purchase id>`."""
+"""A stand-in for both stores that accepts the purchase token `fake:<plan>:<status>:<purchase id>`."""
 
 import re
 from datetime import timedelta

@@ -23,8 +23,8 @@ def prepare_servers() -> None:
         _exit_with_error("Cannot use PostgreSQL. Start it, or set DATABASE_URL", error)
 
 
-def _exit_with_error(advice: str, error: Exception) -> NoReturn:
-    sys.exit(f"{advice} ({str(error).splitlines()[0]})")
+def _exit_with_error(message: str, error: Exception) -> NoReturn:
+    sys.exit(f"{message} ({str(error).splitlines()[0]})")
 
 
 if __name__ == "__main__":

@@ -1,4 +1,4 @@
-"""Gives the PRO test login three Paint designs, so that a newcomer sees a true result at once."""
+"""Gives the PRO test login three Paint designs, so that Recents starts with real results."""
 
 from dataclasses import dataclass, replace
 from uuid import UUID

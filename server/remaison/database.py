@@ -44,7 +44,7 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         connect_args={
             "connect_timeout": 5,
             "tcp_user_timeout": 15_000,
-            # The timeout releases the row locks of a machine that vanished in mid-transaction.
+            # The timeout releases the row locks of a client that became unreachable during a transaction.
             "options": "-c timezone=UTC -c idle_in_transaction_session_timeout=60s",
         },
     )

@@ -35,14 +35,14 @@ class Settings(DatabaseSettings):
 
 def require_settings(*settings_types: type[BaseSettings]) -> None:
     """Exit with one line for each environment variable that is missing or invalid."""
-    problems = []
+    messages = []
     for settings_type in settings_types:
         prefix = settings_type.model_config["env_prefix"]
         try:
             settings_type()
         except ValidationError as error:
-            for problem in error.errors():
-                variable = prefix + "".join(map(str, problem["loc"][:1]))
-                problems.append(f"{variable.upper()}: {problem['msg']}")
-    if problems:
-        sys.exit("\n".join(problems))
+            for detail in error.errors():
+                variable = prefix + "".join(map(str, detail["loc"][:1]))
+                messages.append(f"{variable.upper()}: {detail['msg']}")
+    if messages:
+        sys.exit("\n".join(messages))

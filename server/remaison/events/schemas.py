@@ -25,7 +25,7 @@ class DesignMessage(Schema):
 
 
 class UserEvent(Schema):
-    """What processes tell each other through Redis: a status change, or else a sign-out."""
+    """A message between processes, published through Redis: a status change, or else a sign-out."""
 
     user_id: UUID
     design: DesignResponse | None = None

@@ -13,7 +13,7 @@ MAX_MISMATCH = 2.0
 MAX_LEVEL_STEP = 2.0
 MAX_GRADUAL_STEP = 0.35
 DARK_LIGHT = 0.005
-MIN_ADOPTING_CELL_COUNT = 20
+MIN_SEED_CELL_COUNT = 20
 CANDIDATE_COUNT = 24
 VOTER_COUNT = 300
 
@@ -44,9 +44,9 @@ def _find_main_material(photo_light: FloatArray, cells: BoolArray) -> BoolArray:
     smooth_areas = label_components(
         cells & cv2.inRange(steps, np.zeros(3), np.full(3, MAX_GRADUAL_STEP)).astype(np.bool_)
     )
-    is_adopted = np.bincount(smooth_areas.ravel(), material.ravel()) >= MIN_ADOPTING_CELL_COUNT
-    is_adopted[0] = False
-    return np.asarray(material | is_adopted.take(smooth_areas))
+    is_merged = np.bincount(smooth_areas.ravel(), material.ravel()) >= MIN_SEED_CELL_COUNT
+    is_merged[0] = False
+    return np.asarray(material | is_merged.take(smooth_areas))
 
 
 def _match_material(light: FloatArray, reference: FloatArray) -> BoolArray:

@@ -40,8 +40,8 @@ def blend_edit(photo: Image.Image, edited: Image.Image, mask: MaskArray) -> Imag
 
 
 def _pad_span(is_marked: NDArray[np.bool_] | np.bool_) -> tuple[int, int]:
-    indexes = np.flatnonzero(is_marked)
-    start, stop = int(indexes[0]), int(indexes[-1]) + 1
+    indices = np.flatnonzero(is_marked)
+    start, stop = int(indices[0]), int(indices[-1]) + 1
     padded_length = round((stop - start) * (1 + 2 * CONTEXT_PADDING_RATIO))
     length = min(max(padded_length, MIN_CONTEXT_SIDE), is_marked.size)
     padded_start = min(max((start + stop - length) // 2, 0), is_marked.size - length)

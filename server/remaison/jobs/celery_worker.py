@@ -15,7 +15,7 @@ PERIODIC_CONCURRENCY = 2
 
 @signals.setup_logging.connect
 def keep_logging_configuration(**_arguments: object) -> None:
-    """Celery leaves logging alone when this signal has a receiver."""
+    """Celery does not configure logging when this signal has a receiver."""
 
 
 def run_celery_worker(create_services: Callable[[], Services], queue_name: QueueName) -> None:

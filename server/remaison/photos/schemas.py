@@ -16,6 +16,11 @@ class PhotoFromDesignRequest(Schema):
     design_id: UUID
 
 
+class SelectionRequest(Schema):
+    x: int = Field(ge=0)
+    y: int = Field(ge=0)
+
+
 class SourcePhotoResponse(Schema):
     id: UUID
     storage_key: str

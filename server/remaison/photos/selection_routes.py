@@ -1,20 +1,14 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from pydantic import Field
 
 from remaison.auth.dependencies import CurrentUser
 from remaison.dependencies import ServicesDependency
 from remaison.errors import NotFoundError, RateLimitedError, UnauthorizedError, describe_errors
+from remaison.photos.schemas import SelectionRequest
 from remaison.photos.selection import create_selection_png
-from remaison.schemas import Schema
 
 router = APIRouter(tags=["photos"])
-
-
-class SelectionRequest(Schema):
-    x: int = Field(ge=0)
-    y: int = Field(ge=0)
 
 
 @router.post(

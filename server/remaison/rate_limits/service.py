@@ -43,7 +43,7 @@ def enforce_rate_limit(services: Services, rate_limit: RateLimit, subject: str |
     statement = (
         insert(RateCounter)
         .values(
-            subject_hash=compute_keyed_hash(services.settings, str(subject)),
+            subject_hash=_hash_subject(services, subject),
             limit_name=rate_limit.name,
             window_start=now,
             count=1,
@@ -67,14 +67,14 @@ def enforce_rate_limit(services: Services, rate_limit: RateLimit, subject: str |
 
 
 def refund_request(services: Services, rate_limit: RateLimit, subject: str | UUID) -> None:
-    subject_hash = compute_keyed_hash(services.settings, str(subject))
+    subject_hash = _hash_subject(services, subject)
     statement = update(RateCounter).filter_by(subject_hash=subject_hash, limit_name=rate_limit.name)
     with services.database.begin() as session:
         session.execute(statement.values(count=RateCounter.count - 1))
 
 
 def delete_rate_counters(services: Services, session: Session, subjects: list[str | UUID]) -> None:
-    subject_hashes = [compute_keyed_hash(services.settings, str(subject)) for subject in subjects]
+    subject_hashes = [_hash_subject(services, subject) for subject in subjects]
     session.execute(delete(RateCounter).where(RateCounter.subject_hash.in_(subject_hashes)))
 
 
@@ -83,3 +83,7 @@ def purge_rate_counters(services: Services) -> None:
     longest_window = timedelta(seconds=max(flags[rate_limit.window_flag] for rate_limit in RateLimit))
     with services.database.begin() as session:
         session.execute(delete(RateCounter).where(RateCounter.window_start < get_current_time() - longest_window))
+
+
+def _hash_subject(services: Services, subject: str | UUID) -> str:
+    return compute_keyed_hash(services.settings, str(subject))

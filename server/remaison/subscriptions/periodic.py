@@ -1,4 +1,4 @@
-"""Polling, which replaces Google Play's notifications and makes up for lost ones from Apple."""
+"""Polling, which replaces Google Play's notifications and compensates for lost ones from Apple."""
 
 import time
 
@@ -13,7 +13,7 @@ from remaison.subscriptions.models import Store, Subscription, VoidedOrder
 from remaison.subscriptions.persistence import RETRY_INTERVAL
 from remaison.subscriptions.service import refresh_subscription
 
-# Under the task's interval, so that runs do not pile up during an outage.
+# Under the task's interval, so that runs do not overlap during an outage.
 MAX_RUN_SECONDS = 45
 
 logger = structlog.get_logger()

@@ -90,7 +90,7 @@ def _apply_state(services: Services, state: StoreSubscription, claimant_id: UUID
 
 
 def _record_unknown_subscription(services: Services, subscription: Subscription) -> None:
-    """Let a paid period run out, then stop asking the store."""
+    """Keep the entitlement until current_period_end, then stop polling the store."""
     now = get_current_time()
     statement = update(Subscription).filter_by(user_id=subscription.user_id, verified_at=subscription.verified_at)
     if subscription.is_entitled:

@@ -36,9 +36,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
-        problems = [f"{'.'.join(map(str, problem['loc']))}: {problem['msg']}" for problem in error.errors()]
+        field_messages = [f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}" for detail in error.errors()]
         # A field name from the request can hold a lone surrogate, which UTF-8 cannot encode.
-        message = "; ".join(problems).encode(errors="replace").decode()
+        message = "; ".join(field_messages).encode(errors="replace").decode()
         return _build_response(errors.InvalidRequestError(message))
 
     @app.exception_handler(HTTPException)

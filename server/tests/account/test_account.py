@@ -27,7 +27,7 @@ def test_deletion_removes_every_row_and_file(user, services):
 
 def test_deletion_during_generation_leaves_nothing(user, services):
     user.create_design()
-    services.image_model.on_edit = lambda request: user.delete("/account") and None
+    services.image_model.on_edit = lambda request: user.delete("/account")
 
     services.queue.run_all(services)
 

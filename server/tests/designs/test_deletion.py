@@ -28,7 +28,7 @@ def test_deleting_the_only_design_removes_its_photo_mask_and_thumbnails(user, se
     assert has_no_content(services)
 
 
-def test_shared_photo_stays_while_the_unshared_mask_goes(user, services):
+def test_deletion_keeps_a_shared_photo_and_removes_an_unshared_mask(user, services):
     photo = user.upload_photo()
     design = user.generate_design(services, user.build_request("replace", photo))
     user.generate_design(services, user.build_request("garden", photo))

@@ -1,5 +1,6 @@
 import pytest
 
+from remaison.generation.image_model import ImageModelError
 from tests.support.api_user import read_error, read_json
 from tests.support.concurrency import run_concurrently
 from tests.support.database import advance_time
@@ -50,7 +51,7 @@ def test_canceled_design_is_not_a_duplicate(user, body):
 
 
 def test_failed_design_is_not_a_duplicate(user, services, body):
-    services.image_model.on_edit = lambda request: 1 / 0
+    services.image_model.error = ImageModelError()
     user.generate_design(services, body)
 
     assert user.post("/designs", json=body).status_code == 201

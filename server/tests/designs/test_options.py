@@ -2,30 +2,22 @@ import pytest
 from pydantic import ValidationError
 
 from remaison.designs.options import DesignOptions, Tool, validate_tool_options
-
-VALID_OPTIONS = {
-    Tool.INTERIOR: {"roomType": "bedroom", "style": "japandi", "palette": "sage"},
-    Tool.EXTERIOR: {"style": "modern", "palette": "earth"},
-    Tool.GARDEN: {"style": "mediterranean"},
-    Tool.FURNISH: {"roomType": "office", "style": "farmhouse"},
-    Tool.PAINT: {"colorHex": "#24384F", "finish": "matte"},
-    Tool.REPLACE: {"replacementText": "a green sofa"},
-}
+from tests.support.api_user import OPTIONS_BY_TOOL
 
 
 @pytest.mark.parametrize("tool", Tool)
 def test_each_tool_accepts_its_own_options(tool):
-    options = DesignOptions(**VALID_OPTIONS[tool])
+    options = DesignOptions(**OPTIONS_BY_TOOL[tool])
 
     validate_tool_options(tool, options)
 
-    assert options.model_dump(by_alias=True, exclude_none=True) == VALID_OPTIONS[tool]
+    assert options.model_dump(by_alias=True, exclude_none=True) == OPTIONS_BY_TOOL[tool]
 
 
-@pytest.mark.parametrize(("tool", "field"), [(tool, field) for tool in Tool for field in VALID_OPTIONS[tool]])
+@pytest.mark.parametrize(("tool", "field"), [(tool, field) for tool in Tool for field in OPTIONS_BY_TOOL[tool]])
 def test_missing_option_is_named(tool, field):
     with pytest.raises(ValueError, match=f"options.{field} is required"):
-        validate_tool_options(tool, DesignOptions(**VALID_OPTIONS[tool] | {field: None}))
+        validate_tool_options(tool, DesignOptions(**OPTIONS_BY_TOOL[tool] | {field: None}))
 
 
 def test_option_of_another_tool_is_named():
@@ -39,7 +31,7 @@ def test_option_of_another_tool_is_named():
 )
 def test_style_of_another_tool_is_refused(tool, style):
     with pytest.raises(ValueError, match=f"options.style={style}"):
-        validate_tool_options(tool, DesignOptions(**VALID_OPTIONS[tool] | {"style": style}))
+        validate_tool_options(tool, DesignOptions(**OPTIONS_BY_TOOL[tool] | {"style": style}))
 
 
 @pytest.mark.parametrize("typed_hex", ["#AABBCC", "aabbcc", "#abc", " # aa bb cc\n"])

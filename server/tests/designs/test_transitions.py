@@ -15,7 +15,7 @@ def test_canceled_design_never_reaches_the_model(user, services):
 
 def test_cancel_during_generation_discards_the_result(user, services):
     design = user.create_design()
-    services.image_model.on_edit = lambda request: user.cancel_design(design) and None
+    services.image_model.on_edit = lambda request: user.cancel_design(design)
 
     services.queue.run_all(services)
 

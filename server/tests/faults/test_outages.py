@@ -53,7 +53,7 @@ def test_designs_succeed_after_redis_loses_its_queued_messages(cluster, user):
 
 def test_websocket_closes_when_events_may_have_been_lost_and_works_after_reconnecting(cluster, user):
     with watch_designs(cluster.api, user) as receive_design:
-        cluster.redis_proxy.cut_connections()
+        cluster.redis_proxy.drop_connections()
         with pytest.raises(ConnectionClosed) as closure:
             receive_design()
     assert closure.value.rcvd.code == TRY_AGAIN_LATER
@@ -69,7 +69,7 @@ def test_websocket_closes_when_events_may_have_been_lost_and_works_after_reconne
 def test_running_design_survives_the_loss_of_all_postgres_connections(cluster, user):
     with cluster.pause_model():
         design = cluster.start_model_job(user)
-        cluster.postgres_proxy.cut_connections()
+        cluster.postgres_proxy.drop_connections()
 
     assert cluster.wait_for_outcome(design) == "succeeded"
 

@@ -41,7 +41,7 @@ def test_paint_does_not_call_the_image_model(user, services):
 
 
 def test_result_of_another_size_is_restored_to_the_photo_size(user, services):
-    services.image_model.on_edit = lambda request: Image.new("RGB", (256, 256))
+    services.image_model.result = Image.new("RGB", (256, 256))
 
     design = user.generate_design(services)
 
@@ -99,10 +99,7 @@ def test_database_outage_does_not_cancel_an_edit(user, services, monkeypatch):
     ],
 )
 def test_model_exception_fails_the_design_with_its_error_code(user, services, error, error_code):
-    def raise_error(request):
-        raise error
-
-    services.image_model.on_edit = raise_error
+    services.image_model.error = error
 
     design = user.generate_design(services)
 

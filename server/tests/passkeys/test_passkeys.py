@@ -3,16 +3,14 @@ from dataclasses import replace
 
 import pytest
 from cryptography.hazmat.primitives.asymmetric import ec
-from sqlalchemy import func, select, update
 from webauthn.helpers import bytes_to_base64url
 
-from remaison.clock import get_current_time
 from remaison.flags.service import Flag
 from remaison.passkeys.challenges import purge_expired_challenges
-from remaison.passkeys.models import PasskeyChallenge
 from remaison.passkeys.settings import PasskeySettings
 from tests.stubs.authenticator import USER_PRESENT, SoftwareAuthenticator
 from tests.support.api_user import read_error, read_json
+from tests.support.database import advance_time, count_rows
 
 CERTIFICATE_HASH = bytes(range(224, 256))
 IOS_ORIGIN = "https://remaison.example"
@@ -60,11 +58,6 @@ def post_assertion(client, assertion):
 
 def sign_in(client, authenticator):
     return post_assertion(client, create_assertion(client, authenticator))
-
-
-def expire_challenges(services):
-    with services.database.begin() as session:
-        session.execute(update(PasskeyChallenge).values(expires_at=get_current_time()))
 
 
 @pytest.mark.parametrize("origin", [IOS_ORIGIN, ANDROID_ORIGIN], ids=["ios", "android"])
@@ -117,7 +110,7 @@ def test_replayed_sign_in_is_refused(client, authenticator, passkey):
 
 def test_expired_challenge_is_refused(services, client, authenticator, passkey):
     assertion = create_assertion(client, authenticator)
-    expire_challenges(services)
+    advance_time(services, minutes=5)
 
     assert read_error(post_assertion(client, assertion)) == INVALID_PASSKEY
 
@@ -180,8 +173,11 @@ def test_passkey_of_a_deleted_account_cannot_sign_in(client, user, authenticator
     assert read_error(sign_in(client, authenticator)) == INVALID_PASSKEY
 
 
-def test_other_users_can_neither_list_nor_delete_a_passkey(other_user, passkey):
+def test_passkey_of_another_user_is_not_listed(other_user, passkey):
     assert read_json(other_user.get("/auth/passkey")) == []
+
+
+def test_passkey_of_another_user_cannot_be_deleted(other_user, passkey):
     assert read_error(other_user.delete(f"/auth/passkey/{passkey['id']}")) == (404, "not_found")
 
 
@@ -193,13 +189,12 @@ def test_sign_in_options_are_rate_limited(services, client):
 
 def test_purge_deletes_only_expired_challenges(services, client):
     client.post("/auth/passkey/sign-in/options")
-    expire_challenges(services)
+    advance_time(services, minutes=5)
     client.post("/auth/passkey/sign-in/options")
 
     purge_expired_challenges(services)
 
-    with services.database() as session:
-        assert session.scalar(select(func.count(PasskeyChallenge.challenge))) == 1
+    assert count_rows(services)["passkey_challenges"] == 1
 
 
 def test_apple_association_file_names_the_app(client):

@@ -17,7 +17,7 @@ BUNDLE_ID = "com.example.remaison"
 APP_APPLE_ID = 1234567890
 
 
-def to_milliseconds(time):
+def convert_to_milliseconds(time):
     return None if time is None else int(time.timestamp() * 1000)
 
 
@@ -44,7 +44,7 @@ class AppStorePurchase:
                 "originalTransactionId": self.original_transaction_id,
                 "bundleId": self.bundle_id,
                 "productId": self.product_id,
-                "expiresDate": to_milliseconds(self.period_end),
+                "expiresDate": convert_to_milliseconds(self.period_end),
                 "appAccountToken": self.account_id,
                 "environment": self.environment,
                 "offerDiscountType": "FREE_TRIAL" if self.is_trial else None,
@@ -55,7 +55,7 @@ class AppStorePurchase:
         return omit_missing(
             {
                 "autoRenewStatus": int(self.will_renew),
-                "gracePeriodExpiresDate": to_milliseconds(self.grace_period_end),
+                "gracePeriodExpiresDate": convert_to_milliseconds(self.grace_period_end),
                 "environment": self.environment,
             }
         )

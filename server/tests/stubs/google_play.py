@@ -59,7 +59,9 @@ class GooglePlayStub:
         self.key_file = key_directory / "service-account.json"
         router = APIRouter(dependencies=[Depends(self.authorize_request)])
         router.get("/subscriptionsv2/tokens/{token}")(self.get_purchase)
-        router.post("/subscriptions/{product_id}/tokens/{token}:acknowledge", status_code=204)(self.acknowledge)
+        router.post("/subscriptions/{product_id}/tokens/{token}:acknowledge", status_code=204)(
+            self.acknowledge_purchase
+        )
         router.get("/voidedpurchases")(self.list_voided_purchases)
         self.app = FastAPI()
         self.app.include_router(router, prefix=f"/androidpublisher/v3/applications/{PACKAGE_NAME}/purchases")
@@ -119,7 +121,7 @@ class GooglePlayStub:
             raise HTTPException(400)
         return purchase.build_resource()
 
-    def acknowledge(self, product_id: str, token: str):
+    def acknowledge_purchase(self, product_id: str, token: str):
         if self.is_acknowledgement_down or self.purchases[token].product_id != product_id:
             raise HTTPException(503)
         self.purchases[token].is_acknowledged = True

@@ -2,7 +2,8 @@ import pytest
 
 from remaison.subscriptions.periodic import record_voided_purchases, refresh_due_subscriptions
 from tests.support.api_user import read_error
-from tests.support.customer import add_days, age_subscriptions
+from tests.support.customer import add_days
+from tests.support.database import advance_time
 
 
 @pytest.fixture
@@ -56,7 +57,7 @@ def test_failed_acknowledgement_grants_pro_and_is_retried(services, store, custo
     purchase = customer.subscribe()
     assert (customer.get_state(), purchase.is_acknowledged) == (("active", True), False)
     store.is_acknowledgement_down = False
-    age_subscriptions(services, minutes=11)
+    advance_time(services, minutes=11)
 
     refresh_due_subscriptions(services)
 
@@ -115,7 +116,7 @@ def test_refund_of_an_earlier_order_keeps_the_current_period(services, store, cu
 
 def test_token_that_play_has_dropped_expires_after_its_period(services, store, customer):
     customer.subscribe()
-    age_subscriptions(services, days=70)
+    advance_time(services, days=70)
     store.purchases.clear()
 
     refresh_due_subscriptions(services)

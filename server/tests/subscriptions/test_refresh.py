@@ -2,12 +2,13 @@
 
 from remaison.subscriptions.periodic import refresh_due_subscriptions
 from tests.support.api_user import read_error
-from tests.support.customer import add_days, age_subscriptions
+from tests.support.customer import add_days
+from tests.support.database import advance_time
 
 
 def test_generation_is_accepted_after_a_renewal_that_the_server_missed(services, customer):
     purchase = customer.subscribe()
-    age_subscriptions(services, days=8)
+    advance_time(services, days=8)
 
     assert customer.post_design().status_code == 201
     assert customer.get_period_end() == purchase.period_end
@@ -15,7 +16,7 @@ def test_generation_is_accepted_after_a_renewal_that_the_server_missed(services,
 
 def test_generation_is_refused_when_the_store_confirms_the_lapse(services, customer):
     purchase = customer.subscribe()
-    age_subscriptions(services, days=8)
+    advance_time(services, days=8)
     purchase.period_end = add_days(-1)
 
     assert read_error(customer.post_design()) == (402, "subscription_required")
@@ -23,7 +24,7 @@ def test_generation_is_refused_when_the_store_confirms_the_lapse(services, custo
 
 def test_generation_within_the_period_does_not_call_the_store(services, store, customer):
     customer.subscribe()
-    age_subscriptions(services, days=6)
+    advance_time(services, days=6)
     store.request_count = 0
 
     assert customer.post_design().status_code == 201
@@ -32,7 +33,7 @@ def test_generation_within_the_period_does_not_call_the_store(services, store, c
 
 def test_outage_at_renewal_is_a_temporary_error_instead_of_the_paywall(services, store, customer):
     customer.subscribe()
-    age_subscriptions(services, days=8)
+    advance_time(services, days=8)
     store.is_down = True
 
     assert read_error(customer.post_design()) == (503, "service_unavailable")
@@ -40,7 +41,7 @@ def test_outage_at_renewal_is_a_temporary_error_instead_of_the_paywall(services,
 
 def test_outage_does_not_hide_the_paywall_after_auto_renew_was_off(services, store, customer):
     customer.subscribe(will_renew=False)
-    age_subscriptions(services, days=8)
+    advance_time(services, days=8)
     store.is_down = True
 
     assert read_error(customer.post_design()) == (402, "subscription_required")
@@ -48,7 +49,7 @@ def test_outage_does_not_hide_the_paywall_after_auto_renew_was_off(services, sto
 
 def test_subscription_is_refreshed_daily(services, customer):
     customer.subscribe().will_renew = False
-    age_subscriptions(services, hours=25)
+    advance_time(services, hours=25)
 
     refresh_due_subscriptions(services)
 
@@ -58,16 +59,16 @@ def test_subscription_is_refreshed_daily(services, customer):
 def test_subscription_is_refreshed_shortly_before_its_period_ends(services, customer):
     purchase = customer.subscribe(period_end=add_days(0.25))
     purchase.period_end = add_days(7)
-    age_subscriptions(services, hours=5, minutes=55)
+    advance_time(services, hours=5, minutes=55)
 
     refresh_due_subscriptions(services)
 
     assert customer.get_period_end() == purchase.period_end
 
 
-def test_subscription_that_is_not_due_is_left_alone(services, store, customer):
+def test_subscription_that_is_not_due_is_not_refreshed(services, store, customer):
     customer.subscribe()
-    age_subscriptions(services, minutes=5)
+    advance_time(services, minutes=5)
     store.request_count = 0
 
     refresh_due_subscriptions(services)
@@ -75,9 +76,9 @@ def test_subscription_that_is_not_due_is_left_alone(services, store, customer):
     assert store.request_count == 0
 
 
-def test_outage_never_takes_pro_while_the_period_runs(services, store, customer):
+def test_outage_keeps_the_entitlement_while_the_period_runs(services, store, customer):
     customer.subscribe()
-    age_subscriptions(services, days=2)
+    advance_time(services, days=2)
     store.is_down = True
 
     refresh_due_subscriptions(services)
@@ -85,9 +86,9 @@ def test_outage_never_takes_pro_while_the_period_runs(services, store, customer)
     assert customer.post_design().status_code == 201
 
 
-def test_store_that_forgets_a_purchase_never_takes_pro_while_the_period_runs(services, store, customer):
+def test_purchase_unknown_to_the_store_keeps_its_entitlement_while_the_period_runs(services, store, customer):
     customer.subscribe()
-    age_subscriptions(services, days=2)
+    advance_time(services, days=2)
     store.purchases.clear()
 
     refresh_due_subscriptions(services)
@@ -97,11 +98,11 @@ def test_store_that_forgets_a_purchase_never_takes_pro_while_the_period_runs(ser
 
 def test_refresh_is_retried_after_an_outage(services, store, customer):
     purchase = customer.subscribe()
-    age_subscriptions(services, days=8)
+    advance_time(services, days=8)
     store.is_down = True
     refresh_due_subscriptions(services)
     store.is_down = False
-    age_subscriptions(services, minutes=11)
+    advance_time(services, minutes=11)
 
     refresh_due_subscriptions(services)
 

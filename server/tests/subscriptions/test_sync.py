@@ -1,6 +1,6 @@
 """POST /subscriptions/sync, for both stores."""
 
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from uuid import UUID
 
 import pytest
@@ -9,6 +9,7 @@ from remaison.flags.service import Flag
 from remaison.subscriptions.models import Store
 from remaison.subscriptions.persistence import save_subscription
 from tests.support.api_user import read_error, read_json
+from tests.support.concurrency import run_concurrently
 from tests.support.customer import Customer, add_days
 
 
@@ -69,8 +70,7 @@ def test_purchase_without_an_account_id_goes_to_one_of_its_concurrent_claimants(
     purchase = store.create_purchase()
     customers = [Customer(client, store) for _ in range(4)]
 
-    with ThreadPoolExecutor(len(customers)) as executor:
-        responses = list(executor.map(lambda customer: customer.sync_purchase(purchase), customers))
+    responses = run_concurrently(*[partial(customer.sync_purchase, purchase) for customer in customers])
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
 

@@ -1,21 +1,11 @@
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import update
-
-from remaison.subscriptions.models import Subscription
 from tests.support.api_user import ApiUser, read_json
 
 
 def add_days(day_count):
     """Return the time `day_count` days from now, at the precision that the stores keep."""
     return datetime.now(UTC).replace(microsecond=0) + timedelta(days=day_count)
-
-
-def age_subscriptions(services, **duration):
-    """Move the stored times into the past, as if `duration` had elapsed."""
-    columns = (Subscription.current_period_end, Subscription.verified_at, Subscription.refresh_at)
-    with services.database.begin() as session:
-        session.execute(update(Subscription).values({column: column - timedelta(**duration) for column in columns}))
 
 
 class Customer(ApiUser):

@@ -12,7 +12,7 @@ from remaison.photos.models import Mask, PhotoOrigin, SourcePhoto
 
 
 def advance_time(services, **duration):
-    """Move every stored time back by `timedelta(**duration)`, which is how the future looks to the server."""
+    """Move every stored time back by `timedelta(**duration)`, which is equivalent to advancing the clock."""
     with services.engine.begin() as connection:
         for table in metadata.sorted_tables:
             columns = [column for column in table.columns if isinstance(column.type, DateTime)]

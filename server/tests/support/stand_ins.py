@@ -18,12 +18,17 @@ class ManualQueue:
 
 
 class ScriptedImageModel:
-    """Inverts the whole photo, ignoring the mask. A test can set `on_edit` to act, raise or return another image."""
+    """Calls `on_edit`, then raises `error` or returns `result`. By default it inverts the photo, ignoring the mask."""
 
     def __init__(self):
         self.requests = []
         self.on_edit = lambda request: None
+        self.error = None
+        self.result = None
 
     def edit_photo(self, request):
         self.requests.append(request)
-        return self.on_edit(request) or ImageOps.invert(request.photo)
+        self.on_edit(request)
+        if self.error is not None:
+            raise self.error
+        return self.result or ImageOps.invert(request.photo)

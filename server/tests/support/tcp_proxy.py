@@ -7,7 +7,7 @@ from sqlalchemy import make_url
 
 
 class TcpProxy(socketserver.ThreadingTCPServer):
-    """Stands between our processes and the server at `target_url`, so that a test can cut their connections."""
+    """Forwards connections to the server at `target_url`, so that a test can drop them."""
 
     daemon_threads = True
     request_queue_size = 64
@@ -23,17 +23,17 @@ class TcpProxy(socketserver.ThreadingTCPServer):
 
     def __exit__(self, *exception):
         self.shutdown()
-        self.cut_connections()
+        self.drop_connections()
         self.server_close()
 
-    def cut_connections(self):
+    def drop_connections(self):
         for connection in list(self._sockets):
             _shut_down(connection)
 
     @contextmanager
     def simulate_outage(self):
         self._is_available = False
-        self.cut_connections()
+        self.drop_connections()
         try:
             yield
         finally:

@@ -70,6 +70,8 @@ def _find_pure_cells(pixels: BoolArray, cell_size: int, edge_width: int) -> Bool
 
 def _assign_pixels(pixels: BoolArray, materials: list[BoolArray]) -> list[Layer]:
     shares = fill_unknown(np.dstack(materials), np.logical_or.reduce(materials))
-    owners = cv2.resize(shares.argmax(axis=2).astype(np.uint8), get_size(pixels), interpolation=cv2.INTER_NEAREST)
-    layers = [Layer(pixels & (owners == index), cells) for index, cells in enumerate(materials)]
+    layer_indices = cv2.resize(
+        shares.argmax(axis=2).astype(np.uint8), get_size(pixels), interpolation=cv2.INTER_NEAREST
+    )
+    layers = [Layer(pixels & (layer_indices == index), cells) for index, cells in enumerate(materials)]
     return [layer for layer in layers if layer.pixels.any()]

@@ -41,8 +41,8 @@ MIN_LEAF_GREEN = 0.06
 FOLIAGE_WINDOW = (25, 25)
 MIN_FOLIAGE_DENSITY = 0.04
 HULL_MARGIN = 10
-MIN_ADOPTED_SHARE = 0.4
-MAX_ADOPTED_AREA = 8000
+MIN_MERGED_SHARE = 0.4
+MAX_MERGED_AREA = 8000
 
 CONTRAST_KERNEL = np.ones((5, 5), np.uint8)
 MAX_FAINT_CONTRAST = 0.15
@@ -121,7 +121,5 @@ def _find_foliage_gaps(comparison: Comparison, labels: IndexArray, mask: BoolArr
     gaps &= find_connected(gaps | (foliage & dilate_mask(leaves, 1)), dilate_mask(mask, 1))
 
     areas = np.bincount(labels.ravel())
-    is_adopted = (np.bincount(labels[gaps], minlength=len(areas)) > MIN_ADOPTED_SHARE * areas) & (
-        areas < MAX_ADOPTED_AREA
-    )
-    return np.asarray(gaps | is_adopted.take(labels))
+    is_merged = (np.bincount(labels[gaps], minlength=len(areas)) > MIN_MERGED_SHARE * areas) & (areas < MAX_MERGED_AREA)
+    return np.asarray(gaps | is_merged.take(labels))

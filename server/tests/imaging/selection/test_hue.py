@@ -15,7 +15,7 @@ def test_hole_in_a_blue_wall_is_filled():
     assert complete_mask(draw_room(NAVY), MASK_WITH_HOLE)[SHADOW].all()
 
 
-def test_white_wall_is_left_as_it_is():
+def test_white_wall_is_unchanged():
     assert (complete_mask(draw_room(WHITE), MASK_WITH_HOLE) == MASK_WITH_HOLE).all()
 
 
