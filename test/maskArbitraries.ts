@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 
+import type { Size } from "@/types/draft";
 import type { MaskOperation, MaskRaster, Stroke } from "@/types/mask";
 import { applyOperation, createEmptyRaster, isPixelMarked } from "@/utils/mask/raster";
 
@@ -13,13 +14,19 @@ export function createNumberArbitrary(min: number, max: number) {
   return fc.integer({ min: 4 * min, max: 4 * max }).map((quarterCount) => quarterCount / 4);
 }
 
-export const strokeArbitrary: fc.Arbitrary<Stroke> = fc.record({
-  points: fc.array(fc.record({ x: createNumberArbitrary(-8, 83), y: createNumberArbitrary(-8, 49) }), {
-    minLength: 1,
-    maxLength: 6,
-  }),
-  radius: createNumberArbitrary(1, 20),
-});
+/** The points may lie up to 8 pixels outside a raster of the given size. */
+export function createStrokeArbitrary({ width, height }: Size): fc.Arbitrary<Stroke> {
+  const pointArbitrary = fc.record({
+    x: createNumberArbitrary(-8, width + 8),
+    y: createNumberArbitrary(-8, height + 8),
+  });
+  return fc.record({
+    points: fc.array(pointArbitrary, { minLength: 1, maxLength: 6 }),
+    radius: createNumberArbitrary(1, 20),
+  });
+}
+
+export const strokeArbitrary = createStrokeArbitrary(RASTER_SIZE);
 
 const strokeOperationArbitrary = fc.record({
   kind: fc.constantFrom("brush", "brush", "eraser"),

@@ -1,10 +1,12 @@
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useMemo } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg, { G, Path } from "react-native-svg";
 
 import { colors } from "@/config/theme";
 import type { MaskRaster } from "@/types/mask";
-import { createRasterPath } from "@/utils/mask/svgPaths";
+import { createBlockTracer } from "@/utils/mask/svgPaths";
+
+const MemoizedPath = memo(Path);
 
 interface MaskShapeProps {
   raster: MaskRaster;
@@ -21,20 +23,26 @@ export const MaskShape = memo(function MaskShape({
   outlineWidth,
   contentFit = "contain",
 }: MaskShapeProps): ReactNode {
-  const path = createRasterPath(raster);
+  const { width, height } = raster;
+  const traceBlocks = useMemo(() => createBlockTracer({ width, height }), [width, height]);
+  const blocks = traceBlocks(raster).map((path, index) => <MemoizedPath key={index} d={path} />);
+
   return (
     <Svg
       aria-hidden
       width="100%"
       height="100%"
       style={StyleSheet.absoluteFill}
-      viewBox={`0 0 ${raster.width} ${raster.height}`}
+      viewBox={`0 0 ${width} ${height}`}
       preserveAspectRatio={contentFit === "cover" ? "xMidYMid slice" : "xMidYMid meet"}
     >
+      {/* Every rectangle of a path is stroked. The fill then covers all but the outer half of the outline. */}
       {outlineWidth !== undefined && (
-        <Path d={path} fill="none" stroke={colors.onPhoto} strokeWidth={2 * outlineWidth} />
+        <G fill="none" stroke={colors.onPhoto} strokeWidth={2 * outlineWidth}>
+          {blocks}
+        </G>
       )}
-      <Path d={path} fill={color} />
+      <G fill={color}>{blocks}</G>
     </Svg>
   );
 });

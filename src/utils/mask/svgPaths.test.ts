@@ -1,25 +1,63 @@
 import * as fc from "fast-check";
 
-import { listPixels, PROPERTY_OPTIONS, RASTER_SIZE, rasterArbitrary } from "@test/maskArbitraries";
+import type { Size } from "@/types/draft";
+import type { Point } from "@/types/mask";
+import { createStrokeArbitrary, listPixels, PROPERTY_OPTIONS } from "@test/maskArbitraries";
 
-import { createRasterPath } from "./svgPaths";
+import { applyOperation, createEmptyRaster } from "./raster";
+import { createBlockTracer } from "./svgPaths";
 
-function countRectanglesPerPixel(path: string) {
-  const counts = new Array<number>(RASTER_SIZE.width * RASTER_SIZE.height).fill(0);
-  for (const match of path.matchAll(/M(\d+) (\d+)h(\d+)v(\d+)h-\3z/g)) {
+/** Two by two blocks, whose origins are 256 pixels apart. */
+const SIZE = { width: 330, height: 300 };
+const EMPTY_RASTER = createEmptyRaster(SIZE);
+
+function listFilledPixels(paths: readonly string[], size: Size) {
+  const pixels = new Array<boolean>(size.width * size.height).fill(false);
+  for (const match of paths.join("").matchAll(/M(\d+) (\d+)h(\d+)v(\d+)h-\3z/g)) {
     const [left, top, width, height] = match.slice(1).map(Number) as [number, number, number, number];
     for (let y = top; y < top + height; y += 1) {
-      for (let x = left; x < left + width; x += 1) counts[y * RASTER_SIZE.width + x]! += 1;
+      pixels.fill(true, y * size.width + left, y * size.width + left + width);
     }
   }
-  return counts;
+  return pixels;
 }
 
-test("the path covers each marked pixel once and no other", () => {
-  const property = fc.property(rasterArbitrary, (raster) => {
-    expect(countRectanglesPerPixel(createRasterPath(raster)).join()).toBe(
-      listPixels(raster).map(Number).join(),
-    );
+function createDiscRaster(center: Point) {
+  return applyOperation(EMPTY_RASTER, { kind: "brush", stroke: { points: [center], radius: 10 } });
+}
+
+test("after any sequence of strokes, the paths fill exactly the marked pixels", () => {
+  const operationsArbitrary = fc.array(
+    fc.record({ kind: fc.constantFrom("brush", "brush", "eraser"), stroke: createStrokeArbitrary(SIZE) }),
+    { maxLength: 5 },
+  );
+  const property = fc.property(operationsArbitrary, (operations) => {
+    const traceBlocks = createBlockTracer(SIZE);
+    let raster = EMPTY_RASTER;
+    for (const operation of operations) {
+      raster = applyOperation(raster, operation);
+      traceBlocks(raster);
+    }
+
+    const filledPixels = listFilledPixels(traceBlocks(raster), SIZE);
+    expect(listPixels(raster).findIndex((isMarked, index) => isMarked !== filledPixels[index])).toBe(-1);
   });
-  fc.assert(property, PROPERTY_OPTIONS);
+  fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 20 });
+});
+
+test("returning to an earlier raster restores its paths", () => {
+  const traceBlocks = createBlockTracer(SIZE);
+  const raster = createDiscRaster({ x: 100, y: 100 });
+  const expectedPaths = traceBlocks(raster);
+  traceBlocks(EMPTY_RASTER);
+
+  expect(traceBlocks(raster)).toEqual(expectedPaths);
+});
+
+test("one path holds the pixels on every side of a corner between blocks", () => {
+  const raster = createDiscRaster({ x: 256, y: 256 });
+
+  const [firstPath] = createBlockTracer(SIZE)(raster);
+
+  expect(listFilledPixels([firstPath!], SIZE).filter(Boolean)).toHaveLength(raster.markedPixelCount);
 });

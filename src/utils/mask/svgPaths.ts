@@ -1,6 +1,10 @@
+import type { Size } from "@/types/draft";
 import type { MaskRaster, MaskTile, Point } from "@/types/mask";
 
-import { countTiles, EMPTY_TILE, getBitsFrom, TILE_SIZE } from "./tiles";
+import { countTiles, createEmptyTiles, EMPTY_TILE, getBitsFrom, TILE_SIZE } from "./tiles";
+
+/** The distance between the origins of neighboring blocks, in tiles. */
+const BLOCK_STRIDE = 8;
 
 // Apart from EMPTY_TILE, a tile only ever appears at one position, so its path can hold absolute coordinates.
 const tilePaths = new WeakMap<MaskTile, string>([[EMPTY_TILE, ""]]);
@@ -25,22 +29,58 @@ function createTilePath(tile: MaskTile, left: number, top: number): string {
   return rectangles.join("");
 }
 
-/** Returns SVG path data that fills exactly the marked pixels. Only tiles that are new are traced. */
-export function createRasterPath({ width, tiles }: MaskRaster): string {
-  const columnCount = countTiles(width);
-  const paths = tiles.map((tile, index) => {
-    let path = tilePaths.get(tile);
-    if (path === undefined) {
-      path = createTilePath(
-        tile,
-        TILE_SIZE * (index % columnCount),
-        TILE_SIZE * Math.floor(index / columnCount),
-      );
-      tilePaths.set(tile, path);
-    }
-    return path;
+function getTilePath({ width, tiles }: MaskRaster, tileIndex: number): string {
+  const tile = tiles[tileIndex]!;
+  let path = tilePaths.get(tile);
+  if (path === undefined) {
+    const columnCount = countTiles(width);
+    const left = TILE_SIZE * (tileIndex % columnCount);
+    const top = TILE_SIZE * Math.floor(tileIndex / columnCount);
+    path = createTilePath(tile, left, top);
+    tilePaths.set(tile, path);
+  }
+  return path;
+}
+
+/** Splits the tiles along one axis into ranges. Each range also holds the first tile of the next one. */
+function listBlockRanges(tileCount: number): number[][] {
+  return Array.from({ length: Math.ceil(tileCount / BLOCK_STRIDE) }, (_, blockIndex) => {
+    const start = blockIndex * BLOCK_STRIDE;
+    return Array.from(
+      { length: Math.min(BLOCK_STRIDE + 1, tileCount - start) },
+      (_, offset) => start + offset,
+    );
   });
-  return paths.join("");
+}
+
+/** Returns each block's tile indexes. Blocks overlap, because antialiasing leaves a seam between abutting paths. */
+function listBlocks({ width, height }: Size): number[][] {
+  const columnCount = countTiles(width);
+  return listBlockRanges(countTiles(height)).flatMap((rows) =>
+    listBlockRanges(columnCount).map((columns) =>
+      rows.flatMap((row) => columns.map((column) => row * columnCount + column)),
+    ),
+  );
+}
+
+/**
+ * Returns a function that converts a raster of `size` into SVG path data, one string per block. Together the paths
+ * fill exactly the marked pixels. A block is rebuilt only if one of its tiles has changed since the previous call.
+ */
+export function createBlockTracer(size: Size): (raster: MaskRaster) => readonly string[] {
+  const blocks = listBlocks(size);
+  let tracedTiles: readonly MaskTile[] = createEmptyTiles(size);
+  let blockPaths = blocks.map(() => "");
+
+  return function traceBlocks(raster) {
+    blockPaths = blocks.map((tileIndexes, blockIndex) =>
+      tileIndexes.every((tileIndex) => raster.tiles[tileIndex] === tracedTiles[tileIndex])
+        ? blockPaths[blockIndex]!
+        : tileIndexes.map((tileIndex) => getTilePath(raster, tileIndex)).join(""),
+    );
+    tracedTiles = raster.tiles;
+    return blockPaths;
+  };
 }
 
 /** Returns SVG path data for a stroke in progress. The first point is repeated so that a tap draws a dot. */
