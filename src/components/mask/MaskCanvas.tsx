@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { GestureDetector, useSimultaneousGestures } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
@@ -20,6 +20,11 @@ import { BrushRing } from "./BrushRing";
 import { MaskShape } from "./MaskShape";
 
 const OUTLINE_WIDTH = 1.5;
+/**
+ * Android's back gesture takes a drag that starts this close to a side of the screen, at its highest sensitivity.
+ * An app can exclude only 200 dp of each side, so the canvas stays outside these zones instead.
+ */
+const ANDROID_BACK_GESTURE_INSET = 40;
 
 interface MaskCanvasProps extends StrokeOptions {
   photo: DraftPhoto;
@@ -44,7 +49,7 @@ export function MaskCanvas({
   const zoomStyle = useZoomStyle(zoom);
 
   return (
-    <View style={styles.canvas}>
+    <View testID="mask-canvas" style={styles.canvas}>
       <PhotoBackdrop photo={photo} />
       <GestureDetector gesture={gesture}>
         <View
@@ -90,6 +95,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
+    marginHorizontal: Platform.OS === "android" ? ANDROID_BACK_GESTURE_INSET : spacing.sm,
     borderRadius: radii.card,
     overflow: "hidden",
   },

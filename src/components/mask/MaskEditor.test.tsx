@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { Platform } from "react-native";
 
 import { setDraftMask, useDraftStore } from "@/stores/draftStore";
 import { encodeMaskPng } from "@/utils/mask/png";
@@ -86,6 +87,25 @@ describe("gestures", () => {
     await actOnGesture(() => gesture.cancel());
 
     expect(getContinueButton()).toBeEnabled();
+  });
+
+  test("the canvas stays outside Android's back gesture zones, and is nearly full width on iOS", async () => {
+    await renderEditor();
+
+    expect(screen.getByTestId("mask-canvas")).toHaveStyle({
+      marginHorizontal: Platform.OS === "android" ? 40 : 8,
+      overflow: "hidden",
+    });
+  });
+
+  test("a stroke that leaves the canvas on both sides marks the photo from edge to edge", async () => {
+    const { readSavedMask } = await renderEditor();
+    const gesture = await startStroke({ x: 200, y: 100 }, { x: -30, y: 100 }, { x: 430, y: 100 });
+    await actOnGesture(() => gesture.end());
+
+    await pressControl("Continue");
+
+    expect(listSpanBoundaries(await readSavedMask(), 300)).toEqual([0, FILE_PHOTO.width]);
   });
 
   test("the first finger of a pinch leaves no mark", async () => {

@@ -50,7 +50,7 @@ export function MaskEditor({ photo }: { photo: DraftPhoto }): ReactNode {
         title={t(isPaint ? "mask.paintTitle" : "mask.replaceTitle")}
         subtitle={t("mask.zoomHint")}
       />
-      <View style={styles.stage}>
+      <View style={styles.canvasContainer}>
         <MaskCanvas
           photo={photo}
           raster={raster}
@@ -104,6 +104,6 @@ export function MaskEditor({ photo }: { photo: DraftPhoto }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, marginHorizontal: spacing.sm },
+  canvasContainer: { flex: 1 },
   toolbar: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });
