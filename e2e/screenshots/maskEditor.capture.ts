@@ -39,7 +39,8 @@ test("Mask editor with the brush", async ({ page, capture }) => {
 
   await slider.hover();
   await page.mouse.down();
-  await slider.hover({ position: { x: 90, y: 22 } });
+  const sliderBox = (await slider.boundingBox())!;
+  await slider.hover({ position: { x: 0.6 * sliderBox.width, y: sliderBox.height / 2 } });
   await capture("mask-brush-size");
   await page.mouse.up();
 
@@ -59,8 +60,8 @@ test("Mask editor, selecting and offline", async ({ page, context, signIn, captu
   await signIn(null);
   await openTool(page, "Paint");
   await chooseLibraryFile(page, await cropExample(page, "paint-1", PORTRAIT_SIZE));
-  const { promise: isCaptured, resolve: releaseRequest } = Promise.withResolvers<void>();
-  await page.route("**/selection", (route) => isCaptured.then(() => route.continue()));
+  const { promise: requestReleased, resolve: releaseRequest } = Promise.withResolvers<void>();
+  await page.route("**/selection", (route) => requestReleased.then(() => route.continue()));
   await tapPhoto(page, { x: 0.62, y: 0.25 });
   await acceptConsent(page);
   await capture("mask-selecting");

@@ -3,12 +3,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
-import { colors, sizes, spacing } from "@/config/theme";
+import { colors, radii, sizes, spacing } from "@/config/theme";
 
 const MIN_BRUSH_SIZE = 10;
 const MAX_BRUSH_SIZE = 80;
 export const DEFAULT_BRUSH_SIZE = 36;
+
+const SMALL_DOT_SIZE = 5;
+const LARGE_DOT_SIZE = 14;
 
 interface BrushSizeSliderProps {
   brushSize: number;
@@ -19,7 +21,8 @@ interface BrushSizeSliderProps {
 export function BrushSizeSlider({ brushSize, onChange, onSlidingChange }: BrushSizeSliderProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
+    <View style={styles.track}>
+      <View style={[styles.dot, styles.smallDot]} />
       <Slider
         accessibilityLabel={t("mask.brushSize")}
         aria-valuemin={MIN_BRUSH_SIZE}
@@ -39,15 +42,23 @@ export function BrushSizeSlider({ brushSize, onChange, onSlidingChange }: BrushS
         thumbTintColor={colors.primary}
         style={styles.slider}
       />
-      <AppText aria-hidden variant="captionStrong" color="textSecondary" style={styles.value}>
-        {brushSize}
-      </AppText>
+      <View style={[styles.dot, styles.largeDot]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  track: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceVariant,
+  },
   slider: { flex: 1, height: sizes.touchTarget },
-  value: { minWidth: spacing.xl, fontVariant: ["tabular-nums"] },
+  dot: { borderRadius: radii.pill, backgroundColor: colors.textSecondary },
+  smallDot: { width: SMALL_DOT_SIZE, height: SMALL_DOT_SIZE },
+  largeDot: { width: LARGE_DOT_SIZE, height: LARGE_DOT_SIZE },
 });

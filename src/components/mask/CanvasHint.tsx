@@ -15,13 +15,13 @@ interface CanvasHintProps {
   isSelecting: boolean;
 }
 
-type Hint = EditorMode | "loading" | "selecting" | "tooLittle";
+type Hint = EditorMode | "loading" | "selecting" | "belowMinimum";
 
 function getHint({ raster, mode, isLoading, isSelecting }: CanvasHintProps): Hint | null {
   if (isLoading) return "loading";
   if (isSelecting) return "selecting";
   if (raster.markedPixelCount === 0) return mode;
-  return hasMinimumCoverage(raster) ? null : "tooLittle";
+  return hasMinimumCoverage(raster) ? null : "belowMinimum";
 }
 
 /** Says what to do next, or what the editor is waiting for. Touches pass through it. */

@@ -11,19 +11,20 @@ interface HistoryButtonsProps {
 
 export function HistoryButtons({ history, dispatch }: HistoryButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const buttons = [
-    { kind: "undo", icon: "arrow-undo-outline", isDisabled: !history.undoStack },
-    { kind: "redo", icon: "arrow-redo-outline", isDisabled: !history.redoStack },
-    { kind: "clear", icon: "trash-outline", isDisabled: history.raster.markedPixelCount === 0 },
-  ] as const;
-
-  return buttons.map(({ kind, icon, isDisabled }) => (
-    <IconButton
-      key={kind}
-      icon={icon}
-      label={t(`mask.${kind}`)}
-      isDisabled={isDisabled}
-      onPress={() => dispatch({ kind })}
-    />
-  ));
+  return (
+    <>
+      <IconButton
+        icon="arrow-undo-outline"
+        label={t("mask.undo")}
+        isDisabled={!history.undoStack}
+        onPress={() => dispatch({ kind: "undo" })}
+      />
+      <IconButton
+        icon="arrow-redo-outline"
+        label={t("mask.redo")}
+        isDisabled={!history.redoStack}
+        onPress={() => dispatch({ kind: "redo" })}
+      />
+    </>
+  );
 }

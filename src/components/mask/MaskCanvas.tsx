@@ -14,9 +14,11 @@ import { useZoomStyle } from "@/hooks/useZoomStyle";
 import type { DraftPhoto, Size } from "@/types/draft";
 import type { MaskRaster } from "@/types/mask";
 import { getDisplayScale } from "@/utils/mask/canvasGeometry";
+import { hasMinimumCoverage } from "@/utils/mask/raster";
 
 import { ActiveStroke } from "./ActiveStroke";
 import { BrushRing } from "./BrushRing";
+import { MarkedBadge } from "./MarkedBadge";
 import { MaskShape } from "./MaskShape";
 
 const OUTLINE_WIDTH = 1.5;
@@ -30,14 +32,14 @@ interface MaskCanvasProps extends StrokeOptions {
   photo: DraftPhoto;
   raster: MaskRaster;
   isErasing: boolean;
-  isBrushShown: boolean;
+  isBrushRingVisible: boolean;
 }
 
 export function MaskCanvas({
   photo,
   raster,
   isErasing,
-  isBrushShown,
+  isBrushRingVisible,
   ...strokeOptions
 }: MaskCanvasProps): ReactNode {
   const { t } = useTranslation();
@@ -47,6 +49,7 @@ export function MaskCanvas({
   const { gesture: strokeGesture, activeStroke } = useStrokeGesture(layout, zoom, strokeOptions);
   const gesture = useSimultaneousGestures(strokeGesture, zoomGesture);
   const zoomStyle = useZoomStyle(zoom);
+  const isZoomed = settledScale > 1;
 
   return (
     <View testID="mask-canvas" style={styles.canvas}>
@@ -80,8 +83,9 @@ export function MaskCanvas({
           </Animated.View>
         </View>
       </GestureDetector>
-      <BrushRing brushSize={strokeOptions.brushSize} isVisible={isBrushShown} />
-      {settledScale > 1 && (
+      <BrushRing brushSize={strokeOptions.brushSize} isVisible={isBrushRingVisible} />
+      {!isZoomed && hasMinimumCoverage(raster) && <MarkedBadge />}
+      {isZoomed && (
         <View style={styles.fitButton}>
           <IconButton icon="contract-outline" label={t("mask.fit")} isOnPhoto onPress={resetZoom} />
         </View>

@@ -34,7 +34,15 @@ describe("coverage", () => {
     expect(getContinueButton()).toBeDisabled();
   });
 
-  test("dabbing one spot again and again stays too little", async () => {
+  test("a mask with the minimum coverage shows a confirmation", async () => {
+    await renderEditor();
+
+    await drawStroke();
+
+    expect(screen.getByText("Area marked")).toBeOnTheScreen();
+  });
+
+  test("repeated taps at one position stay below the minimum coverage", async () => {
     await renderEditor();
     await setBrushSize(20);
 
@@ -134,7 +142,7 @@ describe("leaving", () => {
     expect(listSpanBoundaries(await readSavedMask(), 300)).toEqual([300 - 120, 600 + 120]);
   });
 
-  test("a failed save says so and keeps the strokes", async () => {
+  test("a failed save shows an error and keeps the strokes", async () => {
     const { services } = await renderEditor();
     jest.spyOn(services.files, "writeFile").mockRejectedValue(new Error("no space left on device"));
     await drawStroke();
@@ -145,7 +153,7 @@ describe("leaving", () => {
     expect(getContinueButton()).toBeEnabled();
   });
 
-  test("Back asks before it drops unsaved strokes", async () => {
+  test("Back asks for confirmation before it discards unsaved strokes", async () => {
     const { getPathname } = await renderEditor();
     await drawStroke();
 
@@ -167,16 +175,16 @@ describe("leaving", () => {
   });
 });
 
-describe("an earlier mask", () => {
-  const earlierRaster = applyOperation(createEmptyRaster(FILE_PHOTO), {
+describe("a saved mask", () => {
+  const savedRaster = applyOperation(createEmptyRaster(FILE_PHOTO), {
     kind: "brush",
     stroke: { points: [{ x: 1000, y: 700 }], radius: 100 },
   });
 
   async function openEditorFromOptions() {
     const context = await startFileDraft("replace");
-    await context.services.files.writeFile("earlier.png", encodeMaskPng(earlierRaster), "image/png");
-    setDraftMask({ kind: "file", fileName: "earlier.png" });
+    await context.services.files.writeFile("saved.png", encodeMaskPng(savedRaster), "image/png");
+    setDraftMask({ kind: "file", fileName: "saved.png" });
     const app = await renderMaskEditor({ context });
     await waitFor(() => expect(getContinueButton()).toBeEnabled());
     await pressControl("Continue");
@@ -202,7 +210,7 @@ describe("an earlier mask", () => {
   test("its file is deleted once the new mask is saved", async () => {
     const { services } = await openEditorFromOptions();
 
-    expect(await services.files.findFile("earlier.png")).toBeNull();
+    expect(await services.files.findFile("saved.png")).toBeNull();
   });
 
   test("Continue returns to the Options screen that opened the editor instead of adding another", async () => {
@@ -211,7 +219,7 @@ describe("an earlier mask", () => {
     expect(screen.getAllByLabelText("Marking area", { includeHiddenElements: true })).toHaveLength(1);
   });
 
-  test("an editor lower in the stack takes over the newer mask", async () => {
+  test("an editor lower in the stack loads the newer mask", async () => {
     const { readSavedMask } = await openEditorFromOptions();
     await act(async () => router.back());
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { UploadConsentSheet } from "@/components/options/UploadConsentSheet";
 import { Button } from "@/components/ui/Button";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
+import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
@@ -49,6 +50,14 @@ export function MaskEditor({ photo }: { photo: DraftPhoto }): ReactNode {
       <ScreenHeader
         title={t(isPaint ? "mask.paintTitle" : "mask.replaceTitle")}
         subtitle={t("mask.zoomHint")}
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            label={t("mask.clear")}
+            isDisabled={raster.markedPixelCount === 0}
+            onPress={() => dispatch({ kind: "clear" })}
+          />
+        }
       />
       <View style={styles.canvasContainer}>
         <MaskCanvas
@@ -56,7 +65,7 @@ export function MaskEditor({ photo }: { photo: DraftPhoto }): ReactNode {
           raster={raster}
           brushSize={brushSize}
           isEnabled={!isLoading && !exit.isSaving}
-          isBrushShown={isSliding}
+          isBrushRingVisible={isSliding}
           isErasing={mode === "eraser"}
           onStroke={(stroke) => dispatch({ kind: mode === "eraser" ? "eraser" : "brush", stroke })}
           onTap={mode === "select" ? selectAtPoint : undefined}

@@ -9,11 +9,12 @@ export const mask = {
   redo: "Redo",
   clear: "Clear",
   fit: "Fit photo",
+  marked: "Area marked",
   hints: {
     select: "Tap a surface to mark it",
     brush: "Brush over the area",
     eraser: "Nothing to erase yet",
-    tooLittle: "Mark a little more",
+    belowMinimum: "Mark a little more",
     selecting: "Finding the edges…",
     loading: "Loading your marked area…",
   },
