@@ -24,10 +24,10 @@ import {
   openTool,
 } from "./support/photoSteps";
 
-function listGridPoints(width: number, height: number, step: number): Point[] {
+function listGridPoints(width: number, height: number): Point[] {
   const points = [];
-  for (let y = 0; y < height; y += step) {
-    for (let x = 0; x < width; x += step) points.push({ x, y });
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += 1) points.push({ x, y });
   }
   return points;
 }
@@ -51,7 +51,7 @@ test("acceptance 5: Continue needs a brushed area, and the result changes only t
   const mask = await downloadMask(api, design);
   const photo = await decodeJpeg(page, await api.downloadFile(design.sourcePhotoKey));
   const result = decodeRgbPng(await api.downloadFile(design.resultKey));
-  const changedPixels = listGridPoints(design.width, design.height, 1).filter((point) => {
+  const changedPixels = listGridPoints(design.width, design.height).filter((point) => {
     const resultPixel = result.getPixel(point);
     return photo.getPixel(point).some((value, channel) => value !== resultPixel[channel]);
   });
@@ -73,13 +73,17 @@ for (const size of [
     await chooseLibraryFile(page, await createJpeg(page, size));
     await chooseMode(page, "Brush");
     const center = await getPhotoPosition(page, { x: 0.5, y: 0.5 });
-    const offset = (x: number, y: number) => ({ x: center.x + x, y: center.y + y });
-    await pinchOpen(page, offset(-40, -20));
-    await dragFingers(page, [offset(-30, 0), offset(20, 30)], [offset(30, 0), offset(80, 30)]);
-    await dragFingers(page, [offset(-120, -80), offset(100, 70)]);
-    await dragFingers(page, [offset(-100, 60), offset(-20, 60)]);
+    const getPosition = (x: number, y: number) => ({ x: center.x + x, y: center.y + y });
+    await pinchOpen(page, getPosition(-40, -20));
+    await dragFingers(
+      page,
+      [getPosition(-30, 0), getPosition(20, 30)],
+      [getPosition(30, 0), getPosition(80, 30)],
+    );
+    await dragFingers(page, [getPosition(-120, -80), getPosition(100, 70)]);
+    await dragFingers(page, [getPosition(-100, 60), getPosition(-20, 60)]);
     await chooseMode(page, "Eraser");
-    await dragFingers(page, [offset(0, -90), offset(0, 40)]);
+    await dragFingers(page, [getPosition(0, -90), getPosition(0, 40)]);
     await expect(getMaskCanvas(page).locator("path").last()).toHaveAttribute("stroke-width", "0");
     const box = (await getMaskCanvas(page).boundingBox())!;
     const topLeft = await getPhotoPosition(page, { x: 0, y: 0 });
@@ -97,7 +101,7 @@ for (const size of [
       const [red, green, blue] = screenshot.getPixel(position);
       return red! - green! > 60 && blue! > green!;
     };
-    const positions = listGridPoints(box.width, box.height, 1).map(({ x, y }) => ({
+    const positions = listGridPoints(box.width, box.height).map(({ x, y }) => ({
       x: Math.floor(box.x) + x,
       y: Math.floor(box.y) + y,
     }));
@@ -105,12 +109,9 @@ for (const size of [
     const union = positions.filter((position) => isMarkedAt(position) || isMaskColorAt(position));
     expect(mask).toMatchObject(size);
     expect(intersection.length / union.length).toBeGreaterThan(0.97);
-    expect([offset(-120, -80), offset(100, 70), offset(0, 0), offset(-120, 0)].map(isMarkedAt)).toEqual([
-      true,
-      true,
-      false,
-      false,
-    ]);
+    expect(
+      [getPosition(-120, -80), getPosition(100, 70), getPosition(0, 0), getPosition(-120, 0)].map(isMarkedAt),
+    ).toEqual([true, true, false, false]);
   });
 }
 
@@ -179,4 +180,22 @@ test("a visitor selects a wall of a Paint example", async ({ page }) => {
   await tapPhoto(page, { x: 0.62, y: 0.25 });
 
   await expect(getButton(page, "Continue")).toBeEnabled();
+});
+
+test("a large marked area has one color, without seams between its blocks", async ({ page, signIn }) => {
+  await signIn("active");
+  await openTool(page, "Paint");
+  await chooseLibraryFile(page);
+  await tapPhoto(page, { x: 0.2, y: 0.3 });
+  await acceptConsent(page);
+  await expect(page.getByText("Area marked")).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  const topLeft = await getPhotoPosition(page, { x: 0.1, y: 0.1 });
+  const bottomRight = await getPhotoPosition(page, { x: 0.55, y: 0.6 });
+  const clip = { ...topLeft, width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y };
+
+  const screenshot = decodeRgbPng(await page.screenshot({ clip }));
+
+  const pixels = listGridPoints(screenshot.width, screenshot.height).map(screenshot.getPixel);
+  expect(new Set(pixels.map(String)).size).toBe(1);
 });
