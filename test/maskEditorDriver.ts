@@ -15,8 +15,9 @@ export async function renderMaskEditor(options: Parameters<typeof renderApp>[1])
 
   async function readSavedMask() {
     const { photo, mask } = useDraftStore.getState();
-    if (mask?.kind !== "file")
+    if (mask?.kind !== "file") {
       throw new Error(`expected a mask file in the draft, got ${JSON.stringify(mask)}`);
+    }
     return decodeMaskPng(await app.services.files.readFile(mask.fileName), photo!);
   }
   return { ...app, readSavedMask };
@@ -28,7 +29,7 @@ export async function layOutCanvas() {
   });
 }
 
-/** Runs gesture events, then the microtasks through which worklets call React. Fake timers hold those back. */
+/** Runs gesture events, then the microtasks through which worklets call React. Fake timers defer those. */
 export async function actOnGesture(fireEvents: () => void) {
   await act(async () => {
     fireEvents();

@@ -17,7 +17,7 @@ interface MaskExit {
   cancelDiscard: () => void;
 }
 
-/** The two ways out of the mask editor: Continue, and going back, which asks before it loses changes. */
+/** Handles Continue, which saves `raster`, and back navigation, which needs confirmation if `raster` is unsaved. */
 export function useMaskExit(raster: MaskRaster, savedRaster: MaskRaster | undefined): MaskExit {
   const { t } = useTranslation();
   const services = useServices();

@@ -5,7 +5,7 @@ import type { MaskRaster } from "@/types/mask";
 import { createHistory, type HistoryAction, type MaskHistory, reduceHistory } from "@/utils/mask/history";
 import { createEmptyRaster } from "@/utils/mask/raster";
 
-/** Edits `savedRaster`, and starts over when another screen replaces it. */
+/** Edits `savedRaster`, and resets the history when another screen replaces it. */
 export function useMaskHistory(
   photoSize: Size,
   savedRaster: MaskRaster | undefined,

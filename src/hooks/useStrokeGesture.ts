@@ -9,8 +9,8 @@ import { type CanvasLayout, getDisplayScale, toPhotoPoint, type Zoom } from "@/u
 // Distances are in screen points.
 const MIN_POINT_SPACING = 2;
 const MAX_TAP_LENGTH = 10;
-/** The first finger of a pinch lands early and may travel this far. */
-const MAX_PINCH_LEAD_LENGTH = 24;
+/** A shorter stroke is discarded when a second pointer arrives, because it is the start of a pinch. */
+const MIN_LENGTH_BEFORE_PINCH = 24;
 
 const NO_STROKE: Stroke = { points: [], radius: 0 };
 
@@ -61,7 +61,7 @@ export function useStrokeGesture(
 
   const extendStroke = ({ x, y, numberOfPointers }: Point & { numberOfPointers: number }): void => {
     "worklet";
-    if (numberOfPointers > 1) endStroke(MAX_PINCH_LEAD_LENGTH);
+    if (numberOfPointers > 1) endStroke(MIN_LENGTH_BEFORE_PINCH);
     const currentProgress = progress.get();
     if (!currentProgress) return;
     const distance = Math.hypot(x - currentProgress.lastPosition.x, y - currentProgress.lastPosition.y);
@@ -84,7 +84,7 @@ export function useStrokeGesture(
       });
     },
     onTouchesDown: ({ numberOfTouches }) => {
-      if (numberOfTouches > 1) endStroke(MAX_PINCH_LEAD_LENGTH);
+      if (numberOfTouches > 1) endStroke(MIN_LENGTH_BEFORE_PINCH);
     },
     onActivate: extendStroke,
     onUpdate: extendStroke,

@@ -8,8 +8,9 @@ export default function MaskEditorScreen(): ReactNode {
   const photo = useRequiredDraftPhoto();
   return (
     <>
-      {/* The swipe-back gesture would take over a stroke that moves to the right. */}
+      {/* On iOS, the swipe-back gesture would take over a stroke that moves to the right. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
+      {/* The key discards the history and the zoom when the photo is replaced. */}
       {photo && <MaskEditor key={JSON.stringify(photo)} photo={photo} />}
     </>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { PressableScale } from "@/components/ui/PressableScale";
-import { colors, radii, sizes, spacing } from "@/config/theme";
+import { borderWidths, colors, radii, sizes, spacing } from "@/config/theme";
 import type { IconName } from "@/types/icon";
 import type { EditorMode } from "@/types/mask";
 import { getKeys } from "@/utils/getKeys";
@@ -68,5 +68,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs + spacing.xxs,
     borderRadius: radii.pill,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
+  selected: {
+    backgroundColor: colors.surface,
+    boxShadow: `inset 0 0 0 ${borderWidths.thin}px ${colors.primary}`,
+  },
 });

@@ -28,7 +28,7 @@ function createDiscPng(size: Size, center: Point, radius = 100) {
   );
 }
 
-/** The server answers each tap with a disc around it. */
+/** The server responds to each tap with a disc around it. */
 async function renderSignedIn({ hasConsent = true } = {}) {
   const context = await startFileDraft("paint");
   if (hasConsent) grantUploadConsent();
@@ -39,7 +39,7 @@ async function renderSignedIn({ hasConsent = true } = {}) {
   return renderMaskEditor({ user: "free", context });
 }
 
-async function selectAt(position: Point) {
+async function selectSurfaceAt(position: Point) {
   await tapCanvas(position);
   await waitFor(() => expect(getContinueButton()).toBeEnabled());
 }
@@ -48,8 +48,8 @@ describe("on the user's photo", () => {
   test("each tap adds the server's surface at that photo pixel", async () => {
     const { readSavedMask } = await renderSignedIn();
 
-    await selectAt({ x: 100, y: 100 });
-    await selectAt({ x: 300, y: 100 });
+    await selectSurfaceAt({ x: 100, y: 100 });
+    await selectSurfaceAt({ x: 300, y: 100 });
     await pressControl("Continue");
 
     expect(listSpanBoundaries(await readSavedMask(), 300)).toEqual([200, 400, 800, 1000]);
@@ -58,15 +58,15 @@ describe("on the user's photo", () => {
   test("the photo is uploaded once for all taps", async () => {
     const { api } = await renderSignedIn();
 
-    await selectAt({ x: 100, y: 100 });
-    await selectAt({ x: 300, y: 100 });
+    await selectSurfaceAt({ x: 100, y: 100 });
+    await selectSurfaceAt({ x: 300, y: 100 });
 
     expect(api.history.post.map(({ url }) => url)).toEqual(["/photos", SELECTION_PATH, SELECTION_PATH]);
   });
 
   test("Undo removes a selection", async () => {
     await renderSignedIn();
-    await selectAt({ x: 100, y: 100 });
+    await selectSurfaceAt({ x: 100, y: 100 });
 
     await pressControl("Undo");
 
@@ -103,7 +103,7 @@ describe("on the user's photo", () => {
     expect(api.history.post).toHaveLength(0);
   });
 
-  test("the rate limit names the wait", async () => {
+  test("a rate limit error shows the retry delay", async () => {
     const { api } = await renderSignedIn();
     const body = new TextEncoder().encode(JSON.stringify({ code: "rate_limited", retryAfter: 100 }));
     api.onPost(SELECTION_PATH).reply(429, body.buffer, { "content-type": "application/json" });
@@ -122,7 +122,7 @@ describe("on the user's photo", () => {
     expect(getPathname()).toBe("/sign-in");
   });
 
-  test("offline, Select says why and the brush still works", async () => {
+  test("offline, Select shows the reason and the brush still works", async () => {
     setNetworkConnected(false);
     await renderSignedIn();
     await pressControl("Select", "radio");
@@ -151,13 +151,13 @@ describe("on a Paint example", () => {
   test("a visitor's tap marks the first bundled surface that contains it", async () => {
     const { readSavedMask } = await renderExample();
 
-    await selectAt({ x: 200, y: 150 });
+    await selectSurfaceAt({ x: 200, y: 150 });
     await pressControl("Continue");
 
     expect(listSpanBoundaries(await readSavedMask(), center.y)).toEqual([540, 740]);
   });
 
-  test("a visitor's tap outside every bundled surface says so", async () => {
+  test("a visitor's tap outside every bundled surface shows a notice", async () => {
     await renderExample();
 
     await tapCanvas({ x: 10, y: 10 });

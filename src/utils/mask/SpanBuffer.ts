@@ -32,7 +32,8 @@ export class SpanBuffer {
     if (end > pendingEnds[y]!) pendingEnds[y] = end;
   }
 
-  getTiles(): MaskTile[] {
+  /** Writes the pending spans and returns the tiles. */
+  flushTiles(): MaskTile[] {
     for (let y = 0; y < this.size.height; y += 1) this.flushRow(y);
     return this.tiles;
   }

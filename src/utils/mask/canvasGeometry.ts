@@ -56,10 +56,10 @@ export function translateZoom(layout: CanvasLayout, zoom: Zoom, change: Point): 
 export function scaleZoom(layout: CanvasLayout, zoom: Zoom, factor: number, focalPoint: Point): Zoom {
   "worklet";
   const scale = clamp(zoom.scale * factor, 1, MAX_ZOOM_SCALE);
-  const shrinkage = 1 - scale / zoom.scale;
+  const offsetFactor = 1 - scale / zoom.scale;
   const change = {
-    x: (focalPoint.x - layout.viewport.width / 2 - zoom.x) * shrinkage,
-    y: (focalPoint.y - layout.viewport.height / 2 - zoom.y) * shrinkage,
+    x: (focalPoint.x - layout.viewport.width / 2 - zoom.x) * offsetFactor,
+    y: (focalPoint.y - layout.viewport.height / 2 - zoom.y) * offsetFactor,
   };
   return translateZoom(layout, { ...zoom, scale }, change);
 }

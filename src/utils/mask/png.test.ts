@@ -16,11 +16,11 @@ test("marked pixels are white and the others black", () => {
   const bytesPerRow = Math.ceil(RASTER_SIZE.width / 8);
   const property = fc.property(rasterArbitrary, (raster) => {
     const { data } = decode(encodeMaskPng(raster));
-    const wrongPixels = listPixels(raster).filter((isMarked, index) => {
+    const mismatchedPixels = listPixels(raster).filter((isMarked, index) => {
       const [x, y] = [index % raster.width, Math.floor(index / raster.width)];
       return isMarked !== Boolean(data[y * bytesPerRow + (x >> 3)]! & (0x80 >> (x % 8)));
     });
-    expect(wrongPixels).toHaveLength(0);
+    expect(mismatchedPixels).toHaveLength(0);
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
@@ -38,7 +38,7 @@ test("decoding ignores the padding bits at the end of a row", () => {
   expect(decodeMaskPng(png, { width: 5, height: 1 }).markedPixelCount).toBe(2);
 });
 
-test("decoding refuses a mask of another size than the photo", () => {
+test("decoding rejects a mask of another size than the photo", () => {
   const png = encodeMaskPng(createEmptyRaster(RASTER_SIZE));
 
   expect(() => decodeMaskPng(png, { width: 41, height: 75 })).toThrow(
@@ -46,7 +46,7 @@ test("decoding refuses a mask of another size than the photo", () => {
   );
 });
 
-test("decoding refuses a PNG that is not 1-bit", () => {
+test("decoding rejects a PNG that is not 1-bit", () => {
   const png = encode({ width: 1, height: 1, depth: 8, channels: 1, data: Uint8Array.of(255) });
 
   expect(() => decodeMaskPng(png, { width: 1, height: 1 })).toThrow("got depth 8");

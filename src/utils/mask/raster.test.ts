@@ -38,11 +38,11 @@ function applyBrush(raster: MaskRaster, stroke: Stroke) {
 
 test("a stroke marks exactly the pixels whose centers are within its radius", () => {
   const property = fc.property(strokeArbitrary, (stroke) => {
-    const wrongPixels = listPixels(applyBrush(EMPTY_RASTER, stroke)).filter((isMarked, index) => {
+    const mismatchedPixels = listPixels(applyBrush(EMPTY_RASTER, stroke)).filter((isMarked, index) => {
       const edgeDistance = getEdgeDistance(stroke, index);
       return Math.abs(edgeDistance) > 1e-9 && isMarked !== edgeDistance < 0;
     });
-    expect(wrongPixels).toHaveLength(0);
+    expect(mismatchedPixels).toHaveLength(0);
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -49,5 +49,5 @@ export function rasterizeStroke({ points, radius }: Stroke, size: Size): MaskTil
     addSegment(buffer, points[index - 1] ?? point, point, radius);
     addDisc(buffer, point, radius);
   });
-  return buffer.getTiles();
+  return buffer.flushTiles();
 }
