@@ -1,5 +1,6 @@
 import type { Locator, Page, Route } from "@playwright/test";
 
+import { cropExample } from "../support/examplePictures";
 import { test } from "../support/fixtures";
 import { acceptConsent, chooseOptions } from "../support/optionsSteps";
 import {
@@ -8,6 +9,7 @@ import {
   chooseLibraryFile,
   getButton,
   getPhotoPosition,
+  markAreaAndContinue,
   openTool,
 } from "../support/photoSteps";
 
@@ -17,7 +19,11 @@ const KEYBOARD_HEIGHT_FRACTION = 0.4;
 async function imitateKeyboard(page: Page, field: Locator): Promise<void> {
   const { width, height } = page.viewportSize()!;
   await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)) });
-  await field.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await field.evaluate((element) => {
+    // Keeps the counter below the field in view.
+    element.style.scrollMarginBottom = "32px";
+    element.scrollIntoView({ block: "end" });
+  });
 }
 
 test("Interior options for a visitor", async ({ page, capture }) => {
@@ -58,6 +64,13 @@ test("Paint options", async ({ page, capture }) => {
   await capture("options-paint-keyboard");
 });
 
+test("Paint options for a portrait photo", async ({ page, capture }) => {
+  await openTool(page, "Paint");
+  await chooseLibraryFile(page, await cropExample(page, "paint-2", { width: 720, height: 960 }));
+  await markAreaAndContinue(page);
+  await capture("options-paint-portrait");
+});
+
 test("Replace options", async ({ page, capture }) => {
   await openTool(page, "Replace");
   await chooseExample(page);
@@ -79,7 +92,7 @@ test("Replace options", async ({ page, capture }) => {
 test("consent and upload", async ({ page, signIn, capture }) => {
   await signIn("active");
   await openTool(page, "Garden");
-  await chooseLibraryFile(page);
+  await chooseLibraryFile(page, "assets/examples/garden-2.jpg");
   await getButton(page, "Not now").waitFor();
   await capture("consent");
   await getButton(page, "Not now").click();

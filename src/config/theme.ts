@@ -31,6 +31,7 @@ export type ColorName = keyof typeof colors;
 export const gradients = {
   toBackground: ["rgba(250, 250, 247, 0)", "rgba(250, 250, 247, 1)"],
   fromBackground: ["rgba(250, 250, 247, 0.85)", "rgba(250, 250, 247, 0)"],
+  vignette: ["rgba(250, 250, 247, 1)", "rgba(250, 250, 247, 0)", "rgba(250, 250, 247, 1)"],
   sheen: ["rgba(255, 255, 255, 0)", "rgba(255, 255, 255, 0.7)", "rgba(255, 255, 255, 0)"],
   toLight: ["rgba(255, 255, 255, 0)", "rgba(255, 255, 255, 0.55)"],
   toDark: ["rgba(21, 32, 28, 0)", "rgba(21, 32, 28, 0.8)"],
@@ -58,7 +59,7 @@ export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 2
 
 export const radii = { sheet: 28, card: 22, tile: 18, field: 14, inset: 10, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 56, row: 52, tabBar: 60, emblem: 56 } as const;
+export const sizes = { touchTarget: 44, button: 56, row: 52, tabBar: 60, emblem: 56, swatch: 36 } as const;
 
 export const iconSizes = { sm: 16, md: 20, lg: 24, xl: 28 } as const;
 

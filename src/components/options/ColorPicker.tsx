@@ -4,14 +4,14 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { Grid } from "@/components/ui/Grid";
-import { TextField } from "@/components/ui/TextField";
 import { PAINT_FAMILIES, type PaintFamily } from "@/config/paintColors";
-import { borderWidths, colors, iconSizes, radii, spacing } from "@/config/theme";
+import { spacing } from "@/config/theme";
 import { usePreferencesStore } from "@/stores/preferencesStore";
 import { getKeys } from "@/utils/getKeys";
 import { parseColorHex } from "@/utils/optionsSchema";
 
 import { ChoiceStrip } from "./ChoiceStrip";
+import { HexField } from "./HexField";
 import { PaintSwatch } from "./PaintSwatch";
 import type { PickerProps } from "./pickerProps";
 
@@ -61,30 +61,11 @@ export function ColorPicker({ value, onChange, errorMessage }: PickerProps): Rea
           ))}
         </Grid>
       </View>
-      <TextField
-        label={t("options.hex.label")}
-        placeholder={t("options.hex.placeholder")}
-        hint={t("options.hex.hint")}
-        error={errorMessage}
-        value={value ?? ""}
-        onChangeText={onChange}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="done"
-        leading={<View style={[styles.preview, { backgroundColor: selectedHex ?? colors.surfaceVariant }]} />}
-      />
+      <HexField value={value} onChange={onChange} errorMessage={errorMessage} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: spacing.md },
-  preview: {
-    width: iconSizes.lg,
-    height: iconSizes.lg,
-    borderRadius: radii.pill,
-    borderWidth: borderWidths.thin,
-    borderColor: colors.swatchOutline,
-  },
+  picker: { gap: spacing.sm },
 });

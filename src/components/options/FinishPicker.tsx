@@ -46,5 +46,5 @@ export function FinishPicker({ value, onChange }: PickerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sheen: { height: sizes.touchTarget },
+  sheen: { height: sizes.swatch },
 });

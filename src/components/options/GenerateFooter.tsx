@@ -5,11 +5,12 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { ScreenFooter } from "@/components/ui/ScreenFooter";
-import { spacing } from "@/config/theme";
+import { ScreenFooter, useFooterBottomPadding } from "@/components/ui/ScreenFooter";
+import { borderWidths, sizes, spacing, typography } from "@/config/theme";
 import type { OptionName } from "@/config/tools";
 import { useConnectionStatus } from "@/hooks/useConnectionStatus";
 import { useNeedsPro } from "@/hooks/useNeedsPro";
+import { useTextScale } from "@/hooks/useTextScale";
 import type { DesignOptions, Tool } from "@/types/api";
 import { getOptionsSummary } from "@/utils/designLabels";
 import { createOptionsSchema, findMissingOptions } from "@/utils/optionsSchema";
@@ -26,6 +27,13 @@ function describeMissingOptions(optionNames: OptionName[]): string {
   const last = labels.pop();
   const names = labels.length > 0 ? t("options.missing.lastPair", { first: labels.join(", "), last }) : last;
   return t("options.missing.prefix", { names });
+}
+
+/** Returns the footer's height with a one-line summary and no notice. */
+export function useGenerateFooterHeight(): number {
+  const summaryHeight = typography.caption.lineHeight * useTextScale();
+  const bottomPadding = useFooterBottomPadding();
+  return borderWidths.thin + spacing.md + summaryHeight + spacing.sm + sizes.button + bottomPadding;
 }
 
 /** Sums up the choices, or names what is missing, above Generate. `children` are notices. */

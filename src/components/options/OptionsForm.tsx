@@ -16,7 +16,6 @@ import { ColorPicker } from "./ColorPicker";
 import { FinishPicker } from "./FinishPicker";
 import { GenerateFooter } from "./GenerateFooter";
 import { GenerateNotice } from "./GenerateNotice";
-import { MaskedPhotoLayout } from "./MaskedPhotoLayout";
 import { PalettePicker } from "./PalettePicker";
 import { PhotoLayout } from "./PhotoLayout";
 import { ReplacementField } from "./ReplacementField";
@@ -41,11 +40,10 @@ export function OptionsForm(draft: ReadyDraft): ReactNode {
   const consent = useConsent();
   const upload = useEarlyUpload(photo, consent);
   const { generateDesign, isStarting, error } = useGenerateDesign(draft, consent);
-  const Layout = TOOLS[tool].requiresMask ? MaskedPhotoLayout : PhotoLayout;
 
   return (
-    <Screen isFullBleed={!TOOLS[tool].requiresMask}>
-      <Layout tool={tool} photo={photo}>
+    <Screen isFullBleed>
+      <PhotoLayout photo={photo} hasMask={TOOLS[tool].requiresMask}>
         {TOOLS[tool].optionNames.map((name) => {
           const Picker = PICKERS[name];
           return (
@@ -68,7 +66,7 @@ export function OptionsForm(draft: ReadyDraft): ReactNode {
             </View>
           );
         })}
-      </Layout>
+      </PhotoLayout>
       <GenerateFooter
         tool={tool}
         control={control}
@@ -89,9 +87,5 @@ export function OptionsForm(draft: ReadyDraft): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  section: {
-    gap: spacing.sm + spacing.xxs,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.gutter,
-  },
+  section: { gap: spacing.sm },
 });

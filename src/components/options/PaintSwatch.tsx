@@ -16,7 +16,7 @@ interface PaintSwatchProps {
 export function PaintSwatch({ colorHex, ...tileProps }: PaintSwatchProps): ReactNode {
   return (
     <ChoiceTile label={findPaintColorName(colorHex) ?? colorHex} {...tileProps}>
-      <View style={{ height: sizes.touchTarget, backgroundColor: colorHex }} />
+      <View style={{ height: sizes.swatch, backgroundColor: colorHex }} />
     </ChoiceTile>
   );
 }

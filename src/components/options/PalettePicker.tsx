@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Grid } from "@/components/ui/Grid";
 import { PALETTE_COLORS } from "@/config/options";
-import { spacing } from "@/config/theme";
+import { sizes, spacing } from "@/config/theme";
 import { useColumnCount } from "@/hooks/useColumnCount";
 import { getKeys } from "@/utils/getKeys";
 
@@ -12,7 +12,6 @@ import { ChoiceTile } from "./ChoiceTile";
 import type { PickerProps } from "./pickerProps";
 
 const MIN_COLUMN_WIDTH = 83;
-const BAR_HEIGHT = 36;
 
 export function PalettePicker({ value, onChange }: PickerProps): ReactNode {
   const { t } = useTranslation();
@@ -41,6 +40,6 @@ export function PalettePicker({ value, onChange }: PickerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: BAR_HEIGHT, flexDirection: "row" },
+  bar: { height: sizes.swatch, flexDirection: "row" },
   segment: { flex: 1 },
 });

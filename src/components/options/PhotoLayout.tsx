@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
@@ -13,20 +13,38 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { DraftPhotoImage } from "@/components/photo/DraftPhotoImage";
 import { Button } from "@/components/ui/Button";
+import { FormScrollView } from "@/components/ui/FormScrollView";
 import { IconButton } from "@/components/ui/IconButton";
 import { colors, gradients, sizes, spacing } from "@/config/theme";
 import type { DraftPhoto } from "@/types/draft";
 import { navigateBack } from "@/utils/navigation";
 
-const PHOTO_HEIGHT_FRACTION = 0.29;
+import { useGenerateFooterHeight } from "./GenerateFooter";
+import { MaskPreview } from "./MaskPreview";
+
+const MIN_PHOTO_HEIGHT_FRACTION = 0.26;
+// A phone's landscape photo then fills the width.
+const MASK_PREVIEW_ASPECT_RATIO = 4 / 3;
 const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
-/** Scrolls `children` below the photo, which extends under the status bar. */
-export function PhotoLayout({ photo, children }: PropsWithChildren<{ photo: DraftPhoto }>): ReactNode {
+interface PhotoLayoutProps extends PropsWithChildren {
+  photo: DraftPhoto;
+  hasMask: boolean;
+}
+
+/** Scrolls `children` below the photo, which extends under the status bar and takes the height they leave. */
+export function PhotoLayout({ photo, hasMask, children }: PhotoLayoutProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_FRACTION;
-  const coverOffset = photoHeight - insets.top - TOOLBAR_HEIGHT;
+  const window = useWindowDimensions();
+  // Not the scroll view's own height, or the choices would move whenever the footer shows a notice.
+  const minContentHeight = window.height - useGenerateFooterHeight();
+  const minHeight = hasMask
+    ? window.width / MASK_PREVIEW_ASPECT_RATIO
+    : window.height * MIN_PHOTO_HEIGHT_FRACTION;
+  const [photoHeight, setPhotoHeight] = useState(minHeight);
+  const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
+  const coverOffset = photoHeight - toolbarBottom;
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
@@ -43,20 +61,45 @@ export function PhotoLayout({ photo, children }: PropsWithChildren<{ photo: Draf
         />
         <Animated.View style={[styles.toolbarFill, toolbarFillStyle]} />
         <IconButton icon="chevron-back" label={t("common.back")} isOnPhoto onPress={navigateBack} />
-        <Button
-          label={t("options.changePhoto")}
-          variant="onPhoto"
-          isCompact
-          onPress={() => router.dismissTo("/create/source")}
-        />
+        {hasMask ? (
+          <Button
+            label={t("options.editArea")}
+            icon="brush-outline"
+            variant="onPhoto"
+            isCompact
+            onPress={() => router.navigate("/create/mask")}
+          />
+        ) : (
+          <Button
+            label={t("options.changePhoto")}
+            variant="onPhoto"
+            isCompact
+            onPress={() => router.dismissTo("/create/source")}
+          />
+        )}
       </View>
-      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16} bounces={false}>
-        <View style={[styles.photo, { height: photoHeight }]}>
-          <DraftPhotoImage photo={photo} contentFit="cover" />
-          <LinearGradient colors={gradients.toBackground} style={styles.bottomFade} />
+      <FormScrollView
+        coveredHeight={toolbarBottom}
+        onScroll={handleScroll}
+        keyboardDismissMode="on-drag"
+        bounces={false}
+        contentContainerStyle={{ minHeight: minContentHeight }}
+      >
+        <View
+          style={[styles.photo, { minHeight }]}
+          onLayout={({ nativeEvent }) => setPhotoHeight(nativeEvent.layout.height)}
+        >
+          {hasMask ? (
+            <MaskPreview photo={photo} viewport={{ width: window.width, height: photoHeight }} />
+          ) : (
+            <>
+              <DraftPhotoImage photo={photo} contentFit="cover" />
+              <LinearGradient colors={gradients.toBackground} style={styles.bottomFade} />
+            </>
+          )}
         </View>
-        {children}
-      </Animated.ScrollView>
+        <View style={[styles.choices, hasMask && styles.choicesBelowMask]}>{children}</View>
+      </FormScrollView>
     </View>
   );
 }
@@ -82,6 +125,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
-  photo: { justifyContent: "flex-end", backgroundColor: colors.surfaceVariant },
+  photo: { flexGrow: 1, justifyContent: "flex-end" },
   bottomFade: { height: sizes.row },
+  choices: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  choicesBelowMask: { gap: spacing.md, paddingTop: spacing.md },
 });

@@ -4,23 +4,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, spacing } from "@/config/theme";
 
+export function useFooterBottomPadding(): number {
+  return Math.max(useSafeAreaInsets().bottom, spacing.md);
+}
+
 /** Holds a screen's main action below its scrolling content, clear of the home indicator. */
 export function ScreenFooter({
   hasDivider = false,
   children,
 }: PropsWithChildren<{ hasDivider?: boolean }>): ReactNode {
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      style={[
-        styles.footer,
-        hasDivider && styles.divider,
-        { paddingBottom: Math.max(insets.bottom, spacing.md) },
-      ]}
-    >
-      {children}
-    </View>
-  );
+  const paddingBottom = useFooterBottomPadding();
+  return <View style={[styles.footer, hasDivider && styles.divider, { paddingBottom }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
