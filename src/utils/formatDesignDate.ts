@@ -1,4 +1,4 @@
-import { t } from "i18next";
+import i18next, { t } from "i18next";
 
 /** Formats `timestamp` in the phone's time zone: "Today", "Yesterday", "Mar 4" or "Mar 4, 2026". */
 export function formatDesignDate(timestamp: string, now = new Date()): string {
@@ -8,5 +8,5 @@ export function formatDesignDate(timestamp: string, now = new Date()): string {
   if (date.toDateString() === yesterday.toDateString()) return t("recents.yesterday");
 
   const year = date.getFullYear() === now.getFullYear() ? undefined : "numeric";
-  return date.toLocaleDateString("en-US", { month: "short", day: "numeric", year });
+  return date.toLocaleDateString(i18next.resolvedLanguage, { month: "short", day: "numeric", year });
 }
