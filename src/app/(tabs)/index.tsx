@@ -29,7 +29,6 @@ export default function CreateScreen(): ReactNode {
     <Screen>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + spacing.lg }]}>
         <BrandHeader />
-
         <AppText variant="display" role="heading">
           {t("create.heading")}
         </AppText>
@@ -45,5 +44,5 @@ export default function CreateScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, gap: spacing.lg },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, gap: spacing.md },
 });

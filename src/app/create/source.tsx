@@ -12,6 +12,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { spacing } from "@/config/theme";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { usePhotoSource } from "@/hooks/usePhotoSource";
 import { useDraftStore } from "@/stores/draftStore";
 
@@ -19,6 +20,7 @@ export default function PhotoSourceScreen(): ReactNode {
   const { t } = useTranslation();
   const tool = useDraftStore((draft) => draft.tool);
   const { isPreparing, problem, openLibrary, openCamera, choosePhoto } = usePhotoSource();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Screen>
@@ -41,19 +43,23 @@ export default function PhotoSourceScreen(): ReactNode {
       </ScrollView>
       <ScreenFooter>
         {problem && <PhotoProblemNotice problem={problem} />}
-        <Button
-          label={t(isPreparing ? "photo.source.preparing" : "photo.source.library")}
-          icon="images-outline"
-          isLoading={isPreparing}
-          onPress={openLibrary}
-        />
-        <Button
-          label={t("photo.source.camera")}
-          icon="camera-outline"
-          variant="outlined"
-          isDisabled={isPreparing}
-          onPress={openCamera}
-        />
+        <View style={[styles.buttons, isShortScreen && styles.buttonRow]}>
+          <Button
+            label={t(isPreparing ? "photo.source.preparing" : "photo.source.library")}
+            icon="images-outline"
+            isLoading={isPreparing}
+            onPress={openLibrary}
+            style={isShortScreen && styles.libraryButton}
+          />
+          <Button
+            label={t("photo.source.camera")}
+            icon="camera-outline"
+            variant="outlined"
+            isDisabled={isPreparing}
+            onPress={openCamera}
+            style={isShortScreen && styles.cameraButton}
+          />
+        </View>
       </ScreenFooter>
     </Screen>
   );
@@ -64,4 +70,8 @@ const styles = StyleSheet.create({
   introduction: { gap: spacing.sm },
   tip: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   tipText: { flex: 1 },
+  buttons: { gap: spacing.sm },
+  buttonRow: { flexDirection: "row" },
+  libraryButton: { flex: 1, paddingHorizontal: spacing.md },
+  cameraButton: { paddingHorizontal: spacing.md },
 });

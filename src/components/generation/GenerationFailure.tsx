@@ -30,6 +30,8 @@ export function GenerationFailure({ design }: { design: DesignResponse }): React
   const isOnline = useConnectionStatus() === "online";
   const { regenerate, isStarting, error } = useRegenerate(design.id, ({ id }) => router.setParams({ id }));
   const cause = design.errorCode ?? "canceled";
+  // The same photo and text would most likely be refused again, so Back becomes the main action.
+  const isRefused = cause === "content_refused";
 
   return (
     <GenerationLayout
@@ -44,14 +46,17 @@ export function GenerationFailure({ design }: { design: DesignResponse }): React
       footer={
         <>
           {isOnline ? <GenerationErrorNotice error={error} /> : <ConnectionBanner />}
+          {isRefused && <Button label={t("common.back")} onPress={navigateBack} />}
           <Button
             label={t("common.retry")}
             icon="refresh"
+            variant={isRefused ? "plain" : "filled"}
+            isCompact={isRefused}
             isDisabled={!isOnline}
             isLoading={isStarting}
             onPress={regenerate}
           />
-          <Button label={t("common.back")} variant="plain" isCompact onPress={navigateBack} />
+          {!isRefused && <Button label={t("common.back")} variant="plain" isCompact onPress={navigateBack} />}
         </>
       }
     />

@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xxs,
-    paddingTop: spacing.xs,
   },
   underline: { width: spacing.lg, height: borderWidths.thick, borderRadius: radii.pill },
   activeUnderline: { backgroundColor: colors.primary },

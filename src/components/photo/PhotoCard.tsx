@@ -1,7 +1,8 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radii, shadows, spacing } from "@/config/theme";
+import { gradients, radii, shadows, spacing } from "@/config/theme";
 import type { DraftPhoto, Size } from "@/types/draft";
 import { getDisplayScale } from "@/utils/mask/canvasGeometry";
 
@@ -16,6 +17,7 @@ export function PhotoCard({ photo }: { photo: DraftPhoto }): ReactNode {
   return (
     <View style={styles.card}>
       <PhotoBackdrop photo={photo} />
+      <LinearGradient colors={gradients.vignette} style={StyleSheet.absoluteFill} />
       <View style={styles.viewport} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
         <View style={[styles.photo, { width: scale * photo.width, height: scale * photo.height }]}>
           <DraftPhotoImage photo={photo} contentFit="cover" />
@@ -26,13 +28,7 @@ export function PhotoCard({ photo }: { photo: DraftPhoto }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    marginTop: spacing.xs,
-    marginHorizontal: spacing.sm,
-    borderRadius: radii.card,
-    overflow: "hidden",
-  },
-  viewport: { position: "absolute", inset: spacing.md, alignItems: "center", justifyContent: "center" },
-  photo: { borderRadius: radii.field, boxShadow: shadows.raised, overflow: "hidden" },
+  card: { flex: 1 },
+  viewport: { position: "absolute", inset: spacing.gutter, alignItems: "center", justifyContent: "center" },
+  photo: { borderRadius: radii.card, boxShadow: shadows.raised, overflow: "hidden" },
 });

@@ -9,6 +9,7 @@ import { AppText } from "@/components/ui/AppText";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { StoredImage } from "@/components/ui/StoredImage";
 import { gradients, radii, spacing } from "@/config/theme";
+import { useStoredImage } from "@/hooks/useStoredImage";
 import type { DesignResponse } from "@/types/api";
 import { getDesignTitle } from "@/utils/designLabels";
 import { playImpactHaptic } from "@/utils/haptics";
@@ -25,6 +26,8 @@ export function DesignCard({
 }): ReactNode {
   const { t } = useTranslation();
   const toolAndDate = getToolAndDate(design);
+  const hasPicture = useStoredImage(design.thumbnailKey).status !== "unavailable";
+  const textColor = hasPicture ? "onPhoto" : "textPrimary";
 
   return (
     <View style={styles.cell}>
@@ -41,12 +44,15 @@ export function DesignCard({
       >
         {/* The key keeps a recycled cell from showing its last picture. */}
         <StoredImage key={design.id} storageKey={design.thumbnailKey} alt="" style={styles.thumbnail} />
-        <LinearGradient colors={gradients.toDark} locations={[0, 0.6]} style={styles.caption}>
-          <DesignTitle design={design} variant="bodyStrong" color="onPhoto" />
-          <AppText variant="footnote" color="onPhoto">
+        <View style={styles.caption}>
+          {hasPicture && (
+            <LinearGradient colors={gradients.toDark} locations={[0, 0.6]} style={StyleSheet.absoluteFill} />
+          )}
+          <DesignTitle design={design} variant="bodyStrong" color={textColor} />
+          <AppText variant="footnote" color={textColor}>
             {toolAndDate}
           </AppText>
-        </LinearGradient>
+        </View>
       </PressableScale>
     </View>
   );

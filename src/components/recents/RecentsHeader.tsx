@@ -21,7 +21,9 @@ export function RecentsHeader({ recents }: { recents: Recents }): ReactNode {
         <AppText variant="display" role="heading">
           {t("recents.heading")}
         </AppText>
-        {isFilled && <AppText color="textSecondary">{t("recents.hint")}</AppText>}
+        {(isFilled || recents.state === "loading") && (
+          <AppText color="textSecondary">{t("recents.hint")}</AppText>
+        )}
       </View>
       <ConnectionBanner message={isFilled ? t("recents.offline") : undefined} />
       {isFilled && recents.hasSyncFailed && (

@@ -8,7 +8,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { borderWidths, colors, radii, spacing } from "@/config/theme";
+import { colors, radii, shadows, spacing } from "@/config/theme";
 import { useCompositionCapture } from "@/hooks/useCompositionCapture";
 import { useSharePicture } from "@/hooks/useSharePicture";
 import { useVersions } from "@/hooks/useVersions";
@@ -29,7 +29,7 @@ import { VersionTile } from "./VersionTile";
 /** Puts two to four designs of the photo of `design` into one lettered picture to share. */
 export function CompareView({ design }: { design: DesignResponse }): ReactNode {
   const { t } = useTranslation();
-  const previewWidth = useWindowDimensions().width - 2 * (spacing.gutter + borderWidths.thin);
+  const previewWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const versions = useVersions(design);
   const { capture, request } = useCompositionCapture();
   const { share, status } = useSharePicture();
@@ -51,7 +51,7 @@ export function CompareView({ design }: { design: DesignResponse }): ReactNode {
         subtitle={t(isFull ? "result.versions.limitReached" : "result.versions.hint")}
       />
       <ScrollView contentContainerStyle={styles.content}>
-        <View>
+        <View style={styles.choices}>
           <ChoiceStrip>
             {versions.map((version) => (
               <VersionTile
@@ -65,14 +65,16 @@ export function CompareView({ design }: { design: DesignResponse }): ReactNode {
             ))}
           </ChoiceStrip>
         </View>
-        {hasTooFew && <Notice message={t("result.versions.tooFew")} />}
-        {selected.length > 0 && (
-          <View accessible role="img" aria-label={t("result.versions.preview")} style={styles.preview}>
-            <CompositionView composition={composition} width={previewWidth} />
-          </View>
-        )}
+        <View style={styles.previewArea}>
+          {selected.length > 0 && (
+            <View accessible role="img" aria-label={t("result.versions.preview")} style={styles.preview}>
+              <CompositionView composition={composition} width={previewWidth} />
+            </View>
+          )}
+        </View>
       </ScrollView>
       <ScreenFooter hasDivider>
+        {hasTooFew && <Notice message={t("result.versions.tooFew")} />}
         <ShareErrorNotice status={status} />
         <Button
           label={t("result.versions.share")}
@@ -88,11 +90,13 @@ export function CompareView({ design }: { design: DesignResponse }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
-  preview: {
-    overflow: "hidden",
-    borderRadius: radii.card,
-    borderWidth: borderWidths.thin,
-    borderColor: colors.border,
+  content: { flexGrow: 1 },
+  choices: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  previewArea: {
+    flexGrow: 1,
+    justifyContent: "center",
+    padding: spacing.gutter,
+    backgroundColor: colors.primaryContainer,
   },
+  preview: { overflow: "hidden", borderRadius: radii.card, boxShadow: shadows.raised },
 });

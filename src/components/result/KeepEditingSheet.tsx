@@ -1,11 +1,15 @@
+import { Image } from "expo-image";
 import { router, useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Grid } from "@/components/ui/Grid";
+import { PressableScale } from "@/components/ui/PressableScale";
 import { Sheet } from "@/components/ui/Sheet";
-import { spacing } from "@/config/theme";
+import { SHOWCASES } from "@/config/showcases";
+import { colors, radii, spacing } from "@/config/theme";
 import { TOOLS } from "@/config/tools";
 import { startDraft } from "@/stores/draftStore";
 import type { Tool } from "@/types/api";
@@ -13,7 +17,6 @@ import { createDraftFromResult } from "@/utils/designDrafts";
 import { getRouteAfterPhoto } from "@/utils/flowRoutes";
 import { getKeys } from "@/utils/getKeys";
 
-import { ActionTile } from "./ActionTile";
 import type { DesignSheetProps } from "./designSheetProps";
 
 export function KeepEditingSheet({ design, isOpen, onClose }: DesignSheetProps): ReactNode {
@@ -34,14 +37,19 @@ export function KeepEditingSheet({ design, isOpen, onClose }: DesignSheetProps):
       <AppText color="textSecondary">{t("result.keepEditingMessage")}</AppText>
       <Grid columnCount={3} gap={spacing.sm}>
         {getKeys(TOOLS).map((tool) => (
-          <ActionTile
-            key={tool}
-            label={t(`catalog.tools.${tool}.name`)}
-            icon={TOOLS[tool].icon}
-            onPress={() => openTool(tool)}
-          />
+          <PressableScale key={tool} onPress={() => openTool(tool)} style={styles.tool}>
+            <Image source={SHOWCASES[tool].after} accessibilityLabel="" style={styles.picture} />
+            <AppText variant="captionStrong" isCentered>
+              {t(`catalog.tools.${tool}.name`)}
+            </AppText>
+          </PressableScale>
         ))}
       </Grid>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  tool: { gap: spacing.xs, paddingBottom: spacing.xs },
+  picture: { aspectRatio: 4 / 3, borderRadius: radii.field, backgroundColor: colors.surfaceVariant },
+});

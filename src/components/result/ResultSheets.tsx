@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/Button";
+import { ActionRow } from "@/components/ui/ActionRow";
+import { RowGroup } from "@/components/ui/RowGroup";
 import { Sheet } from "@/components/ui/Sheet";
 import type { ActiveSheet } from "@/hooks/useActiveSheet";
 import type { DesignResponse } from "@/types/api";
@@ -33,18 +34,19 @@ export function ResultSheets({
   return (
     <>
       <Sheet isOpen={activeSheet === "menu"} title={t("result.menu.title")} onClose={closeSheet}>
-        <Button
-          label={t("result.menu.report")}
-          icon="flag-outline"
-          variant="tonal"
-          onPress={() => openSheet("report")}
-        />
-        <Button
-          label={t("result.menu.delete")}
-          icon="trash-outline"
-          variant="tonal"
-          onPress={() => openSheet("delete")}
-        />
+        <RowGroup>
+          <ActionRow
+            label={t("result.menu.report")}
+            icon="flag-outline"
+            onPress={() => openSheet("report")}
+          />
+          <ActionRow
+            label={t("result.menu.delete")}
+            icon="trash-outline"
+            isDestructive
+            onPress={() => openSheet("delete")}
+          />
+        </RowGroup>
       </Sheet>
       <ShareDesignSheet isOpen={activeSheet === "share"} beforeKey={beforeKey} {...sheetProps} />
       <KeepEditingSheet isOpen={activeSheet === "keepEditing"} {...sheetProps} />

@@ -3,12 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
+import { RowGroup } from "@/components/ui/RowGroup";
 import { spacing } from "@/config/theme";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
-
-import { ActionRow } from "./ActionRow";
-import { RowGroup } from "./RowGroup";
 
 export function AboutGroup(): ReactNode {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
+import { RowGroup } from "@/components/ui/RowGroup";
 import { useAccountActions } from "@/hooks/useAccountActions";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
 
 import { ConfirmedRow } from "./ConfirmedRow";
-import { RowGroup } from "./RowGroup";
 
 export function AccountGroup(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,9 @@
 import { type ComponentProps, type PropsWithChildren, type ReactNode, useState } from "react";
 
+import { ActionRow } from "@/components/ui/ActionRow";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
 import { getErrorMessage } from "@/services/api/errorMessage";
-
-import { ActionRow } from "./ActionRow";
 
 interface ConfirmedRowProps extends PropsWithChildren, Omit<ComponentProps<typeof ActionRow>, "onPress"> {
   confirmation: { title: string; message: string; confirmLabel: string };

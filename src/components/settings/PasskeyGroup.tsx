@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ActionRow } from "@/components/ui/ActionRow";
 import { Notice } from "@/components/ui/Notice";
+import { RowGroup } from "@/components/ui/RowGroup";
 import { useAddPasskey, usePasskeys, useRemovePasskey } from "@/hooks/usePasskeys";
 import { useServices } from "@/hooks/useServices";
 import { getPasskeyErrorMessage } from "@/services/passkeys/passkeyCeremonies";
 import { formatLongDate } from "@/utils/formatLongDate";
 
-import { ActionRow } from "./ActionRow";
 import { ConfirmedRow } from "./ConfirmedRow";
-import { RowGroup } from "./RowGroup";
 
 export function PasskeyGroup(): ReactNode {
   const { t } = useTranslation();

@@ -2,12 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BillingNotice } from "@/components/account/BillingNotice";
+import { ActionRow } from "@/components/ui/ActionRow";
+import { RowGroup } from "@/components/ui/RowGroup";
 import { useAccessLevel } from "@/hooks/useAccount";
 import { useBillingActions } from "@/hooks/useBillingActions";
 import { useExternalLinks } from "@/hooks/useExternalLinks";
-
-import { ActionRow } from "./ActionRow";
-import { RowGroup } from "./RowGroup";
 
 export function SubscriptionGroup(): ReactNode {
   const { t } = useTranslation();

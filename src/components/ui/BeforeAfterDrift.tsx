@@ -3,7 +3,7 @@ import { Easing, useReducedMotion, useSharedValue, withRepeat, withTiming } from
 
 import { type BeforeAfterContent, BeforeAfterFrame } from "./BeforeAfterFrame";
 
-const DRIFT_RANGE = { start: 0.2, end: 0.8 };
+const DRIFT_RANGE = { start: 0.3, end: 0.7 };
 const DRIFT_DURATION_MS = 3_600;
 
 /** A before and after whose divider moves by itself, or rests in the middle under Reduce Motion. */

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
   },
   text: { gap: spacing.sm },
-  action: { paddingHorizontal: spacing.xxl },
+  action: { minWidth: "60%", paddingHorizontal: spacing.xxl },
 });

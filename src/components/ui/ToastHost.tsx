@@ -28,7 +28,7 @@ export function ToastHost(): ReactNode {
           role="status"
           entering={FadeInUp.duration(durations.base)}
           exiting={FadeOutUp.duration(durations.fast)}
-          style={styles.toast}
+          style={[styles.toast, !toast.action && styles.compact]}
         >
           <Icon name={toast.tone === "success" ? "checkmark-circle" : "alert-circle"} color="onPhoto" />
           <AppText variant="bodyStrong" color="onPhoto" style={styles.message}>
@@ -65,7 +65,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textPrimary,
     boxShadow: shadows.raised,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  // Leaves the header's buttons uncovered.
+  compact: { alignSelf: "center", borderRadius: radii.sheet },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

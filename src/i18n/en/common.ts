@@ -25,6 +25,6 @@ export const common = {
   },
   crash: {
     title: "Something went wrong",
-    message: "Your designs are safe. Try opening this screen again.",
+    message: "Your designs are safe. Opening this screen again usually fixes it.",
   },
 };

@@ -40,7 +40,7 @@ export const generation = {
     },
     storage_error: {
       title: "We couldn't store your design",
-      message: "The problem is on our side. Try again in a moment.",
+      message: "The problem is on our side. Wait a moment, then try again.",
     },
     canceled: {
       title: "This design was canceled",

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
-import type { Action } from "@/components/ui/Button";
-import { Icon } from "@/components/ui/Icon";
-import { PressableScale } from "@/components/ui/PressableScale";
 import { colors, sizes, spacing } from "@/config/theme";
 import type { IconName } from "@/types/icon";
+
+import { AppText } from "./AppText";
+import type { Action } from "./Button";
+import { Icon } from "./Icon";
+import { PressableScale } from "./PressableScale";
 
 interface ActionRowProps extends Action {
   icon: IconName;

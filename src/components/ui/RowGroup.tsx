@@ -1,16 +1,19 @@
 import { Children, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { borderWidths, colors, radii, spacing } from "@/config/theme";
 
+import { AppText } from "./AppText";
+
 /** A white card of rows with dividers between them. */
-export function RowGroup({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+export function RowGroup({ title, children }: PropsWithChildren<{ title?: string }>): ReactNode {
   return (
     <View style={styles.group}>
-      <AppText variant="captionStrong" color="textSecondary" role="heading" style={styles.title}>
-        {title}
-      </AppText>
+      {title && (
+        <AppText variant="captionStrong" color="textSecondary" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+      )}
       <View style={styles.card}>
         {Children.toArray(children).map((row, index) => (
           <View key={index} style={index > 0 && styles.divider}>
