@@ -71,7 +71,7 @@ test("dragging moves the slider", async ({ page, api }) => {
   await openResult(page, await api.generateDesign());
   const { x, y, width, height } = (await getSlider(page).boundingBox())!;
 
-  await page.mouse.move(x + width / 2, y + height / 2);
+  await getSlider(page).hover();
   await page.mouse.down();
   await page.mouse.move(x + width / 5, y + height / 2, { steps: 6 });
   await page.mouse.up();

@@ -86,6 +86,8 @@ export function getMaskCanvas(page: Page): Locator {
 export async function getPhotoPosition(page: Page, fraction: Point): Promise<Point> {
   const image = getMaskCanvas(page).locator("img");
   await expect(image).not.toHaveJSProperty("naturalWidth", 0);
+  // Raw touches do not wait, as a click does, until the screen takes input.
+  await getMaskCanvas(page).click({ trial: true });
   return image.evaluate((element: HTMLImageElement, { x, y }) => {
     const box = element.getBoundingClientRect();
     const scale = Math.min(box.width / element.naturalWidth, box.height / element.naturalHeight);

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { BackgroundSync } from "@/components/layout/BackgroundSync";
+import { NavigationTouchBlocker } from "@/components/layout/NavigationTouchBlocker";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { colors } from "@/config/theme";
 import { useAppReady } from "@/hooks/useAppReady";
@@ -32,6 +33,7 @@ export default function RootLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
       <BackgroundSync />
       <ToastHost />
+      <NavigationTouchBlocker />
     </SafeAreaProvider>
   );
 }

@@ -13,6 +13,7 @@ import { AppText } from "./AppText";
 import { Emblem } from "./Emblem";
 import { FormScrollView } from "./FormScrollView";
 import { KeyboardAvoidingContainer } from "./KeyboardAvoidingContainer";
+import { TouchBlocker } from "./TouchBlocker";
 
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -69,6 +70,7 @@ export function Sheet({ isOpen, title, icon, onClose, children }: SheetProps): R
             </FormScrollView>
           </Animated.View>
         </KeyboardAvoidingContainer>
+        <TouchBlocker key={isOpen ? "opening" : "closing"} />
       </GestureHandlerRootView>
     </Modal>
   );
