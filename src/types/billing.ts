@@ -30,13 +30,18 @@ export interface StorePurchase {
 }
 
 export type PurchaseResult =
-  { kind: "purchased"; purchase: StorePurchase } | { kind: "pending" } | { kind: "canceled" };
+  | { kind: "purchased"; purchase: StorePurchase }
+  | { kind: "pending" }
+  | { kind: "canceled" }
+  /** The store account has a subscription that is paused or on hold, so nothing was bought. */
+  | { kind: "suspended" };
 
 export type BillingOutcome =
   | "subscribed"
   | "canceled"
   | "awaitingPayment"
   | "awaitingConfirmation"
+  | "suspended"
   | "inUse"
   | "rejected"
   | "inactive"

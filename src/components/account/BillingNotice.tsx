@@ -8,6 +8,7 @@ const TONES = {
   subscribed: "info",
   awaitingPayment: "warning",
   awaitingConfirmation: "warning",
+  suspended: "warning",
   inUse: "error",
   rejected: "error",
   inactive: "info",

@@ -66,6 +66,15 @@ test("a confirmed purchase returns to the opening screen", async () => {
   await waitFor(() => expect(getPathname()).toBe("/"));
 });
 
+test("Subscribe explains a subscription that is paused or on hold", async () => {
+  billing.purchase.mockResolvedValue({ kind: "suspended" });
+  await openPaywall();
+
+  await pressSubscribe();
+
+  expect(await screen.findByText("Your plan is paused or on hold")).toBeOnTheScreen();
+});
+
 test("Retry loads plans that were unavailable", async () => {
   billing.getPlans.mockRejectedValueOnce(new Error("store unavailable"));
   await openPaywall();

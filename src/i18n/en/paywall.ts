@@ -40,6 +40,10 @@ export const paywall = {
       title: "Confirming your purchase",
       message: "Your purchase is safe, and you won't be charged twice. We'll keep trying to turn on PRO.",
     },
+    suspended: {
+      title: "Your plan is paused or on hold",
+      message: "You weren't charged. Resume it or update its payment under Manage subscription.",
+    },
     inUse: {
       title: "Used by another account",
       message: "This subscription belongs to another Remaison account. Sign in with that account's e-mail.",

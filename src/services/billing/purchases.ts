@@ -36,7 +36,7 @@ export async function purchasePlan(
   try {
     const result = await services.billing.purchase(plan, userId);
     if (result.kind === "purchased") return await confirmPurchase(services, result.purchase);
-    return result.kind === "pending" ? "awaitingPayment" : "canceled";
+    return result.kind === "pending" ? "awaitingPayment" : result.kind;
   } catch {
     return "purchaseFailed";
   }
