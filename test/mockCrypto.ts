@@ -1,8 +1,9 @@
-import { webcrypto } from "node:crypto";
+import { createHash } from "node:crypto";
+
+export { randomUUID } from "node:crypto";
 
 export const CryptoDigestAlgorithm = { SHA256: "SHA-256" };
 
-export const randomUUID = () => webcrypto.randomUUID();
-
-export const digest = (algorithm: string, data: Uint8Array<ArrayBuffer>) =>
-  webcrypto.subtle.digest(algorithm, data);
+// Web Crypto would finish on a thread, which `waitFor` under fake timers does not wait for.
+export const digest = async (algorithm: string, data: Uint8Array) =>
+  new Uint8Array(createHash(algorithm).update(data).digest()).buffer;
