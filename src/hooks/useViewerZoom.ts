@@ -1,38 +1,17 @@
-import {
-  type ComposedGesture,
-  usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
-  useTapGesture,
-} from "react-native-gesture-handler";
-import { type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSimultaneousGestures, useTapGesture } from "react-native-gesture-handler";
+import { withTiming } from "react-native-reanimated";
 
 import { durations, spacing } from "@/config/theme";
-import {
-  type CanvasLayout,
-  FITTED_ZOOM,
-  scaleZoom,
-  translateZoom,
-  type Zoom,
-} from "@/utils/mask/canvasGeometry";
+import { type CanvasLayout, FITTED_ZOOM, scaleZoom } from "@/utils/mask/canvasGeometry";
+
+import { useZoomGesture, type ZoomGesture } from "./useZoomGesture";
 
 const ZOOM_IN_FACTOR = 2.5;
 
-/** Pinch, drag and double tap for a picture that is fitted to a viewport. */
-export function useViewerZoom(layout: CanvasLayout): { zoom: SharedValue<Zoom>; gesture: ComposedGesture } {
-  const zoom = useSharedValue(FITTED_ZOOM);
+/** Pinch, one-finger pan and double tap. */
+export function useViewerZoom(layout: CanvasLayout): ZoomGesture {
+  const { zoom, gesture } = useZoomGesture(layout, { minPanPointers: 1 });
 
-  const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      zoom.set(scaleZoom(layout, zoom.get(), scaleChange, { x: focalX, y: focalY }));
-    },
-  });
-  const pan = usePanGesture({
-    averageTouches: true,
-    onUpdate: ({ changeX, changeY }) => {
-      zoom.set(translateZoom(layout, zoom.get(), { x: changeX, y: changeY }));
-    },
-  });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     maxDistance: spacing.xl,
@@ -44,5 +23,5 @@ export function useViewerZoom(layout: CanvasLayout): { zoom: SharedValue<Zoom>; 
     },
   });
 
-  return { zoom, gesture: useSimultaneousGestures(pinch, pan, doubleTap) };
+  return { zoom, gesture: useSimultaneousGestures(gesture, doubleTap) };
 }
