@@ -1,5 +1,5 @@
 import { test } from "../support/fixtures";
-import { getButton } from "../support/photoSteps";
+import { chooseLibraryFile, getButton, openTool } from "../support/photoSteps";
 
 test("Create for a visitor", async ({ page, capture }) => {
   await page.goto("/");
@@ -26,6 +26,14 @@ test("Create for a subscriber", async ({ page, api, signIn, capture }) => {
   await page.getByRole("progressbar").waitFor();
   await capture("create-design-in-progress");
   await api.sendJson("POST", `/designs/${design.id}/cancel`);
+});
+
+test("Create with an unfinished draft", async ({ page, capture }) => {
+  await openTool(page, "Garden");
+  await chooseLibraryFile(page, "assets/examples/garden-2.jpg");
+  await page.goto("/");
+  await getButton(page, "Finish your Garden design").waitFor();
+  await capture("create-draft");
 });
 
 test("Not found", async ({ page, capture }) => {

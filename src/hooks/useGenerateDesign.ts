@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 
 import { createDesignFromDraft } from "@/services/draftUpload";
+import { markDraftSubmitted } from "@/stores/draftStore";
 import { addRecentColor } from "@/stores/preferencesStore";
 import type { DesignOptions, Tool } from "@/types/api";
 import type { DraftMask, DraftPhoto } from "@/types/draft";
@@ -36,6 +37,7 @@ export function useGenerateDesign(draft: ReadyDraft, consent: Consent): DesignGe
       sendRequest: (idempotencyKey) =>
         createDesignFromDraft(services, draft, { tool: draft.tool, options, idempotencyKey }),
       onStarted: (design) => {
+        markDraftSubmitted();
         if (options.colorHex) addRecentColor(options.colorHex);
         router.navigate(`/generating/${design.id}`);
       },

@@ -10,11 +10,13 @@ export interface Draft {
   photo: DraftPhoto | null;
   mask: DraftMask | null;
   options: DesignOptions;
+  /** True once a design has started from this photo and mask. */
+  isSubmitted: boolean;
 }
 
-const EMPTY_DRAFT: Draft = { tool: "interior", photo: null, mask: null, options: {} };
+const EMPTY_DRAFT: Draft = { tool: "interior", photo: null, mask: null, options: {}, isSubmitted: false };
 
-/** The design being composed. It is persisted because Android may end the app while the picker is open. */
+/** The design being composed. It is persisted, because the system may end the app in the background. */
 export const useDraftStore = create<Draft>()(
   persist(() => EMPTY_DRAFT, { name: "draft", version: 1, storage: createJSONStorage(() => AsyncStorage) }),
 );
@@ -29,7 +31,7 @@ export function clearDraft(): void {
 
 /** Also clears the mask, which only fits the photo that it was drawn on. */
 export function setDraftPhoto(photo: DraftPhoto): void {
-  useDraftStore.setState({ photo, mask: null });
+  useDraftStore.setState({ photo, mask: null, isSubmitted: false });
 }
 
 export function clearDraftPhoto(): void {
@@ -41,7 +43,11 @@ export function clearDraftMask(): void {
 }
 
 export function setDraftMask(mask: DraftMask): void {
-  useDraftStore.setState({ mask });
+  useDraftStore.setState({ mask, isSubmitted: false });
+}
+
+export function markDraftSubmitted(): void {
+  useDraftStore.setState({ isSubmitted: true });
 }
 
 export function setDraftOptions(options: DesignOptions): void {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { BrandHeader } from "@/components/create/BrandHeader";
+import { DraftCard } from "@/components/create/DraftCard";
 import { ToolCard } from "@/components/create/ToolCard";
 import { ActiveDesignCard } from "@/components/generation/ActiveDesignCard";
 import { AppText } from "@/components/ui/AppText";
@@ -33,6 +34,7 @@ export default function CreateScreen(): ReactNode {
           {t("create.heading")}
         </AppText>
         <ActiveDesignCard />
+        <DraftCard />
         <Grid columnCount={2} gap={spacing.md}>
           {getKeys(TOOLS).map((tool) => (
             <ToolCard key={tool} tool={tool} onPress={() => openTool(tool)} />
