@@ -29,21 +29,21 @@ test.describe("has no accessibility violation:", () => {
       await page.goto(path);
       await getButton(page, buttonName).waitFor();
 
-      expect(await findViolations(page)).toEqual([]);
+      await expect.poll(() => findViolations(page)).toEqual([]);
     });
   }
 
   test("Photo Source", async ({ page }) => {
     await openTool(page, "Interior");
 
-    expect(await findViolations(page)).toEqual([]);
+    await expect.poll(() => findViolations(page)).toEqual([]);
   });
 
   test("Interior options", async ({ page }) => {
     await openTool(page, "Interior");
     await chooseExample(page);
 
-    expect(await findViolations(page)).toEqual([]);
+    await expect.poll(() => findViolations(page)).toEqual([]);
   });
 
   test("the mask editor", async ({ page }) => {
@@ -51,7 +51,7 @@ test.describe("has no accessibility violation:", () => {
     await chooseExample(page);
     await getMaskCanvas(page).waitFor();
 
-    expect(await findViolations(page)).toEqual([]);
+    await expect.poll(() => findViolations(page)).toEqual([]);
   });
 
   test("Paint options", async ({ page }) => {
@@ -59,7 +59,7 @@ test.describe("has no accessibility violation:", () => {
     await chooseExample(page);
     await markAreaAndContinue(page);
 
-    expect(await findViolations(page)).toEqual([]);
+    await expect.poll(() => findViolations(page)).toEqual([]);
   });
 
   test("the consent sheet", async ({ page, signIn }) => {
@@ -68,7 +68,7 @@ test.describe("has no accessibility violation:", () => {
     await chooseLibraryFile(page);
     await getButton(page, "Not now").waitFor();
 
-    expect(await findViolations(page)).toEqual([]);
+    await expect.poll(() => findViolations(page)).toEqual([]);
   });
 
   test("the Paywall", async ({ page, signIn }) => {
@@ -76,7 +76,7 @@ test.describe("has no accessibility violation:", () => {
     await page.goto("/paywall");
     await page.getByRole("radio").first().waitFor();
 
-    expect(await findViolations(page)).toEqual([]);
+    await expect.poll(() => findViolations(page)).toEqual([]);
   });
 
   test("Settings", async ({ page, api, signIn }) => {
@@ -84,7 +84,7 @@ test.describe("has no accessibility violation:", () => {
     await page.goto("/settings");
     await page.getByText(api.email).waitFor();
 
-    expect(await findViolations(page)).toEqual([]);
+    await expect.poll(() => findViolations(page)).toEqual([]);
   });
 
   test("Generating", async ({ page, api, signIn }) => {
@@ -94,7 +94,7 @@ test.describe("has no accessibility violation:", () => {
     await page.goto(`/generating/${design.id}`);
     await getButton(page, "Cancel").waitFor();
 
-    expect(await findViolations(page)).toEqual([]);
+    await expect.poll(() => findViolations(page)).toEqual([]);
   });
 
   test("Result", async ({ page, api, signIn }) => {
@@ -103,7 +103,7 @@ test.describe("has no accessibility violation:", () => {
     await page.goto(`/result/${design.id}`);
     await page.getByRole("slider").waitFor();
 
-    expect(await findViolations(page)).toEqual([]);
+    await expect.poll(() => findViolations(page)).toEqual([]);
   });
 
   test("Recents", async ({ page, api, signIn }) => {
@@ -112,6 +112,6 @@ test.describe("has no accessibility violation:", () => {
     await page.goto("/recents");
     await page.getByRole("button", { name: /Japandi/ }).waitFor();
 
-    expect(await findViolations(page)).toEqual([]);
+    await expect.poll(() => findViolations(page)).toEqual([]);
   });
 });

@@ -94,7 +94,7 @@ test("a panorama is refused by name", async ({ page }) => {
 
   await pickLibraryFile(page, await createJpeg(page, { width: 3000, height: 800 }));
 
-  await expect(page.getByRole("alert")).toContainText("This panorama is too narrow");
+  await expect(page.getByRole("alert")).toContainText("This panorama is too long");
 });
 
 test("a camera shot opens in Photo Preview", async ({ page }) => {

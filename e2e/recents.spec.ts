@@ -7,7 +7,7 @@ import {
   getDesignCards,
   getSlider,
   getVisibleText,
-  holdCard,
+  longPressCard,
   listCachedFiles,
   shareResult,
   waitUntilCached,
@@ -84,26 +84,28 @@ test("a long press deletes a design", async ({ page, api }) => {
   await api.generateDesign();
   await page.goto("/recents");
 
-  await holdCard(getDesignCards(page));
+  await longPressCard(page, getDesignCards(page));
   await getButton(page, "Delete").click();
 
   await expect(getVisibleText(page, "No designs yet")).toBeVisible();
   expect(await api.listDesigns()).toEqual([]);
 });
 
-test("a corrupt index and purged files are fetched again", async ({ page, api }) => {
-  const design = await api.generateDesign();
-  await page.goto("/recents");
-  await waitUntilCached(page, design.thumbnailKey);
-  await page.evaluate(async () => {
-    localStorage.setItem("design-index", '{"state":{"desi');
-    await caches.delete("pictures-v1");
+for (const [name, damageCache] of [
+  ["a corrupt index", async () => localStorage.setItem("design-index", '{"state":{"desi')],
+  ["a purged file", async () => void (await caches.delete("pictures-v1"))],
+] as const) {
+  test(`${name} is fetched again`, async ({ page, api }) => {
+    const design = await api.generateDesign();
+    await page.goto("/recents");
+    await waitUntilCached(page, design.thumbnailKey);
+    await page.evaluate(damageCache);
+
+    await page.reload();
+
+    await expect(getDesignCards(page).locator("img")).not.toHaveJSProperty("naturalWidth", 0);
   });
-
-  await page.reload();
-
-  await expect(getDesignCards(page).locator("img")).not.toHaveJSProperty("naturalWidth", 0);
-});
+}
 
 test("a throttled download shows the thumbnail first and then the full picture", async ({ page, api }) => {
   const design = await api.generateDesign();
@@ -114,12 +116,18 @@ test("a throttled download shows the thumbnail first and then the full picture",
   const conditions = { offline: false, latency: 0, uploadThroughput: -1, downloadThroughput: resultSize / 4 };
   await devTools.send("Network.enable");
   await devTools.send("Network.emulateNetworkConditions", conditions);
+  const thumbnailShown = Promise.withResolvers<void>();
   let requestCount = 0;
-  page.on("request", (request) => (requestCount += Number(request.url().endsWith(design.resultKey!))));
+  await page.route(`**/files/${design.resultKey}`, async (route) => {
+    requestCount += 1;
+    await thumbnailShown.promise;
+    await route.continue();
+  });
   const resultImage = getSlider(page).getByRole("img", { name: /^The design/ });
 
   await getDesignCards(page).click();
   await expect(resultImage).toHaveJSProperty("naturalWidth", 640);
+  thumbnailShown.resolve();
 
   await expect(resultImage).toHaveJSProperty("naturalWidth", design.width);
   expect(requestCount).toBe(1);

@@ -17,16 +17,26 @@ test("acceptance 1: a new user signs in and finds no designs in Recents", async 
   await expect(page.getByText("No designs yet")).toBeVisible();
 });
 
-test("an address in capitals and a code with a space sign in to the same account", async ({ page, api }) => {
+test("an address in capitals signs in to the same account", async ({ page, api }) => {
   await api.logIn("active");
   await page.goto("/sign-in");
+
   await requestCode(page, ` ${api.email.toUpperCase()} `);
+  await page.getByLabel("6-digit code").waitFor();
+  await page.getByLabel("6-digit code").fill(await api.getSignInCode());
+
+  await getButton(page, "Not now").click();
+  await expect(page.getByLabel("PRO is active")).toBeVisible();
+});
+
+test("a code pasted with a space is accepted", async ({ page, api }) => {
+  await page.goto("/sign-in");
+  await requestCode(page, api.email);
   await page.getByLabel("6-digit code").waitFor();
 
   await page.getByLabel("6-digit code").fill((await api.getSignInCode()).replace(/^.../, "$& "));
 
-  await getButton(page, "Not now").click();
-  await expect(page.getByLabel("PRO is active")).toBeVisible();
+  await expect(getButton(page, "Add a passkey")).toBeVisible();
 });
 
 test("an access token that the server rejects is refreshed without signing out", async ({

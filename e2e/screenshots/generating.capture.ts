@@ -43,7 +43,7 @@ test("running, reconnecting and announced elsewhere", async ({ page, api, contex
   await context.setOffline(false);
   await getButton(page, "Keep browsing").click();
   await finishDesign();
-  await expect(getVisibleText(page, "Your new design is here")).toBeVisible();
+  await expect(getVisibleText(page, "Design ready")).toBeVisible();
   await capture("generating-toast");
 });
 

@@ -71,6 +71,18 @@ test("Paint options for a portrait photo", async ({ page, capture }) => {
   await capture("options-paint-portrait");
 });
 
+test("Paint options with recent colors", async ({ page, capture }) => {
+  await page.addInitScript(() => {
+    const state = { recentColors: ["#24384F", "#A1B2C3", "#BC6A48", "#8A9A7B"] };
+    localStorage.setItem("preferences", JSON.stringify({ state, version: 1 }));
+  });
+  await openTool(page, "Paint");
+  await chooseExample(page);
+  await markAreaAndContinue(page);
+  await chooseOptions(page, "Recent", "Navy");
+  await capture("options-paint-recent");
+});
+
 test("Replace options", async ({ page, capture }) => {
   await openTool(page, "Replace");
   await chooseExample(page);

@@ -24,7 +24,7 @@ test("Photo Source and its problems", async ({ page, capture }) => {
   await capture("photo-source-too-small");
 
   await pickLibraryFile(page, await createJpeg(page, { width: 3000, height: 800 }));
-  await expect(page.getByText("This panorama is too narrow")).toBeVisible();
+  await expect(page.getByText("This panorama is too long")).toBeVisible();
   await capture("photo-source-panorama");
 
   await pickLibraryFile(page, {

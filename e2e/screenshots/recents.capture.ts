@@ -4,7 +4,7 @@ import {
   COASTAL_OPTIONS,
   getDesignCards,
   getVisibleText,
-  holdCard,
+  longPressCard,
   startPaintDesign,
   waitUntilCached,
 } from "../support/resultSteps";
@@ -31,7 +31,7 @@ test.describe("signed in", () => {
     await waitUntilCached(page, newest.thumbnailKey, oldest.thumbnailKey);
     await capture("recents");
 
-    await holdCard(getDesignCards(page).first());
+    await longPressCard(page, getDesignCards(page).first());
     await capture("recents-delete");
   });
 

@@ -11,6 +11,7 @@ import {
   getVisibleText,
   openResult,
   startPaintDesign,
+  startReplaceDesign,
   waitUntilCached,
 } from "../support/resultSteps";
 
@@ -68,6 +69,14 @@ test("Paint and Compare versions", async ({ page, api, capture }) => {
 
   await getButton(page, "Compare versions").click();
   await capture("compare");
+});
+
+test("Replace with a long description", async ({ page, api, capture }) => {
+  const description =
+    "Floor-to-ceiling oak paneling in narrow vertical slats, with a warm oiled finish and a slim brass picture rail";
+  await openResult(page, await api.waitForDesign(await startReplaceDesign(api, description)));
+  await page.waitForTimeout(WIPE_DURATION_MS);
+  await capture("result-replace");
 });
 
 test("a later step", async ({ page, api, capture }) => {

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { expect, type Locator, type Page } from "@playwright/test";
 
-import type { DesignOptions, DesignResponse } from "@/types/api";
+import type { DesignOptions, DesignResponse, Tool } from "@/types/api";
 
 import type { DevApi } from "./DevApi";
 import { API_URL } from "./environment";
@@ -16,7 +16,7 @@ export function getSlider(page: Page): Locator {
 
 /** The cards of Recents, in order. */
 export function getDesignCards(page: Page): Locator {
-  return page.getByRole("button", { name: /, \w+ · Today$/ }).filter({ visible: true });
+  return page.getByRole("button", { name: /, \w+ · (Today|Yesterday)$/ }).filter({ visible: true });
 }
 
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
@@ -74,25 +74,31 @@ export function samplePicture(
   );
 }
 
-/** Paints the main wall of the first Paint example. */
-export async function startPaintDesign(api: DevApi, colorHex: string): Promise<DesignResponse> {
+/** Uses the main wall of the first Paint example as the mask. */
+async function startMaskedDesign(api: DevApi, tool: Tool, options: DesignOptions): Promise<DesignResponse> {
   const exampleKey = "paint-1";
   const photo = await api.sendJson<{ id: string }>("POST", "/photos/from-example", { exampleKey });
   const { surfaces } = JSON.parse(await readFile(`assets/selections/${exampleKey}.json`, "utf8"));
   const mask = await api.uploadMask(photo.id, Buffer.from(surfaces[0], "base64"));
-  const options = { colorHex, finish: "matte" };
-  return api.sendJson("POST", "/designs", {
-    tool: "paint",
-    sourcePhotoId: photo.id,
-    maskId: mask.id,
-    options,
-  });
+  return api.sendJson("POST", "/designs", { tool, sourcePhotoId: photo.id, maskId: mask.id, options });
+}
+
+export function startPaintDesign(api: DevApi, colorHex: string): Promise<DesignResponse> {
+  return startMaskedDesign(api, "paint", { colorHex, finish: "matte" });
+}
+
+export function startReplaceDesign(api: DevApi, replacementText: string): Promise<DesignResponse> {
+  return startMaskedDesign(api, "replace", { replacementText });
 }
 
 export async function blockFileDownloads(page: Page, storageKey: string | null): Promise<void> {
   await page.route(`${API_URL}/files/${storageKey}`, (route) => route.abort());
 }
 
-export async function holdCard(card: Locator): Promise<void> {
-  await card.click({ delay: 900 });
+/** Ends on the sheet that confirms the deletion. */
+export async function longPressCard(page: Page, card: Locator): Promise<void> {
+  await card.hover();
+  await page.mouse.down();
+  await page.getByRole("dialog").waitFor();
+  await page.mouse.up();
 }

@@ -31,6 +31,7 @@ export type ColorName = keyof typeof colors;
 export const gradients = {
   toBackground: ["rgba(250, 250, 247, 0)", "rgba(250, 250, 247, 1)"],
   fromBackground: ["rgba(250, 250, 247, 0.85)", "rgba(250, 250, 247, 0)"],
+  toClear: ["rgba(250, 250, 247, 1)", "rgba(250, 250, 247, 0)"],
   vignette: ["rgba(250, 250, 247, 1)", "rgba(250, 250, 247, 0)", "rgba(250, 250, 247, 1)"],
   sheen: ["rgba(255, 255, 255, 0)", "rgba(255, 255, 255, 0.7)", "rgba(255, 255, 255, 0)"],
   toLight: ["rgba(255, 255, 255, 0)", "rgba(255, 255, 255, 0.55)"],
@@ -70,7 +71,16 @@ export const shadows = {
   raised: "0 10px 28px rgba(21, 32, 28, 0.18)",
 } as const;
 
-export const durations = { fast: 160, base: 240, slow: 360, pulse: 900, toast: 4500 } as const;
+export const durations = {
+  fast: 160,
+  base: 240,
+  slow: 360,
+  pulse: 900,
+  scan: 2400,
+  drift: 3600,
+  toast: 4500,
+  actionToast: 8000,
+} as const;
 
 export const PRESSED_SCALE = 0.97;
 

@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { ExamplePhotos, RecentPhotos } from "@/components/photo/PhotoChoices";
+import { ExamplePhotos } from "@/components/photo/ExamplePhotos";
 import { PhotoProblemNotice } from "@/components/photo/PhotoProblemNotice";
+import { RecentPhotos } from "@/components/photo/RecentPhotos";
 import { ToolShowcase } from "@/components/photo/ToolShowcase";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";

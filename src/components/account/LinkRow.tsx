@@ -11,7 +11,7 @@ export function LinkRow({ links }: { links: Action[] }): ReactNode {
   return (
     <View style={styles.row}>
       {links.map(({ label, onPress }) => (
-        <PressableScale key={label} onPress={() => onPress()} style={styles.link}>
+        <PressableScale key={label} onPress={onPress} style={styles.link}>
           <AppText variant="label" color="primary" isCentered>
             {label}
           </AppText>
@@ -22,7 +22,7 @@ export function LinkRow({ links }: { links: Action[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The row reaches into the gutters, so that four links fit on the narrowest phone.
+  // The row extends into the gutters, so that four links fit on the narrowest phone.
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

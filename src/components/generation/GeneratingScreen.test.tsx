@@ -52,7 +52,7 @@ test("no toast follows an outcome that the screen has shown", async () => {
   await advanceTime(POLL_INTERVAL_MS + 100);
   await advanceTime(POLL_INTERVAL_MS);
 
-  expect(screen.queryByText("Your new design is here")).toBeNull();
+  expect(screen.queryByText("Design ready")).toBeNull();
 });
 
 test("no poll starts while a slow one is in flight", async () => {
@@ -169,7 +169,7 @@ test("Keep browsing returns to the existing tabs and does not push a second set"
 });
 
 test.each([
-  ["Your new design is here", createDesign()],
+  ["Design ready", createDesign()],
   ["Your design couldn't be made", createRunningDesign({ status: "failed", errorCode: "timeout" })],
 ])("elsewhere in the app a toast says: %s", async (message, finishedDesign) => {
   const { server } = await renderGenerating();

@@ -9,9 +9,8 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { borderWidths, colors, gradients } from "@/config/theme";
+import { borderWidths, colors, durations, gradients } from "@/config/theme";
 
-const SCAN_DURATION_MS = 2_400;
 const BAND_HEIGHT_PERCENT = 35;
 
 /** A band of light that passes down its parent. Under Reduce Motion it stays out of sight. */
@@ -20,7 +19,7 @@ export function ScanningBand(): ReactNode {
   const scanStyle = useAnimatedStyle(() => ({ transform: [{ translateY: `${offsetPercent.get()}%` }] }));
 
   useEffect(() => {
-    const timing = { duration: SCAN_DURATION_MS, easing: Easing.inOut(Easing.sin) };
+    const timing = { duration: durations.scan, easing: Easing.inOut(Easing.sin) };
     offsetPercent.set(withRepeat(withTiming(100, timing), -1));
   }, [offsetPercent]);
 

@@ -8,7 +8,6 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { borderWidths, colors, radii, sizes, spacing } from "@/config/theme";
-import { playSelectionHaptic } from "@/utils/haptics";
 
 const TABS = {
   index: { labelKey: "create", icon: "color-wand" },
@@ -33,10 +32,8 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
               aria-label={t(`common.tabs.${labelKey}`)}
               aria-selected={isActive}
               style={styles.tab}
-              onPress={() => {
-                playSelectionHaptic();
-                navigateToTab(route.key);
-              }}
+              hasSelectionHaptic
+              onPress={() => navigateToTab(route.key)}
             >
               <Icon name={isActive ? icon : `${icon}-outline`} size="lg" color={color} />
               <AppText variant="label" color={color} maxFontSizeMultiplier={1.3}>

@@ -25,7 +25,9 @@ export const MaskShape = memo(function MaskShape({
 }: MaskShapeProps): ReactNode {
   const { width, height } = raster;
   const traceBlocks = useMemo(() => createBlockTracer({ width, height }), [width, height]);
-  const blocks = traceBlocks(raster).map((path, index) => <MemoizedPath key={index} d={path} />);
+  const blocks = traceBlocks(raster).map(
+    (path, index) => path !== "" && <MemoizedPath key={index} d={path} />,
+  );
 
   return (
     <Svg

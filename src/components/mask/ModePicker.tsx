@@ -9,7 +9,6 @@ import { borderWidths, colors, radii, sizes, spacing } from "@/config/theme";
 import type { IconName } from "@/types/icon";
 import type { EditorMode } from "@/types/mask";
 import { getKeys } from "@/utils/getKeys";
-import { playSelectionHaptic } from "@/utils/haptics";
 
 const MODE_ICONS: Record<EditorMode, IconName> = {
   select: "color-wand-outline",
@@ -36,10 +35,8 @@ export function ModePicker({ selectedMode, onChange }: ModePickerProps): ReactNo
             aria-label={t(`mask.modes.${mode}`)}
             aria-checked={isSelected}
             style={[styles.segment, isSelected && styles.selected]}
-            onPress={() => {
-              playSelectionHaptic();
-              onChange(mode);
-            }}
+            hasSelectionHaptic
+            onPress={() => onChange(mode)}
           >
             <Icon name={MODE_ICONS[mode]} size="sm" color={contentColor} />
             <AppText variant="captionStrong" color={contentColor}>

@@ -2,11 +2,9 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { SelectionRing } from "@/components/ui/SelectionRing";
-import { borderWidths, colors, iconSizes, radii, spacing } from "@/config/theme";
-import { playSelectionHaptic } from "@/utils/haptics";
+import { borderWidths, colors, radii, spacing } from "@/config/theme";
 
 interface ChoiceTileProps extends PropsWithChildren {
   label: string;
@@ -31,21 +29,14 @@ export function ChoiceTile({
       aria-label={hint ? `${label}, ${hint}` : label}
       aria-checked={isSelected}
       style={style}
-      onPress={() => {
-        playSelectionHaptic();
-        onSelect();
-      }}
+      hasSelectionHaptic
+      onPress={onSelect}
     >
       <SelectionRing isSelected={isSelected}>
         <View style={styles.preview}>
           {children}
           <View style={styles.outline} />
         </View>
-        {isSelected && (
-          <View style={styles.checkmark}>
-            <Icon name="checkmark" size="sm" color="onPrimary" />
-          </View>
-        )}
       </SelectionRing>
       <AppText variant="label" color={isSelected ? "primary" : "textPrimary"} isCentered style={styles.label}>
         {label}
@@ -68,19 +59,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: borderWidths.thin,
     borderColor: colors.swatchOutline,
-  },
-  checkmark: {
-    position: "absolute",
-    top: spacing.sm,
-    right: spacing.sm,
-    width: iconSizes.lg,
-    height: iconSizes.lg,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.pill,
-    borderWidth: borderWidths.thin,
-    borderColor: colors.onPrimary,
-    backgroundColor: colors.primary,
   },
   label: { paddingTop: spacing.xxs },
 });

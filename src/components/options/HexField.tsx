@@ -12,7 +12,7 @@ import type { PickerProps } from "./pickerProps";
 
 const BOX_WIDTH = 148;
 
-/** The label and the hint stand beside the box, which leaves room for the finishes on the same screen. */
+/** The label and the hint are laid out beside the box, which leaves room for the finishes below. */
 export function HexField({ value, onChange, errorMessage }: Omit<PickerProps, "tool">): ReactNode {
   const { t } = useTranslation();
   const boxWidth = BOX_WIDTH * useTextScale();

@@ -7,7 +7,6 @@ import { Icon } from "@/components/ui/Icon";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { borderWidths, colors, radii, spacing } from "@/config/theme";
 import type { PlanOffer } from "@/types/billing";
-import { playSelectionHaptic } from "@/utils/haptics";
 
 export const PLAN_ROW_HEIGHT = 66;
 
@@ -35,10 +34,8 @@ export function PlanRow({
       aria-checked={isSelected}
       disabled={isDisabled}
       style={[styles.row, isSelected && styles.selectedRow]}
-      onPress={() => {
-        playSelectionHaptic();
-        onSelect();
-      }}
+      hasSelectionHaptic
+      onPress={onSelect}
     >
       <Icon
         name={isSelected ? "checkmark-circle" : "ellipse-outline"}

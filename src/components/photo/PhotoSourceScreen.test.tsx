@@ -116,7 +116,7 @@ describe("preparation", () => {
 
   test.each([
     ["Photo too small", createOriginalPhoto(640, 480)],
-    ["This panorama is too narrow", createOriginalPhoto(8000, 2000)],
+    ["This panorama is too long", createOriginalPhoto(8000, 2000)],
     ["We couldn't open this photo", { uri: "file:///originals/hdr.heic", width: 4032, height: 3024 }],
   ])("a refused photo shows %j and stays out of the draft", async (message, asset) => {
     await renderApp("/create/source");
@@ -179,7 +179,7 @@ describe("the picker", () => {
 
     void pressControl("Photo library");
 
-    expect(await screen.findByRole("button", { name: "Preparing your photo…" })).toBeBusy();
+    expect(await screen.findByRole("button", { name: "Preparing…" })).toBeBusy();
   });
 
   test("closing it without a photo shows no error", async () => {
@@ -196,7 +196,7 @@ describe("the picker", () => {
     const closePicker = deferPicker();
     const { getPathname } = await renderApp("/create/source");
     void pressControl("Photo library");
-    await screen.findByText("Preparing your photo…");
+    await screen.findByText("Preparing…");
     await pressControl("Back");
 
     await closePicker();

@@ -8,7 +8,7 @@ import { colors, radii, shadows, spacing } from "@/config/theme";
 import { CARD_ASPECT_RATIO } from "./gridLayout";
 
 const HEIGHT_FRACTION = 0.22;
-// The last card lies on top.
+// The last card is rendered on top.
 const CARDS = [
   { tool: "exterior", side: -1 },
   { tool: "garden", side: 1 },

@@ -26,7 +26,7 @@ export function ActionTile({
 }: ActionTileProps): ReactNode {
   return (
     <PressableScale
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isDisabled || isLoading}
       aria-label={label}
       aria-busy={isLoading}

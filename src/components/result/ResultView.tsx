@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
+import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { spacing } from "@/config/theme";
@@ -69,6 +70,13 @@ export function ResultView({
         <BaselinePicker design={design} isOriginalShown={isOriginalShown} onChange={setIsOriginalShown} />
         <SaveAndShare key={design.id} design={design} onShare={() => sheets.openSheet("share")} />
         <PaintDetails design={design} repaint={repaint} />
+        {design.options.replacementText && (
+          <Notice
+            icon="swap-horizontal-outline"
+            title={t("result.replacementHeading")}
+            message={design.options.replacementText}
+          />
+        )}
         <RefineActions
           design={design}
           onEditOptions={editOptions}

@@ -20,7 +20,7 @@ interface VersionStripProps {
   onEditOptions: () => void;
 }
 
-/** Switches between the designs of one photo. A first design comes with a tile that starts a second. */
+/** Switches between the designs of one photo. The last tile starts another. */
 export function VersionStrip({ design, versions, onSelect, onEditOptions }: VersionStripProps): ReactNode {
   const { t } = useTranslation();
   const [initialIndex] = useState(versions.findIndex(({ id }) => id === design.id));
@@ -54,7 +54,7 @@ export function VersionStrip({ design, versions, onSelect, onEditOptions }: Vers
               onPress={() => onSelect(version)}
             />
           ))}
-          {!canCompare && <NewVersionTile onPress={onEditOptions} />}
+          <NewVersionTile onPress={onEditOptions} />
         </ChoiceStrip>
       </View>
     </View>

@@ -7,7 +7,6 @@ import { SelectionRing } from "@/components/ui/SelectionRing";
 import { StoredImage } from "@/components/ui/StoredImage";
 import { colors, radii, spacing } from "@/config/theme";
 import type { DesignResponse } from "@/types/api";
-import { playSelectionHaptic } from "@/utils/haptics";
 
 import { DesignTitle } from "./DesignTitle";
 
@@ -28,10 +27,8 @@ export function VersionTile({ design, role, isSelected, letter, onPress }: Versi
       role={role}
       aria-checked={isSelected}
       style={styles.tile}
-      onPress={() => {
-        playSelectionHaptic();
-        onPress();
-      }}
+      hasSelectionHaptic
+      onPress={onPress}
     >
       <SelectionRing isSelected={isSelected}>
         <StoredImage storageKey={design.thumbnailKey} alt="" style={styles.thumbnail} />

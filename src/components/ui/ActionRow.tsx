@@ -30,7 +30,7 @@ export function ActionRow({
 }: ActionRowProps): ReactNode {
   return (
     <PressableScale
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isLoading}
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-busy={isLoading}

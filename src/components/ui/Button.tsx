@@ -56,7 +56,7 @@ export function Button({
 
   return (
     <PressableScale
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isDisabled || isLoading}
       aria-label={label}
       aria-busy={isLoading}

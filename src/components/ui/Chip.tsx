@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 
 import { borderWidths, colors, radii, sizes, spacing } from "@/config/theme";
 import type { IconName } from "@/types/icon";
-import { playSelectionHaptic } from "@/utils/haptics";
 
 import { AppText } from "./AppText";
 import type { Action } from "./Button";
@@ -24,10 +23,8 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode
       aria-label={label}
       aria-checked={isSelected}
       style={[styles.chip, isSelected && styles.selected]}
-      onPress={() => {
-        playSelectionHaptic();
-        onPress();
-      }}
+      hasSelectionHaptic
+      onPress={onPress}
     >
       {icon && <Icon name={icon} size="sm" color={contentColor} />}
       <AppText variant="captionStrong" color={contentColor}>

@@ -5,7 +5,7 @@ import Animated from "react-native-reanimated";
 import { sizes } from "@/config/theme";
 
 interface FormScrollViewProps extends ScrollViewProps {
-  /** The height of a toolbar that lies over the top of the view. */
+  /** The height of a toolbar that overlays the top of the view. */
   coveredHeight?: number;
 }
 

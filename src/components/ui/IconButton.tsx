@@ -24,7 +24,7 @@ export function IconButton({
   return (
     <PressableScale
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isDisabled}
       style={[styles.button, isOnPhoto && styles.onPhoto, isDisabled && styles.disabled]}
     >

@@ -40,7 +40,7 @@ export function Notice({ message, title, tone = "info", icon, action }: NoticePr
         <AppText variant="caption">{message}</AppText>
       </View>
       {action && (
-        <PressableScale onPress={() => action.onPress()} style={styles.action}>
+        <PressableScale onPress={action.onPress} style={styles.action}>
           <AppText variant="captionStrong" color="primary" isCentered>
             {action.label}
           </AppText>

@@ -3,15 +3,26 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { durations, PRESSED_SCALE } from "@/config/theme";
+import { playSelectionHaptic } from "@/utils/haptics";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface PressableScaleProps extends Omit<PressableProps, "style" | "onPressIn" | "onPressOut"> {
+export interface PressableScaleProps extends Omit<
+  PressableProps,
+  "style" | "onPress" | "onPressIn" | "onPressOut"
+> {
+  onPress: () => void;
+  hasSelectionHaptic?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button that shrinks while it is pressed. */
-export function PressableScale({ style, ...pressableProps }: PressableScaleProps): ReactNode {
+export function PressableScale({
+  onPress,
+  hasSelectionHaptic = false,
+  style,
+  ...pressableProps
+}: PressableScaleProps): ReactNode {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -19,6 +30,10 @@ export function PressableScale({ style, ...pressableProps }: PressableScaleProps
     <AnimatedPressable
       role="button"
       style={[style, scaleStyle]}
+      onPress={() => {
+        if (hasSelectionHaptic) playSelectionHaptic();
+        onPress();
+      }}
       onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: durations.fast }))}
       onPressOut={() => scale.set(withTiming(1, { duration: durations.fast }))}
       {...pressableProps}

@@ -1,14 +1,25 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { borderWidths, colors, radii, spacing } from "@/config/theme";
+import { borderWidths, colors, iconSizes, radii, spacing } from "@/config/theme";
 
-/** Outlines a tile's picture while it is selected. It has the same size in both states. */
+import { Icon } from "./Icon";
+
+/** Outlines a tile's picture and adds a check mark while it is selected. It has the same size in both states. */
 export function SelectionRing({
   isSelected,
   children,
 }: PropsWithChildren<{ isSelected: boolean }>): ReactNode {
-  return <View style={[styles.ring, isSelected && styles.selected]}>{children}</View>;
+  return (
+    <View style={[styles.ring, isSelected && styles.selected]}>
+      {children}
+      {isSelected && (
+        <View style={styles.checkmark}>
+          <Icon name="checkmark" size="sm" color="onPrimary" />
+        </View>
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -17,6 +28,19 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     borderWidth: borderWidths.thick,
     borderColor: colors.background,
+  },
+  checkmark: {
+    position: "absolute",
+    top: spacing.sm,
+    right: spacing.sm,
+    width: iconSizes.lg,
+    height: iconSizes.lg,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.onPrimary,
+    backgroundColor: colors.primary,
   },
   selected: { borderColor: colors.primary },
 });

@@ -17,7 +17,7 @@ export function ToastHost(): ReactNode {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, durations.toast);
+    const timer = setTimeout(hideToast, toast.action ? durations.actionToast : durations.toast);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -31,7 +31,11 @@ export function ToastHost(): ReactNode {
           style={[styles.toast, !toast.action && styles.compact]}
         >
           <Icon name={toast.tone === "success" ? "checkmark-circle" : "alert-circle"} color="onPhoto" />
-          <AppText variant="bodyStrong" color="onPhoto" style={styles.message}>
+          <AppText
+            variant="bodyStrong"
+            color="onPhoto"
+            style={[styles.message, toast.action && styles.messageBesideAction]}
+          >
             {toast.message}
           </AppText>
           {toast.action && (
@@ -67,7 +71,9 @@ const styles = StyleSheet.create({
   },
   // Leaves the header's buttons uncovered.
   compact: { alignSelf: "center", borderRadius: radii.sheet },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+  // Only here, because in React Native a growing child stretches the compact toast to the full width.
+  messageBesideAction: { flexGrow: 1 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

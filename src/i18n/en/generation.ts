@@ -48,7 +48,7 @@ export const generation = {
     },
   },
   toast: {
-    succeeded: "Your new design is here",
+    succeeded: "Design ready",
     failed: "Your design couldn't be made",
     view: "View",
     details: "Details",

@@ -54,9 +54,9 @@ export const options = {
     title: "Before your photo leaves this phone",
     destination: "It goes to Remaison's server and its image model, only to make your designs.",
     metadata: "Its location and camera details are removed first. No other user can see it.",
-    deletion: "Delete a photo's designs, or your account in Settings, and the photo is deleted too.",
+    deletion: "It's deleted when you delete its designs or your account.",
     accept: "Agree and continue",
-    declined: "Your photo is still only on this phone. To make a design, it has to be uploaded.",
+    declined: "Your photo is still only on this phone. Designs need an upload.",
     review: "Review",
   },
 };

@@ -8,7 +8,7 @@ export const passkeys = {
   reload: "Couldn't load your passkeys. Retry",
   offer: {
     title: "Skip the code next time",
-    message: "You're in. A passkey is quicker still.",
+    message: "You're signed in. Next time, use a passkey.",
     benefits: [
       "Sign in with your face or fingerprint",
       "Nothing to type or remember",

@@ -29,7 +29,7 @@ export const photo = {
     },
     library: "Photo library",
     camera: "Camera",
-    preparing: "Preparing your photo…",
+    preparing: "Preparing…",
     examples: "Or try an example",
     example: "Example {{number}}",
     recentPhotos: "Your recent photos",
@@ -42,15 +42,15 @@ export const photo = {
     },
     cameraDenied: {
       title: "Camera access is off",
-      message: "Allow Remaison to use the camera for a new photo.",
+      message: "Allow it to take a new photo.",
     },
     tooSmall: {
       title: "Photo too small",
       message: "Choose one that is at least 512 pixels on each side.",
     },
     panorama: {
-      title: "This panorama is too narrow",
-      message: "Scaled down, it is under 512 pixels on its short side. Crop it and try again.",
+      title: "This panorama is too long",
+      message: "It would lose too much detail. Crop its ends and try again.",
     },
     tooLarge: {
       title: "Photo too large",

@@ -6,7 +6,7 @@ export const result = {
   afterAlt: "The design: {{summary}}",
   save: "Save to photos",
   saved: "Saved",
-  savedToast: "Saved to your photos",
+  savedToast: "Design saved",
   saveDenied: "Allow access to your photos to save. Sharing still works.",
   saveFailed: "We couldn't save this design to your photos. Try again, or share it instead.",
   pictureMissing: "This picture isn't on your phone yet. Try again when you're connected.",
@@ -32,6 +32,7 @@ export const result = {
     failed: "We couldn't open sharing. Try again.",
     footnote: "A visualization only",
   },
+  replacementHeading: "You asked for",
   paint: {
     details: "{{colorHex}} · {{finish}} finish",
     customColor: "Your color",

@@ -1,7 +1,7 @@
 export const settings = {
   visitor: {
     title: "Keep your ideas together",
-    message: "Sign in to make designs, restore PRO and find them on any phone.",
+    message: "Sign in to make designs, see them on any phone and restore PRO.",
   },
   accountOffline: "Your account will appear once Remaison can be reached.",
   plan: {
@@ -23,7 +23,7 @@ export const settings = {
     label: "Sign out",
     confirmation: {
       title: "Sign out?",
-      message: "Your photos and designs leave this phone. They stay in your account for when you're back.",
+      message: "Remaison's copies are removed from this phone. Your designs stay in your account.",
       confirmLabel: "Sign out",
     },
   },
