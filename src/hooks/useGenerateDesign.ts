@@ -32,10 +32,10 @@ export function useGenerateDesign(draft: ReadyDraft, consent: Consent): DesignGe
     // Without PRO nothing is uploaded: startDesign only opens the Paywall.
     if (!needsPro && !(await consent.requestConsent(draft.photo))) return;
 
-    await startDesign({
+    startDesign({
       identity: { draft, options },
-      sendRequest: (idempotencyKey) =>
-        createDesignFromDraft(services, draft, { tool: draft.tool, options, idempotencyKey }),
+      sendRequest: (idempotencyKey, signal) =>
+        createDesignFromDraft(services, draft, { tool: draft.tool, options, idempotencyKey }, signal),
       onStarted: (design) => {
         markDraftSubmitted();
         if (options.colorHex) addRecentColor(options.colorHex);

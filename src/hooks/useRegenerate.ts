@@ -16,7 +16,7 @@ export function useRegenerate(designId: string, onStarted: (design: DesignRespon
   const { startDesign, isStarting, error } = useStartDesign();
 
   function regenerate(): void {
-    void startDesign({
+    startDesign({
       identity: designId,
       sendRequest: (idempotencyKey) => regenerateDesign(http, designId, idempotencyKey),
       onStarted,

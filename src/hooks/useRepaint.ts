@@ -55,7 +55,7 @@ export function useRepaint(
 
     const request = { tool, sourcePhotoId, maskId, options: { colorHex, finish } };
     setRequestedColorHex(colorHex);
-    void startDesign({
+    startDesign({
       identity: request,
       sendRequest: (idempotencyKey) => createDesign(http, { ...request, idempotencyKey }),
       onStarted: ({ id }) => {

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useRef } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef } from "react";
 
 import { hasErrorCode } from "@/services/api/apiError";
 import { trackDesign } from "@/services/designs/designUpdates";
@@ -8,7 +9,6 @@ import type { DesignResponse } from "@/types/api";
 import { playImpactHaptic } from "@/utils/haptics";
 
 import { useRefreshAccount } from "./useAccount";
-import { useExclusiveAction } from "./useExclusiveAction";
 import { useNeedsPro } from "./useNeedsPro";
 import { useOpenPaywall } from "./useOpenPaywall";
 import { useServices } from "./useServices";
@@ -16,13 +16,14 @@ import { useServices } from "./useServices";
 interface DesignStart {
   /** Serializable and equal for equal requests: a retry with the same `identity` reuses the idempotency key. */
   identity: unknown;
-  sendRequest: (idempotencyKey: string) => Promise<DesignResponse>;
-  /** Not called if the screen has closed; the design is tracked either way. */
+  /** `signal` aborts when the user leaves the screen. */
+  sendRequest: (idempotencyKey: string, signal: AbortSignal) => Promise<DesignResponse>;
+  /** Not called after the user has left the screen; the design is tracked either way. */
   onStarted: (design: DesignResponse) => void;
 }
 
 interface DesignStarter {
-  startDesign: (start: DesignStart) => Promise<void>;
+  startDesign: (start: DesignStart) => void;
   isStarting: boolean;
   /** For GenerationErrorNotice. */
   error: Error | null;
@@ -35,13 +36,15 @@ export function useStartDesign(): DesignStarter {
   const openPaywall = useOpenPaywall();
   const refreshAccount = useRefreshAccount();
   const idempotencyKeys = useRef(new Map<string, string>());
+  // Also blocks the second tap of a double tap, for which React state is too late.
+  const pendingStart = useRef<AbortController | null>(null);
 
-  const mutation = useMutation({
-    mutationFn: ({ identity, sendRequest }: DesignStart) => {
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationFn: ({ identity, sendRequest, signal }: DesignStart & { signal: AbortSignal }) => {
       const requestId = JSON.stringify(identity);
       const idempotencyKey = idempotencyKeys.current.get(requestId) ?? randomUUID();
       idempotencyKeys.current.set(requestId, idempotencyKey);
-      return sendRequest(idempotencyKey);
+      return sendRequest(idempotencyKey, signal);
     },
     onSuccess: (design) => {
       idempotencyKeys.current.clear();
@@ -49,25 +52,48 @@ export function useStartDesign(): DesignStarter {
     },
   });
 
-  function handleError(error: Error): void {
-    if (hasErrorCode(error, "subscription_required")) {
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        pendingStart.current?.abort();
+        pendingStart.current = null;
+        // Drops the callbacks of `mutate`, which would navigate from under another screen.
+        reset();
+      },
+      [reset],
+    ),
+  );
+
+  function handleError(requestError: Error): void {
+    if (hasErrorCode(requestError, "subscription_required")) {
       void refreshAccount();
       openPaywall();
     }
   }
 
-  const startDesign = useExclusiveAction(async (start: DesignStart) => {
+  function startDesign(start: DesignStart): void {
+    if (pendingStart.current) return;
     if (needsPro) {
       openPaywall();
       return;
     }
     playImpactHaptic();
-    // A failure reaches the screen as `mutation.error`.
-    await mutation
-      .mutateAsync(start, { onSuccess: (design) => start.onStarted(design), onError: handleError })
-      .catch(() => undefined);
-  });
+    pendingStart.current = new AbortController();
+    mutate(
+      { ...start, signal: pendingStart.current.signal },
+      {
+        onSuccess: (design) => start.onStarted(design),
+        onError: handleError,
+        onSettled: () => {
+          pendingStart.current = null;
+        },
+      },
+    );
+  }
 
-  const error = hasErrorCode(mutation.error, "subscription_required") ? null : mutation.error;
-  return { startDesign, isStarting: mutation.isPending, error };
+  return {
+    startDesign,
+    isStarting: isPending,
+    error: hasErrorCode(error, "subscription_required") ? null : error,
+  };
 }

@@ -1,3 +1,4 @@
+import { CanceledError } from "axios";
 import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 
 import { setUploadProgress } from "@/stores/uploadStore";
@@ -90,13 +91,16 @@ export async function withSourcePhotoId<Result>(
   }
 }
 
+/** Creates no design if `signal` aborts before the uploads have finished. */
 export function createDesignFromDraft(
   services: AppServices,
   { photo, mask }: { photo: DraftPhoto; mask: DraftMask | null },
   request: Omit<DesignRequest, "sourcePhotoId" | "maskId">,
+  signal?: AbortSignal,
 ): Promise<DesignResponse> {
   return withSourcePhotoId(services, photo, async (sourcePhotoId) => {
     const maskId = mask && (await resolveMaskId(services, mask, sourcePhotoId));
+    if (signal?.aborted) throw new CanceledError(`design request for photo ${sourcePhotoId} was aborted`);
     return createDesign(services.http, { ...request, sourcePhotoId, maskId });
   });
 }

@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { type Draft, startDraft, useDraftStore } from "@/stores/draftStore";
 import { grantUploadConsent, usePreferencesStore } from "@/stores/preferencesStore";
 import { createDesign, createSourcePhoto } from "@test/factories";
 import { setNetworkConnected } from "@test/mockNetwork";
+import { pressControl } from "@test/pressControl";
 import { renderApp } from "@test/renderApp";
+import { advanceTime } from "@test/renderWithDesigns";
 import { createTestServices } from "@test/testServices";
 
 const SIZE = { width: 1280, height: 960 };
@@ -166,6 +168,57 @@ describe("Generate", () => {
     setNetworkConnected(false);
 
     await waitFor(() => expect(getGenerateButton()).toBeDisabled(), { timeout: 5000 });
+  });
+});
+
+describe("leaving the screen after Generate", () => {
+  /** Taps Generate and then Edit area, while the server has not answered `heldPath`. */
+  async function leaveWhileStarting(heldPath: "/masks" | "/designs") {
+    const context = await createContext();
+    const response = Promise.withResolvers<void>();
+    for (const [path, body] of [
+      ["/masks", { id: "mask-1" }],
+      ["/designs", createDesign({ status: "queued" })],
+    ] as const) {
+      context.api.onPost(path).reply(async () => {
+        if (path === heldPath) await response.promise;
+        return [201, body];
+      });
+    }
+    await context.services.files.writeFile("draft-mask.png", new Uint8Array([1]), "image/png");
+    const mask = { kind: "file", fileName: "draft-mask.png" } as const;
+    const app = await renderOptions(
+      { tool: "replace", mask, options: { replacementText: "sofa" } },
+      { context },
+    );
+
+    await fireEvent.press(getGenerateButton());
+    await waitFor(() => expect(app.listRequests(heldPath)).toHaveLength(1));
+    await pressControl("Edit area");
+    await act(async () => response.resolve());
+    await advanceTime(100);
+    return app;
+  }
+
+  test("during the upload creates no design", async () => {
+    const { listDesignRequests } = await leaveWhileStarting("/masks");
+
+    expect(listDesignRequests()).toHaveLength(0);
+  });
+
+  test("during the request does not open Generating over the next screen", async () => {
+    const { getPathname } = await leaveWhileStarting("/designs");
+
+    expect(getPathname()).toBe("/create/mask");
+  });
+
+  test("leaves Generate working on return", async () => {
+    const { getPathname } = await leaveWhileStarting("/masks");
+
+    await pressControl("Back");
+    await pressControl("Generate");
+
+    await waitFor(() => expect(getPathname()).toBe("/generating/design-1"));
   });
 });
 
