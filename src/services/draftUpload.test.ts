@@ -1,3 +1,4 @@
+import { setDraftOptions, setDraftPhoto } from "@/stores/draftStore";
 import type { DraftPhoto } from "@/types/draft";
 import { createDesign, createSourcePhoto } from "@test/factories";
 import { createTestServices } from "@test/testServices";
@@ -41,6 +42,27 @@ test("a different photo gets its own upload", async () => {
   await resolveSourcePhotoId(services, await createPhoto("a.jpg", [1]));
 
   expect(await resolveSourcePhotoId(services, await createPhoto("b.jpg", [2]))).toBe("photo-2");
+});
+
+describe("an upload in progress", () => {
+  async function uploadWhile(changeDraft: (otherPhoto: DraftPhoto) => void) {
+    const { services, api, createPhoto } = createContext();
+    const [photo, otherPhoto] = [await createPhoto("a.jpg", [1]), await createPhoto("b.jpg", [2])];
+    setDraftPhoto(photo);
+    api.onPost("/photos").reply(() => {
+      changeDraft(otherPhoto);
+      return [201, createSourcePhoto({ id: "photo-1" })];
+    });
+    return resolveSourcePhotoId(services, photo);
+  }
+
+  test("is aborted when the draft gets another photo", async () => {
+    await expect(uploadWhile(setDraftPhoto)).rejects.toMatchObject({ code: "ERR_CANCELED" });
+  });
+
+  test("continues when the draft's options change", async () => {
+    expect(await uploadWhile(() => setDraftOptions({ style: "zen" }))).toBe("photo-1");
+  });
 });
 
 test("a photo that the server purged is uploaded again", async () => {

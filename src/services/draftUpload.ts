@@ -1,6 +1,7 @@
 import { CanceledError } from "axios";
 import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 
+import { useDraftStore } from "@/stores/draftStore";
 import { setUploadProgress } from "@/stores/uploadStore";
 import type { DesignRequest, DesignResponse, SourcePhotoResponse } from "@/types/api";
 import type { DraftMask, DraftPhoto, PhotoFile } from "@/types/draft";
@@ -35,15 +36,28 @@ async function hashFile({ files }: AppServices, fileName: string): Promise<strin
   return new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, content)).join();
 }
 
+/** Aborts when the draft drops the photo, so that it does not take bandwidth from the next one. */
 async function uploadPhotoFile(
   { http, files }: AppServices,
   { fileName, origin }: PhotoFile,
 ): Promise<SourcePhotoResponse> {
+  const controller = new AbortController();
+  const unsubscribe = useDraftStore.subscribe(({ photo }) => {
+    if (photo?.kind !== "file" || photo.fileName !== fileName) controller.abort();
+  });
   setUploadProgress(fileName, 0);
   try {
     const file = await files.createFormPart(fileName, "image/jpeg");
-    return await uploadPhoto(http, { file, origin }, (fraction) => setUploadProgress(fileName, fraction));
+    return await uploadPhoto(
+      http,
+      { file, origin },
+      {
+        signal: controller.signal,
+        onProgress: (fraction) => setUploadProgress(fileName, fraction),
+      },
+    );
   } finally {
+    unsubscribe();
     setUploadProgress(fileName, undefined);
   }
 }

@@ -2,14 +2,14 @@ import type { AxiosInstance } from "axios";
 
 import type { ExampleKey, SourcePhotoListResponse, SourcePhotoResponse } from "@/types/api";
 
-import { type ProgressListener, uploadForm } from "./uploadForm";
+import { uploadForm, type UploadOptions } from "./uploadForm";
 
 export function uploadPhoto(
   http: AxiosInstance,
   fields: { file: Blob; origin: "library" | "camera" },
-  onProgress: ProgressListener,
+  options?: UploadOptions,
 ): Promise<SourcePhotoResponse> {
-  return uploadForm(http, "/photos", fields, onProgress);
+  return uploadForm(http, "/photos", fields, options);
 }
 
 export async function createPhotoFromExample(

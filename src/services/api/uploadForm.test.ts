@@ -8,7 +8,7 @@ test("React Native's FormData encodes the photo as a JPEG file part", async () =
   const adapter = jest.fn().mockResolvedValue({ status: 201, data: {} });
   const file = await deviceFileStore.createFormPart("draft-photo.jpg", "image/jpeg");
 
-  await uploadPhoto(create({ adapter }), { file, origin: "camera" }, jest.fn());
+  await uploadPhoto(create({ adapter }), { file, origin: "camera" });
 
   expect(adapter.mock.calls[0][0].data.getParts()).toMatchObject([
     {

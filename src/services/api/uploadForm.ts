@@ -2,23 +2,26 @@ import type { AxiosInstance } from "axios";
 
 import { withStallTimeout } from "@/utils/withStallTimeout";
 
-export type ProgressListener = (fraction: number) => void;
+export interface UploadOptions {
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
 
 export async function uploadForm<Result>(
   http: AxiosInstance,
   path: string,
   fields: Record<string, string | Blob>,
-  onProgress?: ProgressListener,
+  { onProgress, signal }: UploadOptions = {},
 ): Promise<Result> {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     form.append(name, value);
   }
 
-  const response = await withStallTimeout((signal, reportProgress) =>
+  const response = await withStallTimeout((stallSignal, reportProgress) =>
     http.postForm<Result>(path, form, {
       timeout: 0,
-      signal,
+      signal: signal ? AbortSignal.any([signal, stallSignal]) : stallSignal,
       onUploadProgress: ({ progress = 0 }) => {
         reportProgress();
         onProgress?.(progress);
