@@ -79,3 +79,38 @@ test("a photo that the server purged is uploaded again", async () => {
 
   expect(design.sourcePhotoId).toBe("photo-2");
 });
+
+describe("a new design's source photo", () => {
+  async function listDownloads({ services, api }: ReturnType<typeof createContext>, photo: DraftPhoto) {
+    api.onPost("/photos/from-design").reply(201, createSourcePhoto());
+    api.onPost("/designs").reply(201, createDesign());
+    const downloadFile = jest.spyOn(services.files, "downloadFile");
+    const design = await createDesignFromDraft(
+      services,
+      { photo, mask: null },
+      { tool: "garden", options: { style: "zen" } },
+    );
+    await services.pictures.loadFile(design.sourcePhotoKey);
+    return downloadFile.mock.calls;
+  }
+
+  test("is not downloaded after it was uploaded", async () => {
+    const context = createContext();
+
+    expect(await listDownloads(context, await context.createPhoto("a.jpg", [1]))).toEqual([]);
+  });
+
+  test("is not downloaded when it is a cached result", async () => {
+    const context = createContext();
+    await context.services.pictures.loadFile("earlier.png");
+    const photo = {
+      kind: "design",
+      designId: "design-0",
+      storageKey: "earlier.png",
+      width: 800,
+      height: 600,
+    } as const;
+
+    expect(await listDownloads(context, photo)).toEqual([]);
+  });
+});

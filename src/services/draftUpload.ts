@@ -105,6 +105,17 @@ export async function withSourcePhotoId<Result>(
   }
 }
 
+/** Spares Generating and Result the download of a photo that came from this phone. */
+function seedSourcePhoto({ files, pictures }: AppServices, photo: DraftPhoto, storageKey: string): void {
+  if (photo.kind === "file") {
+    pictures.seedFile(storageKey, () => files.readFile(photo.fileName));
+  } else if (photo.kind === "design") {
+    pictures.seedFile(storageKey, async () =>
+      files.readFile((await pictures.loadFile(photo.storageKey)).fileName),
+    );
+  }
+}
+
 /** Creates no design if `signal` aborts before the uploads have finished. */
 export function createDesignFromDraft(
   services: AppServices,
@@ -115,6 +126,8 @@ export function createDesignFromDraft(
   return withSourcePhotoId(services, photo, async (sourcePhotoId) => {
     const maskId = mask && (await resolveMaskId(services, mask, sourcePhotoId));
     if (signal?.aborted) throw new CanceledError(`design request for photo ${sourcePhotoId} was aborted`);
-    return createDesign(services.http, { ...request, sourcePhotoId, maskId });
+    const design = await createDesign(services.http, { ...request, sourcePhotoId, maskId });
+    seedSourcePhoto(services, photo, design.sourcePhotoKey);
+    return design;
   });
 }

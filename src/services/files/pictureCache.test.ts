@@ -132,3 +132,12 @@ test("a file that is deleted while it downloads does not stay", async () => {
 
   expect(await listCachedKeys()).toEqual([]);
 });
+
+test("a file whose seed cannot be read is downloaded", async () => {
+  const { cache, downloadFile } = createContext();
+
+  cache.seedFile("a-3", () => Promise.reject(new Error("file does not exist")));
+  await cache.loadFile("a-3");
+
+  expect(downloadFile).toHaveBeenCalledTimes(1);
+});

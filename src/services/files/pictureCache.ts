@@ -16,6 +16,8 @@ export interface StoredFile {
 export interface PictureCache {
   /** Downloads the file unless the phone has it. */
   loadFile(storageKey: string): Promise<StoredFile>;
+  /** Caches a picture that the phone has under another name. If `readContent` rejects, the file is downloaded. */
+  seedFile(storageKey: string, readContent: () => Promise<Uint8Array>): void;
   deleteFiles(storageKeys: string[]): Promise<void>;
   /** Aborts the downloads and discards the usage order, when a session ends. */
   reset(): void;
@@ -61,14 +63,31 @@ export function createPictureCache({
     return { fileName, uri };
   }
 
+  function shareLoad(fileName: string, startLoad: () => Promise<StoredFile>): Promise<StoredFile> {
+    const load = pendingLoads.get(fileName) ?? startLoad().finally(() => pendingLoads.delete(fileName));
+    pendingLoads.set(fileName, load);
+    return load;
+  }
+
+  async function writeMissingFile(fileName: string, readContent: () => Promise<Uint8Array>): Promise<void> {
+    if (await files.findFile(fileName)) return;
+    const mimeType = fileName.endsWith(".png") ? "image/png" : "image/jpeg";
+    await files.writeFile(fileName, new Uint8Array(await readContent()), mimeType);
+  }
+
   return {
     loadFile(storageKey) {
       const fileName = getFileName(storageKey);
-      const load =
-        pendingLoads.get(fileName) ??
-        findOrDownload(fileName, storageKey).finally(() => pendingLoads.delete(fileName));
-      pendingLoads.set(fileName, load);
-      return load;
+      return shareLoad(fileName, () => findOrDownload(fileName, storageKey));
+    },
+
+    seedFile(storageKey, readContent) {
+      const fileName = getFileName(storageKey);
+      shareLoad(fileName, async () => {
+        // A failed write may have left part of the file.
+        await writeMissingFile(fileName, readContent).catch(() => files.deleteFile(fileName));
+        return findOrDownload(fileName, storageKey);
+      }).catch(() => undefined);
     },
 
     async deleteFiles(storageKeys) {
