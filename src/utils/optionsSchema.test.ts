@@ -6,6 +6,13 @@ test.each(["a1b2c3", "#a1b2c3", " #A1B2C3 ", "A1 B2 C3"])("the hex %p is read as
   expect(parseColorHex(text)).toBe("#A1B2C3");
 });
 
+test.each(["Hex: #a1b2c3", "#A1B2C3;", "\u200E#A1B2C3", "＃Ａ１Ｂ２Ｃ３"])(
+  "the pasted text %p is read as #A1B2C3",
+  (text) => {
+    expect(parseColorHex(text)).toBe("#A1B2C3");
+  },
+);
+
 test("a three-digit hex doubles each digit", () => {
   expect(parseColorHex("#abc")).toBe("#AABBCC");
 });
@@ -37,6 +44,10 @@ test("options of another tool are dropped", () => {
 
 test("spaces around a replacement do not count toward its length", () => {
   expect(findMissingOptions("replace", { replacementText: "  ab \n" })).toEqual(["replacementText"]);
+});
+
+test("invisible characters do not count toward a replacement's length", () => {
+  expect(findMissingOptions("replace", { replacementText: "\u200B".repeat(3) })).toEqual(["replacementText"]);
 });
 
 test("a character outside the basic plane counts once", () => {

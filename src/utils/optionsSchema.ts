@@ -10,14 +10,23 @@ import { getKeys } from "./getKeys";
 const MIN_REPLACEMENT_LENGTH = 3;
 export const MAX_REPLACEMENT_LENGTH = 200;
 
-/** Turns "a1b2c3", " #A1 B2 C3" or "#abc" into the form "#RRGGBB". */
+// Text copied from a web page can carry these. The joiners are not among them, as emoji and scripts need those.
+const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+const LABELED_HEX_PATTERN = /^[^#]*#([0-9A-F]{6})[;,.]?$/;
+
+/** Turns "a1b2c3", " #A1 B2 C3", "#abc", "Hex: #A1B2C3" or full-width digits into the form "#RRGGBB". */
 function normalizeHex(text: string): string {
-  const digits = text.replace(/\s/g, "").replace(/^#/, "").toUpperCase();
+  const compactText = text
+    .normalize("NFKC")
+    .replace(INVISIBLE_CHARACTERS, "")
+    .replace(/\s/g, "")
+    .toUpperCase();
+  const digits = LABELED_HEX_PATTERN.exec(compactText)?.[1] ?? compactText.replace(/^#/, "");
   return digits && `#${digits.length === 3 ? digits.replace(/./g, "$&$&") : digits}`;
 }
 
 function normalizeText(text: string): string {
-  return text.normalize("NFC").replace(/\s+/g, " ").trim();
+  return text.replace(INVISIBLE_CHARACTERS, "").normalize("NFC").replace(/\s+/g, " ").trim();
 }
 
 /** Counts code points after normalization, as the server does. */
