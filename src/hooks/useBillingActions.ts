@@ -1,7 +1,10 @@
+import { useNavigation } from "expo-router";
+import { t } from "i18next";
 import { useState } from "react";
 
 import { purchasePlan, restorePurchase } from "@/services/billing/purchases";
 import { useSessionStore } from "@/stores/sessionStore";
+import { showToast } from "@/stores/toastStore";
 import type { Plan } from "@/types/api";
 import type { BillingOutcome } from "@/types/billing";
 
@@ -20,7 +23,17 @@ export interface BillingActions {
   outcome: BillingOutcome | null;
 }
 
+function announceOutcome(outcome: BillingOutcome): void {
+  if (outcome === "canceled") return;
+  showToast({
+    tone: outcome === "subscribed" ? "success" : "error",
+    message: t(`paywall.outcomes.${outcome}.title`),
+  });
+}
+
+/** An action that ends after the user has left the screen reports its outcome in a toast. */
 export function useBillingActions(): BillingActions {
+  const navigation = useNavigation();
   const services = useServices();
   const userId = useSessionStore((session) => session.userId);
   const refreshAccount = useRefreshAccount();
@@ -42,6 +55,7 @@ export function useBillingActions(): BillingActions {
         setLastOutcome(outcome);
       }
       setRunningAction(null);
+      if (!navigation.isFocused()) announceOutcome(outcome);
     },
   );
 

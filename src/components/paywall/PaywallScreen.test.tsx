@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { setSessionTokens } from "@/stores/sessionStore";
 import { formatLongDate } from "@/utils/formatLongDate";
@@ -168,4 +168,18 @@ test("the end of the session closes the screens above the tabs", async () => {
   await act(() => setSessionTokens(null));
 
   await waitFor(() => expect(getPathname()).toBe("/"));
+});
+
+test("a purchase that fails after the Paywall has closed is announced", async () => {
+  const purchase = Promise.withResolvers<never>();
+  billing.purchase.mockReturnValue(purchase.promise);
+  await openPaywall();
+  await screen.findByRole("radio", { name: /Yearly/ });
+  // Unlike fireEvent, userEvent does not wait for the handler's promise.
+  await userEvent.press(screen.getByRole("button", { name: "Subscribe" }));
+  await fireEvent.press(screen.getByRole("button", { name: "Close" }));
+
+  await act(async () => purchase.reject(new Error("store unavailable")));
+
+  expect(await screen.findByText("The purchase didn't go through")).toBeOnTheScreen();
 });
