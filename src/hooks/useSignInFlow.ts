@@ -2,15 +2,13 @@ import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import { useState } from "react";
 
 import { requestSignInCode } from "@/services/api/auth";
+import { findUnexpiredCode, type SentCode, setSentCode } from "@/stores/signInCodeStore";
 import { navigateBack } from "@/utils/navigation";
 
 import { useFetchAccount } from "./useAccount";
 import { useServices } from "./useServices";
 
-type SignInStep =
-  | { name: "email"; email: string }
-  | { name: "code"; email: string; sentAt: number }
-  | { name: "passkeyOffer" };
+type SignInStep = { name: "email"; email: string } | ({ name: "code" } & SentCode) | { name: "passkeyOffer" };
 
 interface SignInFlow {
   step: SignInStep;
@@ -20,12 +18,17 @@ interface SignInFlow {
   finishSignIn: () => Promise<void>;
 }
 
+function getInitialStep(): SignInStep {
+  const sentCode = findUnexpiredCode();
+  return sentCode ? { name: "code", ...sentCode } : { name: "email", email: "" };
+}
+
 export function useSignInFlow(): SignInFlow {
   const { http, passkeys } = useServices();
   const { next } = useLocalSearchParams<{ next?: string }>();
   const navigation = useNavigation();
   const fetchAccount = useFetchAccount();
-  const [step, setStep] = useState<SignInStep>({ name: "email", email: "" });
+  const [step, setStep] = useState(getInitialStep);
 
   async function finishSignIn(): Promise<void> {
     // If the account fails to load, the Paywall loads it again and closes itself for a subscriber.
@@ -43,10 +46,16 @@ export function useSignInFlow(): SignInFlow {
     finishSignIn,
     async sendCode(email) {
       await requestSignInCode(http, email);
-      setStep({ name: "code", email, sentAt: Date.now() });
+      const sentCode = { email, sentAt: Date.now() };
+      setSentCode(sentCode);
+      setStep({ name: "code", ...sentCode });
     },
-    editEmail: (email) => setStep({ name: "email", email }),
+    editEmail(email) {
+      setSentCode(null);
+      setStep({ name: "email", email });
+    },
     async offerPasskey() {
+      setSentCode(null);
       if (!passkeys.isSupported) return finishSignIn();
       setStep({ name: "passkeyOffer" });
     },

@@ -219,3 +219,31 @@ test.each([
 
   await waitFor(() => expect(getPathname()).toBe(expectedPathname));
 });
+
+describe("opening Sign-in again", () => {
+  async function reopenSignIn() {
+    await pressControl("Close");
+    await pressControl("Get PRO");
+  }
+
+  test("asks for the code that was already sent", async () => {
+    await openSignIn();
+    await submitEmail();
+    await screen.findByLabelText("6-digit code");
+
+    await reopenSignIn();
+
+    expect(await screen.findByLabelText("6-digit code")).toBeOnTheScreen();
+  });
+
+  test("asks for the e-mail once the code has expired", async () => {
+    await openSignIn();
+    await submitEmail();
+    await screen.findByLabelText("6-digit code");
+    jest.setSystemTime(Date.now() + 10 * 60_000);
+
+    await reopenSignIn();
+
+    expect(await screen.findByLabelText("E-mail")).toBeOnTheScreen();
+  });
+});
