@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactNode, useRef } from "react";
-import { ScrollView, type ScrollViewInstance, StyleSheet, View } from "react-native";
+import { ScrollView, type ScrollViewInstance, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { sizes, spacing } from "@/config/theme";
 
@@ -11,6 +11,7 @@ interface ChoiceStripProps extends PropsWithChildren {
 /** A row of choices that scrolls sideways, out to the screen's edges. */
 export function ChoiceStrip({ initialIndex = -1, children }: ChoiceStripProps): ReactNode {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const window = useWindowDimensions();
 
   return (
     <ScrollView
@@ -23,9 +24,9 @@ export function ChoiceStrip({ initialIndex = -1, children }: ChoiceStripProps): 
     >
       {Children.map(children, (child, index) => (
         <View
-          onLayout={({ nativeEvent }) => {
-            if (index === initialIndex) {
-              scrollViewRef.current?.scrollTo({ x: nativeEvent.layout.x - sizes.button, animated: false });
+          onLayout={({ nativeEvent: { layout } }) => {
+            if (index === initialIndex && layout.x + layout.width > window.width) {
+              scrollViewRef.current?.scrollTo({ x: layout.x - sizes.button, animated: false });
             }
           }}
         >

@@ -34,6 +34,8 @@ export function ColorPicker({ value, onChange, errorMessage }: PickerProps): Rea
     groups.find((group) => selectedHex && getGroupColors(group).includes(selectedHex)) ?? "greens",
   );
   const [activeGroup, setActiveGroup] = useState(initialGroup);
+  // The grid never shrinks, so that choosing a short list of recent colors does not move the chips.
+  const [minGridHeight, setMinGridHeight] = useState(0);
 
   return (
     <View style={styles.picker}>
@@ -49,7 +51,12 @@ export function ColorPicker({ value, onChange, errorMessage }: PickerProps): Rea
           ))}
         </ChoiceStrip>
       </View>
-      <View role="radiogroup" aria-label={t("options.headings.colorHex")}>
+      <View
+        role="radiogroup"
+        aria-label={t("options.headings.colorHex")}
+        style={{ minHeight: minGridHeight }}
+        onLayout={({ nativeEvent }) => setMinGridHeight(nativeEvent.layout.height)}
+      >
         <Grid columnCount={3} gap={spacing.xs}>
           {getGroupColors(activeGroup).map((colorHex) => (
             <PaintSwatch

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { PhotoTag } from "@/components/ui/PhotoTag";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { SelectionRing } from "@/components/ui/SelectionRing";
 import { StoredImage } from "@/components/ui/StoredImage";
-import { colors, radii, spacing } from "@/config/theme";
+import { radii, spacing } from "@/config/theme";
 import type { DesignResponse } from "@/types/api";
 
 import { DesignTitle } from "./DesignTitle";
@@ -30,9 +29,8 @@ export function VersionTile({ design, role, isSelected, letter, onPress }: Versi
       hasSelectionHaptic
       onPress={onPress}
     >
-      <SelectionRing isSelected={isSelected}>
+      <SelectionRing isSelected={isSelected} letter={letter}>
         <StoredImage storageKey={design.thumbnailKey} alt="" style={styles.thumbnail} />
-        {letter ? <PhotoTag label={letter} style={styles.letter} /> : null}
       </SelectionRing>
       <DesignTitle
         design={design}
@@ -47,5 +45,4 @@ export function VersionTile({ design, role, isSelected, letter, onPress }: Versi
 const styles = StyleSheet.create({
   tile: { width: VERSION_TILE_WIDTH, gap: spacing.xxs },
   thumbnail: { aspectRatio: 4 / 3, borderRadius: radii.field },
-  letter: { position: "absolute", top: spacing.sm, left: spacing.sm, backgroundColor: colors.primary },
 });

@@ -3,19 +3,29 @@ import { StyleSheet, View } from "react-native";
 
 import { borderWidths, colors, iconSizes, radii, spacing } from "@/config/theme";
 
+import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
+interface SelectionRingProps extends PropsWithChildren {
+  isSelected: boolean;
+  /** Shown instead of the check mark. */
+  letter?: string;
+}
+
 /** Outlines a tile's picture and adds a check mark while it is selected. It has the same size in both states. */
-export function SelectionRing({
-  isSelected,
-  children,
-}: PropsWithChildren<{ isSelected: boolean }>): ReactNode {
+export function SelectionRing({ isSelected, letter, children }: SelectionRingProps): ReactNode {
   return (
     <View style={[styles.ring, isSelected && styles.selected]}>
       {children}
       {isSelected && (
-        <View style={styles.checkmark}>
-          <Icon name="checkmark" size="sm" color="onPrimary" />
+        <View style={styles.badge}>
+          {letter ? (
+            <AppText variant="label" color="onPrimary" allowFontScaling={false}>
+              {letter}
+            </AppText>
+          ) : (
+            <Icon name="checkmark" size="sm" color="onPrimary" />
+          )}
         </View>
       )}
     </View>
@@ -29,7 +39,7 @@ const styles = StyleSheet.create({
     borderWidth: borderWidths.thick,
     borderColor: colors.background,
   },
-  checkmark: {
+  badge: {
     position: "absolute",
     top: spacing.sm,
     right: spacing.sm,

@@ -1,5 +1,5 @@
 export const create = {
-  draft: { title: "Finish your {{tool}} design", message: "Or pick a tool to start over." },
+  draft: { title: "Finish your {{tool}} design", message: "Or start over below." },
   heading: "Reimagine your home",
   getPro: "Get PRO",
   renewPro: "Renew PRO",
