@@ -21,7 +21,11 @@ export const useDraftStore = create<Draft>()(
   persist(() => EMPTY_DRAFT, { name: "draft", version: 1, storage: createJSONStorage(() => AsyncStorage) }),
 );
 
+/** Counts the drafts started since launch, so that a screen can tell that its own was replaced. */
+export const useDraftNumberStore = create(() => ({ draftNumber: 0 }));
+
 export function startDraft(draft: Partial<Draft>): void {
+  useDraftNumberStore.setState(({ draftNumber }) => ({ draftNumber: draftNumber + 1 }));
   useDraftStore.setState({ ...EMPTY_DRAFT, ...draft });
 }
 

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { POLL_INTERVAL_MS } from "@/hooks/useDesign";
-import { useDraftStore } from "@/stores/draftStore";
+import { startDraft, useDraftStore } from "@/stores/draftStore";
 import type { DesignResponse } from "@/types/api";
 import { createDatedDesign, createRunningDesign } from "@test/designServer";
 import { pressControl } from "@test/pressControl";
@@ -273,4 +274,16 @@ test("a design that was deleted elsewhere says so", async () => {
   await renderWithDesigns("/result/design-1", []);
 
   expect(await screen.findByText("This design is gone")).toBeOnTheScreen();
+});
+
+test("going back past a Result skips the screens of the draft that Edit options replaced", async () => {
+  startDraft({ tool: "paint", photo: { kind: "example", exampleKey: "paint-1", width: 1280, height: 960 } });
+  const { getPathname } = await renderWithDesigns("/create/mask", [JAPANDI]);
+  await act(() => router.navigate("/result/design-1"));
+  await pressControl("Edit options");
+
+  await pressControl("Back");
+  await pressControl("Back");
+
+  await waitFor(() => expect(getPathname()).toBe("/"));
 });
