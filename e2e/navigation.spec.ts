@@ -43,6 +43,18 @@ test("a double tap on Generate does not cancel the design", async ({ page, api }
   await expect.poll(() => api.listDesigns()).toHaveLength(1);
 });
 
+test("a double tap on Retry stays on Generating", async ({ page, api }) => {
+  await api.setModel(0, "model_error");
+  const failedDesign = await api.generateDesign();
+  await page.goto(`/generating/${failedDesign.id}`);
+  await api.holdModel();
+
+  await doubleTap(page, getButton(page, "Retry"), getButton(page, "Cancel"));
+
+  await api.releaseModel();
+  await expect(page).toHaveURL(/\/result\//);
+});
+
 test("a double tap on Back goes back one screen", async ({ page }) => {
   await openTool(page, "Garden");
   await chooseExample(page);

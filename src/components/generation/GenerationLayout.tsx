@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { StoredImage } from "@/components/ui/StoredImage";
+import { TouchBlocker } from "@/components/ui/TouchBlocker";
 import { colors, gradients, radii, shadows, spacing } from "@/config/theme";
 import type { DesignResponse } from "@/types/api";
 
@@ -76,6 +77,8 @@ export function GenerationLayout({
         </ScrollView>
       </View>
       <ScreenFooter>{footer}</ScreenFooter>
+      {/* Retry replaces the footer's buttons without a change of screen. */}
+      <TouchBlocker />
     </Screen>
   );
 }
