@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useFocusEffect } from "expo-router";
-import { useCallback, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 
 import { hasErrorCode } from "@/services/api/apiError";
 import { trackDesign } from "@/services/designs/designUpdates";
@@ -9,6 +9,7 @@ import type { DesignResponse } from "@/types/api";
 import { playImpactHaptic } from "@/utils/haptics";
 
 import { useRefreshAccount } from "./useAccount";
+import { useConnectionStatus } from "./useConnectionStatus";
 import { useNeedsPro } from "./useNeedsPro";
 import { useOpenPaywall } from "./useOpenPaywall";
 import { useServices } from "./useServices";
@@ -33,6 +34,7 @@ interface DesignStarter {
 export function useStartDesign(): DesignStarter {
   const services = useServices();
   const needsPro = useNeedsPro();
+  const isOnline = useConnectionStatus() === "online";
   const openPaywall = useOpenPaywall();
   const refreshAccount = useRefreshAccount();
   const idempotencyKeys = useRef(new Map<string, string>());
@@ -63,6 +65,11 @@ export function useStartDesign(): DesignStarter {
       [reset],
     ),
   );
+
+  // The connection banner takes over, and the error would be out of date once the connection is back.
+  useEffect(() => {
+    if (error && !isOnline) reset();
+  }, [error, isOnline, reset]);
 
   function handleError(requestError: Error): void {
     if (hasErrorCode(requestError, "subscription_required")) {

@@ -169,6 +169,20 @@ describe("Generate", () => {
 
     await waitFor(() => expect(getGenerateButton()).toBeDisabled(), { timeout: 5000 });
   });
+
+  test("shows no connection error once the phone is back online", async () => {
+    const { api } = await renderOptions(COMPLETE_DRAFT);
+    api.onPost("/designs").networkError();
+    await fireEvent.press(getGenerateButton());
+    await screen.findByText(/Can't reach Remaison/);
+    setNetworkConnected(false);
+    await waitFor(() => expect(getGenerateButton()).toBeDisabled(), { timeout: 5000 });
+
+    setNetworkConnected(true);
+
+    await waitFor(() => expect(getGenerateButton()).toBeEnabled(), { timeout: 5000 });
+    expect(screen.queryByText(/Can't reach Remaison/)).toBeNull();
+  });
 });
 
 describe("leaving the screen after Generate", () => {

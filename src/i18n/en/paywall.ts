@@ -59,7 +59,7 @@ export const paywall = {
     },
     nothingToRestore: {
       title: "Nothing to restore",
-      message: "This store account has no Remaison subscription.",
+      message: "This store account has no active Remaison subscription.",
     },
     restoreFailed: {
       title: "We couldn't check your purchases",
