@@ -1,12 +1,11 @@
 import { defineConfig } from "@playwright/test";
 
 import {
-  API_PORT,
-  API_URL,
+  API_PORTS,
   APP_PORT,
   APP_URL,
+  createServerEnvironment,
   findChromium,
-  SERVER_ENVIRONMENT,
 } from "./e2e/support/environment";
 import type { CaptureOptions } from "./e2e/support/fixtures";
 
@@ -16,8 +15,7 @@ const CAPTURES = { testDir: "e2e/screenshots", testMatch: "*.capture.ts" };
 const STARTUP_TIMEOUT_MS = 600_000;
 
 export default defineConfig<CaptureOptions>({
-  // The tint model's delay and failure are one setting for the whole server.
-  workers: 1,
+  workers: API_PORTS.length,
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 20_000 },
@@ -42,15 +40,15 @@ export default defineConfig<CaptureOptions>({
     { name: "screenshots-large-text", use: { textScale: 1.3 }, ...CAPTURES },
   ],
   webServer: [
-    {
-      name: "server",
-      command: `npm run dev:prepare && concurrently --kill-others --raw npm:dev:worker "poetry -C server run uvicorn dev.main:app --port ${API_PORT} --log-level warning"`,
-      url: `${API_URL}/health`,
-      env: SERVER_ENVIRONMENT,
+    ...API_PORTS.map((apiPort) => ({
+      name: `server on port ${apiPort}`,
+      command: `npm run dev:prepare && concurrently --kill-others --raw npm:dev:worker "poetry -C server run uvicorn dev.main:app --port ${apiPort} --log-level warning"`,
+      url: `http://127.0.0.1:${apiPort}/health`,
+      env: createServerEnvironment(apiPort),
       timeout: STARTUP_TIMEOUT_MS,
-      stderr: "ignore",
-      gracefulShutdown: { signal: "SIGTERM", timeout: 10_000 },
-    },
+      stderr: "ignore" as const,
+      gracefulShutdown: { signal: "SIGTERM" as const, timeout: 10_000 },
+    })),
     {
       name: "app",
       command: `expo export --platform web && serve dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${APP_PORT}`,
