@@ -47,12 +47,17 @@ for (const [toolName, ...choices] of [
   });
 }
 
-test("Paint options", async ({ page, capture }) => {
+async function openPaintOptions(page: Page): Promise<void> {
   await openTool(page, "Paint");
   await chooseExample(page);
   const wallPosition = await getPhotoPosition(page, { x: 0.2, y: 0.3 });
   await page.mouse.click(wallPosition.x, wallPosition.y);
   await getButton(page, "Continue").click();
+  await getButton(page, "Edit area").waitFor();
+}
+
+test("Paint options", async ({ page, capture }) => {
+  await openPaintOptions(page);
   await chooseOptions(page, "Forest");
   await capture("options-paint");
   const field = page.getByLabel("Or enter a hex value");
@@ -76,9 +81,7 @@ test("Paint options with recent colors", async ({ page, capture }) => {
     const state = { recentColors: ["#24384F", "#A1B2C3", "#BC6A48", "#8A9A7B"] };
     localStorage.setItem("preferences", JSON.stringify({ state, version: 1 }));
   });
-  await openTool(page, "Paint");
-  await chooseExample(page);
-  await markAreaAndContinue(page);
+  await openPaintOptions(page);
   await chooseOptions(page, "Recent", "Navy");
   await capture("options-paint-recent");
 });

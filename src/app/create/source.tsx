@@ -50,7 +50,7 @@ export default function PhotoSourceScreen(): ReactNode {
             icon="images-outline"
             isLoading={isPreparing}
             onPress={openLibrary}
-            style={isShortScreen && styles.libraryButton}
+            style={isShortScreen && styles.rowButton}
           />
           <Button
             label={t("photo.source.camera")}
@@ -58,7 +58,7 @@ export default function PhotoSourceScreen(): ReactNode {
             variant="outlined"
             isDisabled={isPreparing}
             onPress={openCamera}
-            style={isShortScreen && styles.cameraButton}
+            style={isShortScreen && styles.rowButton}
           />
         </View>
       </ScreenFooter>
@@ -73,6 +73,5 @@ const styles = StyleSheet.create({
   tipText: { flex: 1 },
   buttons: { gap: spacing.sm },
   buttonRow: { flexDirection: "row" },
-  libraryButton: { flex: 1, paddingHorizontal: spacing.md },
-  cameraButton: { paddingHorizontal: spacing.md },
+  rowButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -42,6 +42,9 @@ export function PhotoLayout({ photo, hasMask, children }: PhotoLayoutProps): Rea
   const minHeight = hasMask
     ? window.width / MASK_PREVIEW_ASPECT_RATIO
     : window.height * MIN_PHOTO_HEIGHT_FRACTION;
+  // A masked photo is not cropped, so more height would only add a blank band above it.
+  const fullWidthHeight = (window.width * photo.height) / photo.width;
+  const maxHeight = hasMask ? Math.max(minHeight, fullWidthHeight + insets.top) : undefined;
   const [photoHeight, setPhotoHeight] = useState(minHeight);
   const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
   const coverOffset = photoHeight - toolbarBottom;
@@ -86,7 +89,7 @@ export function PhotoLayout({ photo, hasMask, children }: PhotoLayoutProps): Rea
         contentContainerStyle={{ minHeight: minContentHeight }}
       >
         <View
-          style={[styles.photo, { minHeight }]}
+          style={[styles.photo, { minHeight, maxHeight }]}
           onLayout={({ nativeEvent }) => setPhotoHeight(nativeEvent.layout.height)}
         >
           {hasMask ? (

@@ -66,6 +66,16 @@ test("a confirmed purchase returns to the opening screen", async () => {
   await waitFor(() => expect(getPathname()).toBe("/"));
 });
 
+test("a pending payment offers no second purchase", async () => {
+  billing.purchase.mockResolvedValue({ kind: "pending" });
+  await openPaywall();
+
+  await pressSubscribe();
+
+  expect(await screen.findByRole("button", { name: "Done" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Subscribe" })).toBeNull();
+});
+
 test("Subscribe explains a subscription that is paused or on hold", async () => {
   billing.purchase.mockResolvedValue({ kind: "suspended" });
   await openPaywall();

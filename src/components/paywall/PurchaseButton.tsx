@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { spacing, typography } from "@/config/theme";
 import type { BillingActions } from "@/hooks/useBillingActions";
 import { usePurchaseSync } from "@/hooks/usePurchaseSync";
 import type { PlanOffer } from "@/types/billing";
 import { formatLongDate } from "@/utils/formatLongDate";
+import { navigateBack } from "@/utils/navigation";
 import { addPeriod } from "@/utils/plans";
 
 interface PurchaseButtonProps {
@@ -29,7 +32,19 @@ export function PurchaseButton({ offer, billing }: PurchaseButtonProps): ReactNo
     );
   }
 
-  if (!offer) return <Button label={t("paywall.subscribe")} isDisabled onPress={() => undefined} />;
+  if (billing.outcome === "awaitingPayment")
+    return <Button label={t("paywall.done")} onPress={navigateBack} />;
+
+  if (!offer) {
+    return (
+      <Button
+        label={t("paywall.subscribe")}
+        isDisabled
+        onPress={() => undefined}
+        style={styles.withoutCharge}
+      />
+    );
+  }
 
   const { plan, displayPrice: price, period, trial } = offer;
   const unit = t(`paywall.units.${period.unit}`);
@@ -51,3 +66,8 @@ export function PurchaseButton({ offer, billing }: PurchaseButtonProps): ReactNo
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Reserves the line of the first charge, so that nothing moves when the plans arrive.
+  withoutCharge: { marginTop: typography.captionStrong.lineHeight + spacing.sm },
+});

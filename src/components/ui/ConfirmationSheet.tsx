@@ -1,5 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "@/config/theme";
 
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -36,8 +39,13 @@ export function ConfirmationSheet({
         variant={isDestructive ? "destructive" : "filled"}
         isLoading={isLoading}
         onPress={onConfirm}
+        style={styles.confirm}
       />
       <Button label={t("common.cancel")} variant="tonal" onPress={sheetProps.onClose} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  confirm: { marginTop: spacing.sm },
+});

@@ -4,10 +4,13 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
 import { colors, durations, radii, spacing } from "@/config/theme";
 
+// An empty track would look like a divider.
+const MIN_FILL = 0.04;
+
 /** `progress` is a fraction from 0 to 1. */
 export function ProgressBar({ progress, label }: { progress: number; label: string }): ReactNode {
   const fillStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleX: withTiming(progress, { duration: durations.slow }) }],
+    transform: [{ scaleX: withTiming(Math.max(progress, MIN_FILL), { duration: durations.slow }) }],
   }));
 
   return (

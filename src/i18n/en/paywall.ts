@@ -18,6 +18,7 @@ export const paywall = {
   chargeAfterTrial: "Free today, {{price}} on {{date}}",
   subscribe: "Subscribe",
   purchasing: "Subscribing…",
+  done: "Done",
   checkAgain: "Check again",
   renewalTerms:
     "Renews automatically at this price. To stop, cancel in your store account at least 24 hours before the trial or period ends.",

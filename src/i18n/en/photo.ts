@@ -30,7 +30,7 @@ export const photo = {
     library: "Photo library",
     camera: "Camera",
     preparing: "Preparing…",
-    examples: "Or try an example",
+    examples: "Try an example",
     example: "Example {{number}}",
     recentPhotos: "Your recent photos",
     recentPhoto: "Recent photo {{number}}",
