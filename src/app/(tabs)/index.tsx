@@ -12,6 +12,7 @@ import { Grid } from "@/components/ui/Grid";
 import { Screen } from "@/components/ui/Screen";
 import { spacing } from "@/config/theme";
 import { TOOLS } from "@/config/tools";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useTabBarHeight } from "@/hooks/useTabBarHeight";
 import { startDraft } from "@/stores/draftStore";
 import type { Tool } from "@/types/api";
@@ -25,12 +26,13 @@ function openTool(tool: Tool): void {
 export default function CreateScreen(): ReactNode {
   const { t } = useTranslation();
   const tabBarHeight = useTabBarHeight();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Screen>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + spacing.lg }]}>
         <BrandHeader />
-        <AppText variant="display" role="heading">
+        <AppText variant={isShortScreen ? "title" : "display"} role="heading">
           {t("create.heading")}
         </AppText>
         <ActiveDesignCard />

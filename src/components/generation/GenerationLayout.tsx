@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "@/components/ui/AppText";
+import { CenteredMessage } from "@/components/ui/CenteredMessage";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { StoredImage } from "@/components/ui/StoredImage";
@@ -65,14 +65,7 @@ export function GenerationLayout({
               {photoOverlay}
             </View>
           </View>
-          <View style={styles.text}>
-            <AppText variant="title" role="heading" isCentered>
-              {title}
-            </AppText>
-            <AppText color="textSecondary" isCentered>
-              {message}
-            </AppText>
-          </View>
+          <CenteredMessage title={title} message={message} />
           {children}
         </ScrollView>
       </View>
@@ -102,5 +95,4 @@ const styles = StyleSheet.create({
     boxShadow: shadows.raised,
   },
   photoClip: { flex: 1, overflow: "hidden", borderRadius: radii.sheet - spacing.xs },
-  text: { gap: spacing.xs, paddingTop: spacing.xs },
 });

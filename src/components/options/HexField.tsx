@@ -45,7 +45,13 @@ export function HexField({ value, onChange, errorMessage }: Omit<PickerProps, "t
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
+  field: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
   text: { flexGrow: 1, flexBasis: BOX_WIDTH },
   box: { flexGrow: 1 },
   preview: {

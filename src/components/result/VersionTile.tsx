@@ -36,7 +36,8 @@ export function VersionTile({ design, role, isSelected, letter, onPress }: Versi
         design={design}
         variant="label"
         color={isSelected ? "primary" : "textPrimary"}
-        isCentered
+        isCentered={design.tool !== "replace"}
+        style={styles.title}
       />
     </PressableScale>
   );
@@ -44,5 +45,6 @@ export function VersionTile({ design, role, isSelected, letter, onPress }: Versi
 
 const styles = StyleSheet.create({
   tile: { width: VERSION_TILE_WIDTH, gap: spacing.xxs },
+  title: { paddingHorizontal: spacing.xs },
   thumbnail: { aspectRatio: 4 / 3, borderRadius: radii.field },
 });

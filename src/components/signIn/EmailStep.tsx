@@ -55,7 +55,7 @@ export function EmailStep({ initialEmail, onSendCode, onPasskeySignIn }: EmailSt
         <PasskeySignInButton onSignedIn={onPasskeySignIn} />
       </View>
       <View>
-        <AppText variant="footnote" color="textSecondary" isCentered>
+        <AppText variant="footnote" color="textSecondary" isCentered style={styles.agreement}>
           {t("signIn.agreement")}
         </AppText>
         <LinkRow
@@ -71,4 +71,6 @@ export function EmailStep({ initialEmail, onSendCode, onPasskeySignIn }: EmailSt
 
 const styles = StyleSheet.create({
   buttons: { gap: spacing.sm },
+  // The links' touch targets are taller than their text.
+  agreement: { marginBottom: -spacing.sm },
 });

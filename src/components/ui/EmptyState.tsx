@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/config/theme";
 import type { IconName } from "@/types/icon";
 
-import { AppText } from "./AppText";
+import { CenteredMessage } from "./CenteredMessage";
 import { type Action, Button } from "./Button";
 import { Emblem } from "./Emblem";
 
@@ -22,14 +22,7 @@ export function EmptyState({ title, message, icon, picture, action }: EmptyState
     <View style={styles.container}>
       {picture}
       {icon && <Emblem icon={icon} />}
-      <View style={styles.text}>
-        <AppText variant="title" role="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <CenteredMessage title={title} message={message} />
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
@@ -43,6 +36,5 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
     padding: spacing.xxl,
   },
-  text: { gap: spacing.sm },
   action: { minWidth: "60%", paddingHorizontal: spacing.xxl },
 });

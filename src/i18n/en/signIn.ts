@@ -19,5 +19,5 @@ export const signIn = {
     editEmail: "Use another e-mail",
   },
   rateLimited: "Too many attempts",
-  agreement: "By continuing, you agree to our",
+  agreement: "By continuing, you agree to the following:",
 };
