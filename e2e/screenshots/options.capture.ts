@@ -26,11 +26,17 @@ async function imitateKeyboard(page: Page, field: Locator): Promise<void> {
   });
 }
 
+/** Waits until Options takes touches, because Playwright scrolls a covered control between its attempts. */
+async function chooseAfterTransition(page: Page, ...names: string[]): Promise<void> {
+  await page.getByRole("button", { name: /^(Change photo|Edit area)$/ }).click({ trial: true });
+  await chooseOptions(page, ...names);
+}
+
 test("Interior options for a visitor", async ({ page, capture }) => {
   await openTool(page, "Interior");
   await chooseExample(page);
   await capture("options-interior-incomplete");
-  await chooseOptions(page, "Living room", "Japandi", "Sage");
+  await chooseAfterTransition(page, "Living room", "Japandi", "Sage");
   await capture("options-interior-needs-pro");
 });
 
@@ -42,7 +48,7 @@ for (const [toolName, ...choices] of [
   test(`${toolName} options`, async ({ page, capture }) => {
     await openTool(page, toolName);
     await chooseExample(page);
-    await chooseOptions(page, ...choices);
+    await chooseAfterTransition(page, ...choices);
     await capture(`options-${toolName.toLowerCase()}`);
   });
 }
@@ -58,11 +64,11 @@ async function openPaintOptions(page: Page): Promise<void> {
 
 test("Paint options", async ({ page, capture }) => {
   await openPaintOptions(page);
-  await chooseOptions(page, "Forest");
+  await chooseAfterTransition(page, "Forest");
   await capture("options-paint");
   const field = page.getByLabel("Or enter a hex value");
   await field.fill("#12345");
-  await chooseOptions(page, "Satin");
+  await chooseAfterTransition(page, "Satin");
   await capture("options-paint-invalid-hex");
   await field.fill("#A1B2C3");
   await imitateKeyboard(page, field);
@@ -82,7 +88,7 @@ test("Paint options with recent colors", async ({ page, capture }) => {
     localStorage.setItem("preferences", JSON.stringify({ state, version: 1 }));
   });
   await openPaintOptions(page);
-  await chooseOptions(page, "Recent", "Navy");
+  await chooseAfterTransition(page, "Recent", "Navy");
   await capture("options-paint-recent");
 });
 
@@ -126,7 +132,7 @@ test("refused and disconnected", async ({ page, context, signIn, capture }) => {
   await signIn("active");
   await openTool(page, "Interior");
   await chooseExample(page);
-  await chooseOptions(page, "Living room", "Japandi", "Sage");
+  await chooseAfterTransition(page, "Living room", "Japandi", "Sage");
 
   for (const [name, status, json] of [
     ["busy", 409, { code: "busy", designId: "running" }],

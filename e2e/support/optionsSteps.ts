@@ -4,8 +4,6 @@ import { getButton } from "./photoSteps";
 
 /** On Options, taps the chips and tiles with these names. */
 export async function chooseOptions(page: Page, ...names: string[]): Promise<void> {
-  // While a new screen blocks touches, Playwright scrolls between its attempts. Back is in no scroll view.
-  await getButton(page, "Back").click({ trial: true });
   for (const name of names) {
     await page
       .getByRole("radio", { name: new RegExp(`^${name}`) })
