@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/config/theme";
 import type { IconName } from "@/types/icon";
 
-import { CenteredMessage } from "./CenteredMessage";
 import { type Action, Button } from "./Button";
+import { CenteredMessage } from "./CenteredMessage";
 import { Emblem } from "./Emblem";
 
 interface EmptyStateProps {
